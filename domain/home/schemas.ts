@@ -1,0 +1,30 @@
+import {z} from 'zod';
+
+export const bounds = z.object({
+  south: z.number(),
+  west: z.number(),
+  north: z.number(),
+  east: z.number(),
+});
+export type Bounds = z.infer<typeof bounds>;
+
+export const region = z.object({
+  name: z.string(),
+  operator: z.string(),
+  filingNumber: z.string(),
+  serviceCounter: z.string(),
+  serviceHotline: z.string(),
+  insurerHotline: z.string(),
+  /** The only origins that the app's web view loads. */
+  webOrigins: z.array(z.string()),
+});
+export type Region = z.infer<typeof region>;
+
+export const searchHit = z.object({
+  kind: z.enum(['matter', 'hospital', 'doctor', 'busLine']),
+  /** What the hit opens: for a doctor, their department. */
+  id: z.string(),
+  title: z.string(),
+  subtitle: z.string(),
+});
+export type SearchHit = z.infer<typeof searchHit>;

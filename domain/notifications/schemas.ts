@@ -1,0 +1,22 @@
+import {z} from 'zod';
+import {rowId} from '../call';
+import {instant} from '../time';
+
+/** What a notification opens. */
+export const subject = z.object({
+  type: z.enum(['application', 'appointment', 'waitlist', 'payment', 'account']),
+  id: rowId,
+});
+export type Subject = z.infer<typeof subject>;
+
+export const notification = z.object({
+  id: rowId,
+  /** What happened, as `hold_expired`. */
+  kind: z.string(),
+  title: z.string(),
+  body: z.string(),
+  subject,
+  read: z.boolean(),
+  createdAt: instant,
+});
+export type Notification = z.infer<typeof notification>;

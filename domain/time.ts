@@ -1,0 +1,44 @@
+import {z} from 'zod';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** The region is on UTC+8 all year. */
+export const REGIONAL_OFFSET = 8 * HOUR;
+
+export interface Clock {
+  now(): Date;
+}
+
+/** A regional calendar day, as `2027-01-07`. */
+export const localDate = z.iso.date();
+export type LocalDate = z.infer<typeof localDate>;
+
+/** A moment on the wire, in ISO 8601. */
+export const instant = z.iso.datetime({offset: true});
+
+export const after = (moment: Date, milliseconds: number): Date =>
+  new Date(moment.getTime() + milliseconds);
+
+export const before = (moment: Date, milliseconds: number): Date =>
+  after(moment, -milliseconds);
+
+export const regionalDate = (moment: Date): LocalDate =>
+  after(moment, REGIONAL_OFFSET).toISOString().slice(0, 10);
+
+export const atRegionalTime = (date: LocalDate, time: string): Date =>
+  new Date(`${date}T${time}:00+08:00`);
+
+export const addDays = (date: LocalDate, days: number): LocalDate =>
+  regionalDate(after(atRegionalTime(date, '00:00'), days * DAY));
+
+export const startOfRegionalDay = (moment: Date): Date =>
+  atRegionalTime(regionalDate(moment), '00:00');
+
+export const endOfRegionalDay = (moment: Date): Date =>
+  after(startOfRegionalDay(moment), DAY);
+
+export const secondsUntil = (moment: Date, now: Date): number =>
+  Math.max(0, Math.ceil((moment.getTime() - now.getTime()) / SECOND));

@@ -1,0 +1,70 @@
+import {hash, randomBytes} from 'node:crypto';
+import type {Request} from 'express';
+import {SESSION_LIFETIME} from '../../domain/account/rules';
+import {after, HOUR} from '../../domain/time';
+import type {Core} from '../core';
+import type {Db} from '../db/connect';
+import {statement} from '../db/statements';
+
+interface Visitor {
+  access: 'visitor';
+  id: string;
+  phone: string;
+}
+
+export interface VerifiedResident extends Omit<Visitor, 'access'> {
+  access: 'verified';
+  realName: string;
+  idHash: Buffer;
+  /** `vault.open` gives the ID number. */
+  idSealed: Buffer;
+}
+
+export type Resident = Visitor | VerifiedResident;
+
+const findHolder = statement<Resident, {tokenHash: Buffer; now: Date}>(`
+  select users.id, phone, real_name as "realName", id_hash as "idHash", id_sealed as "idSealed",
+    case when verified_at is null then 'visitor' else 'verified' end as access
+  from sessions join users on users.id = user_id
+  where token_hash = :tokenHash and expires_at > :now`);
+
+const hashOf = (token: string) => hash('sha256', token, 'buffer');
+
+const tokenOf = (req: Request) =>
+  /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
+
+export const createSessions = ({db, clock, jobs}: Core) => {
+  jobs.every(HOUR, 'purge_sessions', () =>
+    db('sessions').where('expires_at', '<', clock.now()).delete(),
+  );
+
+  return {
+    async open(trx: Db, userId: string): Promise<string> {
+      const token = randomBytes(32).toString('base64url');
+      await trx('sessions').insert({
+        token_hash: hashOf(token),
+        user_id: userId,
+        expires_at: after(clock.now(), SESSION_LIFETIME),
+      });
+      return token;
+    },
+
+    /** Never cached, so that signing out works at once in every process. */
+    async holder(req: Request): Promise<Resident | undefined> {
+      const token = tokenOf(req);
+      if (!token) {
+        return undefined;
+      }
+      const values = {tokenHash: hashOf(token), now: clock.now()};
+      return (await findHolder(db, values))[0];
+    },
+
+    async end(req: Request) {
+      await db('sessions')
+        .where({token_hash: hashOf(tokenOf(req) ?? '')})
+        .delete();
+    },
+  };
+};
+
+export type Sessions = ReturnType<typeof createSessions>;

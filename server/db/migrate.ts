@@ -1,0 +1,42 @@
+import {Logger, runMigrations} from 'graphile-worker';
+import type {Knex} from 'knex';
+import {connectDatabase} from './connect';
+import * as core from './migrations/001_core';
+import * as account from './migrations/002_account';
+import * as privacy from './migrations/003_privacy';
+import * as notifications from './migrations/004_notifications';
+import * as payments from './migrations/005_payments';
+import * as hospitals from './migrations/006_hospitals';
+
+// Listed by hand so that the names are the same from source and from a bundle.
+const MIGRATIONS: Record<string, Knex.Migration> = {
+  '001_core': core,
+  '002_account': account,
+  '003_privacy': privacy,
+  '004_notifications': notifications,
+  '005_payments': payments,
+  '006_hospitals': hospitals,
+};
+
+const migrationSource: Knex.MigrationSource<[string, Knex.Migration]> = {
+  getMigrations: async () => Object.entries(MIGRATIONS),
+  getMigrationName: ([name]) => name,
+  getMigration: async ([, migration]) => migration,
+};
+
+/** Processes that start together take turns. */
+export const migrate = async (databaseUrl: string): Promise<void> => {
+  const db = connectDatabase(databaseUrl, 3);
+  try {
+    await db.transaction(async turn => {
+      await turn.raw("select pg_advisory_xact_lock(hashtext('migrate'))");
+      await runMigrations({
+        connectionString: databaseUrl,
+        logger: new Logger(() => () => {}),
+      });
+      await db.migrate.latest({migrationSource});
+    });
+  } finally {
+    await db.destroy();
+  }
+};

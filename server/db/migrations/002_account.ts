@@ -1,0 +1,56 @@
+import type {Knex} from 'knex';
+
+export const up = (db: Knex) =>
+  db.raw(`
+    create table users (
+      id uuid primary key default gen_random_uuid(),
+      phone text unique,
+      dormant_phone_hash bytea,
+      language text not null,
+      real_name text,
+      id_hash bytea unique,
+      id_sealed bytea,
+      verified_at timestamptz,
+      signed_in_at timestamptz not null,
+      created_at timestamptz not null,
+      check (num_nulls(real_name, id_hash, id_sealed, verified_at) in (0, 4))
+    );
+
+    create table sessions (
+      token_hash bytea primary key,
+      user_id uuid not null references users on delete cascade,
+      expires_at timestamptz not null
+    );
+    create index on sessions (user_id);
+    create index on sessions (expires_at);
+
+    create table one_time_codes (
+      id bigint generated always as identity primary key,
+      recipient_hash bytea not null,
+      requester text not null,
+      code_hash bytea not null,
+      tries integer not null default 0,
+      used boolean not null default false,
+      sent_at timestamptz not null
+    );
+    create index on one_time_codes (recipient_hash, id);
+
+    create table identity_checks (
+      id uuid primary key,
+      sequence bigint generated always as identity,
+      user_id uuid not null references users on delete cascade,
+      full_name text not null,
+      id_hash bytea not null,
+      id_sealed bytea not null,
+      state text not null check (state in ('open', 'passed', 'failed', 'moving', 'dropped')),
+      failure text,
+      opened_at timestamptz not null,
+      failed_at timestamptz,
+      moves_at timestamptz
+    );
+    create index on identity_checks (user_id, sequence);
+    create index on identity_checks (id_hash);
+  `);
+
+export const down = (db: Knex) =>
+  db.raw('drop table identity_checks, one_time_codes, sessions, users');

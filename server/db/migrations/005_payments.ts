@@ -1,0 +1,32 @@
+import type {Knex} from 'knex';
+
+export const up = (db: Knex) =>
+  db.raw(`
+    create table payments (
+      id uuid primary key,
+      sequence bigint generated always as identity,
+      user_id uuid references users on delete set null,
+      purpose text not null,
+      ref_id uuid not null,
+      subject_key text not null,
+      amount_fen bigint not null check (amount_fen > 0),
+      status text not null check (status in ('created', 'paid', 'failed', 'refunded', 'closed')),
+      refund_pending boolean not null default false,
+      close_wanted boolean not null default false,
+      title jsonb,
+      detail jsonb,
+      cashier_url text not null,
+      created_at timestamptz not null,
+      expires_at timestamptz not null,
+      paid_at timestamptz,
+      refunded_at timestamptz,
+      check ((paid_at is not null) = (status in ('paid', 'refunded'))),
+      check (status = 'paid' or not refund_pending)
+    );
+    create unique index one_payment_in_progress on payments (purpose, subject_key)
+      where status = 'created';
+    create index on payments (user_id, sequence);
+    create index on payments (paid_at);
+  `);
+
+export const down = (db: Knex) => db.raw('drop table payments');

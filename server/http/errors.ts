@@ -1,0 +1,46 @@
+import type {ErrorRequestHandler} from 'express';
+import {z} from 'zod';
+import {
+  invalidInput,
+  Refusal,
+  tooLarge,
+  UNAVAILABLE,
+} from '../../domain/refusal';
+import type {Log} from '../log';
+import {languageOf} from './api';
+
+/** How Express and its body parsers report a request that they cannot read. */
+const unreadable = z.object({
+  status: z.int().min(400).max(499),
+  limit: z.number().optional(),
+});
+
+const KB = 1024;
+
+const asRefusal = (error: unknown): Refusal => {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  const {data} = unreadable.safeParse(error);
+  if (data?.limit) {
+    const kilobytes = data.limit / KB;
+    return tooLarge(
+      kilobytes < KB ? `${kilobytes} KB` : `${kilobytes / KB} MB`,
+    );
+  }
+  return data ? invalidInput({}) : new Refusal(500, 'internal', UNAVAILABLE);
+};
+
+export const answerErrors =
+  (log: Log): ErrorRequestHandler =>
+  (error: unknown, req, res, _next) => {
+    const refusal = asRefusal(error);
+    if (refusal.status >= 500) {
+      const level = refusal === error ? 'warn' : 'error';
+      log[level]({error, route: req.route?.path}, 'request failed');
+    }
+    if (refusal.details.retryAfterSeconds !== undefined) {
+      res.set('Retry-After', String(refusal.details.retryAfterSeconds));
+    }
+    res.status(refusal.status).json(refusal.toReply(languageOf(req)));
+  };

@@ -1,0 +1,51 @@
+import type {Language, Wording} from '../../domain/language';
+import {receiptNumber} from '../../domain/payments/rules';
+import type {
+  Payment,
+  PaymentPurpose,
+  PaymentStatus,
+} from '../../domain/payments/schemas';
+import type {Db} from '../db/connect';
+
+export interface PaymentRow {
+  id: string;
+  sequence: number;
+  /** The payer and the wording are null once the account is deleted. */
+  user_id: string | null;
+  title: Wording | null;
+  detail: Wording | null;
+  purpose: PaymentPurpose;
+  ref_id: string;
+  subject_key: string;
+  amount_fen: number;
+  status: PaymentStatus;
+  refund_pending: boolean;
+  close_wanted: boolean;
+  cashier_url: string;
+  created_at: Date;
+  expires_at: Date;
+  paid_at: Date | null;
+  refunded_at: Date | null;
+}
+
+export const paymentRows = (db: Db) => db<PaymentRow>('payments');
+
+export const presentPayment = (
+  row: PaymentRow,
+  language: Language,
+): Payment => ({
+  id: row.id,
+  userId: row.user_id ?? '',
+  purpose: row.purpose,
+  refId: row.ref_id,
+  receiptNo: receiptNumber(row.created_at, row.sequence),
+  title: row.title?.[language] ?? '',
+  detail: row.detail?.[language] ?? '',
+  amountFen: row.amount_fen,
+  status: row.status,
+  refundPending: row.refund_pending,
+  createdAt: row.created_at.toISOString(),
+  expiresAt: row.expires_at.toISOString(),
+  paidAt: row.paid_at?.toISOString(),
+  refundedAt: row.refunded_at?.toISOString(),
+});

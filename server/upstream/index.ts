@@ -1,0 +1,16 @@
+import type {Partners} from '../settings/partners';
+import {connectBank} from './bank';
+import {connectHospitals} from './hospitals';
+import {connectIdentityProvider} from './identityProvider';
+import {createInbox} from './inbox';
+
+/** The real adapter for each outside system, and the inbox for what they send. */
+export const connectUpstream = (partners: Partners) => ({
+  partners,
+  inbox: createInbox(),
+  identity: connectIdentityProvider(partners),
+  bank: connectBank(partners),
+  hospitals: connectHospitals(partners),
+});
+
+export type Upstream = ReturnType<typeof connectUpstream>;

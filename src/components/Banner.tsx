@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+import type {Theme, Tone} from '../styles/theme';
+import {useStyles} from '../styles/ThemeProvider';
+import AppText from './AppText';
+import Button, {type ButtonProps} from './Button';
+import Icon, {type IconName} from './Icon';
+import Inset from './Inset';
+import {useAnnouncement} from './useAnnouncement';
+
+const ICONS = {
+  info: 'information-outline',
+  good: 'check-circle-outline',
+  warning: 'alert-outline',
+  bad: 'alert-circle-outline',
+} satisfies Partial<Record<Tone, IconName>>;
+
+interface Props {
+  tone: keyof typeof ICONS;
+  text: string;
+  icon?: IconName;
+  action?: ButtonProps;
+  /** Spans the screen, under its header. */
+  edgeToEdge?: boolean;
+}
+
+const Banner = ({tone, text, icon = ICONS[tone], action, edgeToEdge}: Props) => {
+  const styles = useStyles(sheet);
+  const isNews = tone !== 'info';
+  useAnnouncement(isNews ? text : undefined);
+  return (
+    <Inset tone={tone} style={[styles.banner, edgeToEdge && styles.edgeToEdge]}>
+      <View style={styles.message}>
+        <Icon name={icon} color={tone} scale={0.9} />
+        <AppText role={isNews ? 'alert' : undefined} color={tone} style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+      {action && <Button kind="secondary" {...action} />}
+    </Inset>
+  );
+};
+
+const sheet = ({gutter}: Theme) =>
+  StyleSheet.create({
+    banner: {gap: 10},
+    edgeToEdge: {borderRadius: 0, paddingHorizontal: gutter},
+    message: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+    text: {flex: 1},
+  });
+
+export default Banner;

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {refusalOf} from '../network/apiError';
+import AppText from './AppText';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import Dialog from './Dialog';
+import {FailureBanner} from './Failure';
+
+interface Props {
+  title: string;
+  /** Says what will happen, to the money too. */
+  text: string;
+  confirmLabel: string;
+  keepLabel?: string;
+  /** The dialog waits for it, and stays open with the reason if it fails. */
+  onConfirm(): Promise<unknown> | void;
+  onClose(): void;
+}
+
+/** Asks before anything is cancelled, withdrawn or deleted. */
+const ConfirmDialog = ({title, text, confirmLabel, keepLabel, onConfirm, onClose}: Props) => {
+  const {t} = useTranslation();
+  const [attempt, setAttempt] = useState<{busy?: boolean; error?: unknown}>({});
+
+  const confirm = async () => {
+    setAttempt({busy: true});
+    try {
+      await onConfirm();
+      onClose();
+    } catch (error) {
+      setAttempt({error});
+      // A dialog would cover the Sign-in screen that this refusal opens.
+      if (refusalOf(error)?.code === 'sign_in_required') {
+        onClose();
+      }
+    }
+  };
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <AppText>{text}</AppText>
+      <FailureBanner error={attempt.error} onRetry={confirm} />
+      <ButtonRow>
+        <Button kind="secondary" label={keepLabel ?? t('common.keep')} onPress={onClose} />
+        <Button kind="danger" label={confirmLabel} busy={attempt.busy} onPress={confirm} />
+      </ButtonRow>
+    </Dialog>
+  );
+};
+
+export default ConfirmDialog;

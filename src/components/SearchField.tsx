@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput} from 'react-native';
+import type {Theme} from '../styles/theme';
+import {useStyles, useTheme} from '../styles/ThemeProvider';
+import Card from './Card';
+import Icon from './Icon';
+import IconButton from './IconButton';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange(value: string): void;
+  autoFocus?: boolean;
+}
+
+const SearchField = ({label, value, onChange, autoFocus}: Props) => {
+  const {t} = useTranslation();
+  const styles = useStyles(sheet);
+  return (
+    <Card style={styles.box}>
+      <Icon name="magnify" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useTheme().colors.secondary}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value ? (
+        <IconButton icon="close" color="secondary" label={t('common.clear')} onPress={() => onChange('')} />
+      ) : null}
+    </Card>
+  );
+};
+
+const sheet = ({colors, touch, type, gap}: Theme) =>
+  StyleSheet.create({
+    box: {flexDirection: 'row', alignItems: 'center', gap: 4, padding: 0, paddingLeft: gap},
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: touch,
+      paddingHorizontal: 4,
+      color: colors.text,
+      fontSize: type.body.fontSize,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
+  });
+
+export default SearchField;

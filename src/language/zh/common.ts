@@ -1,0 +1,35 @@
+import {UNAVAILABLE} from '../../../domain/refusal';
+import type * as en from '../en';
+import type {Translation} from '../translation';
+
+export const common: Translation<typeof en.common> = {
+  appName: '邻办',
+  back: '返回',
+  goBack: '返回上一页',
+  backHome: '回到首页',
+  clear: '清除',
+  close: '关闭',
+  continue: '继续',
+  save: '保存',
+  keep: '保留',
+  remove: '删除',
+  removeNamed: '删除{{name}}',
+  removeQuestion: '删除{{name}}？',
+  retry: '重试',
+  share: '分享',
+  all: '全部',
+  free: '免费',
+  today: '今天',
+  loading: '加载中',
+  sendCode: '获取验证码',
+  resendIn: '{{seconds}} 秒后可重新获取',
+  unavailable: UNAVAILABLE.zh,
+  unavailableHelp: '暂时没有收到回应，请再试一次。',
+  notSentYet: '刚才的内容尚未提交，已为您保留，请再试一次。',
+  offline: '当前没有网络',
+  offlineEmpty: '此页面还没有保存过内容，联网后会自动加载。',
+  offlineSaved: '当前没有网络，正在显示已保存的记录。',
+  noWallet: '手机上没有安装该支付应用，请换一种方式支付。',
+  crashed: '页面出了点问题',
+  crashedHelp: '您的预约、缴费和草稿都不受影响。',
+};

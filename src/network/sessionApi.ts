@@ -1,0 +1,31 @@
+import {offsetMeasured} from '../shared/redux/clock';
+import {selectLanguage} from '../shared/redux/preferences';
+import {sessionEnded} from '../shared/redux/session';
+import type {Store} from '../shared/redux/store';
+import {wrapApi, type Api} from './api';
+import {ApiError, unavailable} from './apiError';
+
+/** Sends the session's token and language with every call, and drops replies meant for another session. */
+export const withSession = (api: Api, store: Store): Api =>
+  wrapApi(api, (send, call) => async (input, options) => {
+    const {token} = store.getState().session;
+    const currentToken = () => store.getState().session.token;
+    const reply = await send(input, {
+      token,
+      language: selectLanguage(store.getState()),
+      onServerTime: time => store.dispatch(offsetMeasured(+time - Date.now())),
+      ...options,
+    }).catch((error: unknown) => {
+      if (error instanceof ApiError && error.status === 401) {
+        if (currentToken() && currentToken() !== token) {
+          throw unavailable();
+        }
+        store.dispatch(sessionEnded());
+      }
+      throw error;
+    });
+    if (call.access !== 'guest' && currentToken() !== token) {
+      throw unavailable();
+    }
+    return reply;
+  });

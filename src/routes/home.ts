@@ -1,0 +1,3 @@
+import {route} from './route';
+
+export const HOME = route('Home', 'guest');

@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {useController, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {readIdNumber} from '../../../domain/account/idNumber';
+import {needsGuardian} from '../../../domain/hospitals/patients';
+import {newPatient} from '../../../domain/hospitals/schemas';
+import {regionalDate} from '../../../domain/time';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Choices from '../../components/Choices';
+import {FailureBanner} from '../../components/Failure';
+import Field from '../../components/Field';
+import Page from '../../components/Page';
+import Screen from '../../components/Screen';
+import TextField from '../../components/TextField';
+import Tick from '../../components/Tick';
+import {useAddPatient} from '../../network/patients';
+import {useRouter} from '../../routes/useRouter';
+import {useNow} from '../../shared/utils/useNow';
+import {useSchemaForm} from '../../shared/utils/useSchemaForm';
+
+const AddPatientScreen = () => {
+  const {t} = useTranslation();
+  const router = useRouter();
+  const today = regionalDate(useNow());
+  const schema = newPatient(today);
+  const {control, handleSubmit} = useSchemaForm(schema, {name: '', idNumber: '', relation: 'parent'});
+  const relation = useController({control, name: 'relation'}).field;
+  const idNumber = readIdNumber(useWatch({control, name: 'idNumber'}), today);
+  const [consent, setConsent] = useState<'unasked' | 'missing' | 'given'>('unasked');
+  const add = useAddPatient();
+
+  const isChild = 'value' in idNumber && needsGuardian(idNumber.value, today);
+  const save = handleSubmit(patient =>
+    isChild && consent !== 'given'
+      ? setConsent('missing')
+      : add.mutate(patient, {onSuccess: router.back}),
+  );
+
+  return (
+    <Screen
+      title={t('hospitals.patients.add')}
+      footer={
+        <>
+          {isChild && consent === 'missing' && <Banner tone="bad" text={t('hospitals.patients.guardianNeeded')} />}
+          <FailureBanner error={add.error} onRetry={save} />
+          <Button label={t('common.save')} busy={add.isPending} onPress={save} />
+        </>
+      }>
+      <Page>
+        <Card>
+          <TextField control={control} name="name" label={t('account.fullName')} />
+          <TextField
+            control={control}
+            name="idNumber"
+            label={t('account.idNumber')}
+            autoCapitalize="characters"
+            completeAt={18}
+          />
+          <Field label={t('hospitals.patients.relation')}>
+            <Choices
+              label={t('hospitals.patients.relation')}
+              options={schema.shape.relation.options.map(value => ({
+                value,
+                label: t(`hospitals.relation.${value}`),
+              }))}
+              value={relation.value}
+              onChange={relation.onChange}
+            />
+          </Field>
+          {isChild && (
+            <Tick
+              role="checkbox"
+              label={t('hospitals.patients.guardian')}
+              caption={t('hospitals.patients.guardianDetail')}
+              checked={consent === 'given'}
+              onChange={given => setConsent(given ? 'given' : 'unasked')}
+            />
+          )}
+        </Card>
+        <AppText kind="caption">{t('hospitals.patients.checked')}</AppText>
+      </Page>
+    </Screen>
+  );
+};
+
+export default AddPatientScreen;

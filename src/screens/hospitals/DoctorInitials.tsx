@@ -1,0 +1,36 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import type {Theme} from '../../styles/theme';
+import {useStyles} from '../../styles/ThemeProvider';
+
+const initialsOf = (name: string) =>
+  name
+    .split(' ', 2)
+    .map(([first]) => first)
+    .join('');
+
+const DoctorInitials = ({name}: {name: string}) => {
+  const styles = useStyles(sheet);
+  return (
+    <View aria-hidden style={styles.circle}>
+      <AppText kind="strong" color="action" allowFontScaling={false} style={styles.letters}>
+        {initialsOf(name)}
+      </AppText>
+    </View>
+  );
+};
+
+const sheet = ({colors}: Theme) =>
+  StyleSheet.create({
+    circle: {
+      width: 44,
+      height: 44,
+      borderRadius: 22,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.inset,
+    },
+    letters: {fontSize: 16, lineHeight: 22},
+  });
+
+export default DoctorInitials;

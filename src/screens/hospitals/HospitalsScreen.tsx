@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import Chip from '../../components/Chip';
+import QueryList from '../../components/QueryList';
+import Row from '../../components/Row';
+import Rows from '../../components/Rows';
+import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
+import {useHospitals} from '../../network/hospitals';
+import {DEPARTMENTS, MY_APPOINTMENTS} from '../../routes/hospitals';
+import {useRouter} from '../../routes/useRouter';
+
+const HospitalsScreen = () => {
+  const {t} = useTranslation();
+  const router = useRouter();
+  const hospitals = useHospitals();
+  return (
+    <Screen title={t('hospitals.list.title')}>
+      <QueryList
+        query={hospitals}
+        items={hospitals.data}
+        empty={{icon: 'hospital-building', title: t('hospitals.list.empty'), text: t('hospitals.comeBack')}}
+        header={
+          <>
+            <Rows>
+              <Row
+                icon="calendar-check-outline"
+                title={t('hospitals.mine.title')}
+                caption={t('hospitals.mine.caption')}
+                onPress={() => router.open(MY_APPOINTMENTS)}
+              />
+            </Rows>
+            <SectionTitle title={t('hospitals.list.choose')} />
+          </>
+        }>
+        {({id, name, district, grade}) => (
+          <Row
+            icon="hospital-building"
+            tone="bad"
+            title={name}
+            caption={district}
+            trailing={<Chip label={t('hospitals.grade', {grade, context: grade})} />}
+            onPress={() => router.open(DEPARTMENTS, {hospitalId: id})}
+          />
+        )}
+      </QueryList>
+    </Screen>
+  );
+};
+
+export default HospitalsScreen;

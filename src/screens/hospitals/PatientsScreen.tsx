@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Patient} from '../../../domain/hospitals/schemas';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import IconButton from '../../components/IconButton';
+import QueryPage from '../../components/QueryPage';
+import Row from '../../components/Row';
+import Rows from '../../components/Rows';
+import Screen from '../../components/Screen';
+import {useCarers, usePatients, useRemovePatient} from '../../network/patients';
+import {ADD_PATIENT} from '../../routes/hospitals';
+import {useRouter} from '../../routes/useRouter';
+import Carers from './Carers';
+import {useVisitWords} from './useVisitWords';
+
+const PatientsScreen = () => {
+  const {t} = useTranslation();
+  const words = useVisitWords();
+  const router = useRouter();
+  const carers = useCarers().data ?? [];
+  const remove = useRemovePatient();
+  const [removing, setRemoving] = useState<Patient>();
+  return (
+    <Screen
+      title={t('hospitals.patients.title')}
+      footer={<Button label={t('hospitals.patients.add')} onPress={() => router.open(ADD_PATIENT)} />}>
+      <QueryPage query={usePatients()}>
+        {patients => (
+          <>
+            <Rows>
+              {patients.map(patient => (
+                <Row
+                  key={patient.id}
+                  icon="account-outline"
+                  title={words.patient(patient)}
+                  caption={patient.idNumberMasked}
+                  trailing={
+                    patient.relation !== 'self' && (
+                      <IconButton
+                        icon="trash-can-outline"
+                        color="bad"
+                        label={t('common.removeNamed', {name: patient.name})}
+                        onPress={() => setRemoving(patient)}
+                      />
+                    )
+                  }
+                />
+              ))}
+            </Rows>
+            <AppText kind="caption">{t('hospitals.patients.help')}</AppText>
+            {carers.length > 0 && <Carers carers={carers} />}
+          </>
+        )}
+      </QueryPage>
+      {removing && (
+        <ConfirmDialog
+          title={t('common.removeQuestion', {name: removing.name})}
+          text={t('hospitals.patients.removeEffect')}
+          confirmLabel={t('common.remove')}
+          onConfirm={() => remove.mutateAsync({id: removing.id})}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default PatientsScreen;

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import {FailureBanner} from '../../components/Failure';
+import Page from '../../components/Page';
+import PaymentFlow from '../../components/payment/PaymentFlow';
+import Screen from '../../components/Screen';
+import StateCard from '../../components/StateCard';
+import {useAppointment} from '../../network/appointments';
+import {APPOINTMENT, type PAY_VISIT} from '../../routes/hospitals';
+import type {ScreenProps} from '../../routes/route';
+import {useRouter} from '../../routes/useRouter';
+import {useBookAndPay} from './useBookAndPay';
+
+const PayVisitScreen = ({route}: ScreenProps<typeof PAY_VISIT>) => {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const router = useRouter();
+  const {data: appointment, refetch} = useAppointment(id);
+  const {book, error, isPending} = useBookAndPay();
+
+  if (appointment?.status !== 'expired') {
+    const showBooking = async () => {
+      await refetch();
+      router.finishAt(APPOINTMENT, {id});
+    };
+    return <PaymentFlow purpose="appointment" refId={id} onPaid={showBooking} />;
+  }
+
+  const bookAgain = () => book(appointment.slot, appointment.patientId);
+  return (
+    <Screen
+      title={t('payments.title')}
+      footer={
+        <>
+          <FailureBanner error={error} onRetry={bookAgain} />
+          <Button label={t('hospitals.visit.bookAgain')} busy={isPending} onPress={bookAgain} />
+        </>
+      }>
+      <Page>
+        <StateCard
+          icon="timer-off-outline"
+          color="warning"
+          title={t('hospitals.lapsed.title')}
+          text={t('hospitals.lapsed.help')}
+        />
+      </Page>
+    </Screen>
+  );
+};
+
+export default PayVisitScreen;

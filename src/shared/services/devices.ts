@@ -1,0 +1,39 @@
+import type {ComponentType} from 'react';
+import type {Metrics} from 'react-native-safe-area-context';
+import {handedContext} from '../utils/handedContext';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface SpinnerProps {
+  color: string;
+  size: number;
+}
+
+export interface WebViewProps {
+  url: string;
+  title: string;
+  /** Asked before every navigation. */
+  mayLoad(url: string): boolean;
+  onLoaded(): void;
+  onFailed(): void;
+  onMessage(message: string): void;
+}
+
+/** Everything that only a phone can do. The entry point hands these to the app. */
+export interface Devices {
+  storage: KeyValueStorage;
+  safeArea: Metrics | null;
+  /** Reports the connection now and at each change, until the returned function is called. */
+  watchConnection(report: (online: boolean) => void): () => void;
+  hideSplash(): void;
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
+  Spinner: ComponentType<SpinnerProps>;
+  WebView: ComponentType<WebViewProps>;
+}
+
+export const [DevicesContext, useDevices] = handedContext<Devices>('devices');
