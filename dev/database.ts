@@ -1,8 +1,10 @@
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/linban';
+export const DEFAULT_DATABASE_URL =
+  'postgres://postgres:postgres@127.0.0.1:5432/linban';
 
-export const givenDatabaseUrl = () => process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+export const givenDatabaseUrl = () =>
+  process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
 export class DatabaseUnreachable extends Error {}
 
@@ -11,10 +13,14 @@ const NO_SUCH_DATABASE = '3D000';
 export const withDatabaseName = (url: string, name: string) =>
   Object.assign(new URL(url), {pathname: `/${name}`}).href;
 
-const nameOf = (url: string) => pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
+const nameOf = (url: string) =>
+  pg.escapeIdentifier(decodeURIComponent(new URL(url).pathname.slice(1)));
 
 const run = async (connectionString: string, sql: string) => {
-  const client = new pg.Client({connectionString, connectionTimeoutMillis: 5000});
+  const client = new pg.Client({
+    connectionString,
+    connectionTimeoutMillis: 5000,
+  });
   try {
     await client.connect();
     await client.query(sql);
@@ -44,4 +50,7 @@ export const ensureDatabase = async (url: string) => {
 };
 
 export const dropDatabase = (url: string) =>
-  run(withDatabaseName(url, 'postgres'), `drop database ${nameOf(url)} with (force)`);
+  run(
+    withDatabaseName(url, 'postgres'),
+    `drop database ${nameOf(url)} with (force)`,
+  );

@@ -1,6 +1,10 @@
-import {DatabaseUnreachable, ensureDatabase, givenDatabaseUrl} from './database';
+import {
+  DatabaseUnreachable,
+  ensureDatabase,
+  givenDatabaseUrl,
+} from './database';
 import {startPreview} from './preview/server';
-import {startWorld} from './world';
+import {startStack} from './stack';
 
 const {PORT, BACK_OFFICE_PORT, LOG_LEVEL = 'warn'} = process.env;
 
@@ -15,20 +19,26 @@ const main = async () => {
     apiUrl: `http://127.0.0.1:${apiPort}`,
     backOfficeUrl: `http://127.0.0.1:${backOfficePort}`,
   });
-  const world = await startWorld({databaseUrl, apiPort, backOfficePort, environment: {LOG_LEVEL}});
+  const stack = await startStack({
+    databaseUrl,
+    apiPort,
+    backOfficePort,
+    environment: {LOG_LEVEL},
+  });
 
   console.log(`Linban is running.
 
   Open         ${preview.url}
-  API          ${world.apiUrl}
-  Back office  ${world.backOfficeUrl}
+  API          ${stack.apiUrl}
+  Back office  ${stack.backOfficeUrl}
 `);
 
-  process.once('SIGINT', () => world.stop().then(() => process.exit()));
+  process.once('SIGINT', () => stack.stop().then(() => process.exit()));
 };
 
 main().catch(error => {
-  const isPlain = error instanceof DatabaseUnreachable || /in use/.test(error.message);
+  const isPlain =
+    error instanceof DatabaseUnreachable || /in use/.test(error.message);
   console.error(isPlain ? error.message : error);
   process.exit(1);
 });

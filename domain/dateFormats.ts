@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/zh-cn';
 import utc from 'dayjs/plugin/utc';
-import type {Language, Wording} from './language';
-import {after, REGIONAL_OFFSET} from './time';
+import type {Language, LocalizedText} from './language';
+import {addMilliseconds, REGIONAL_OFFSET} from './time';
 
 dayjs.extend(utc);
 
@@ -17,7 +17,7 @@ const PATTERNS = {
   fullMoment: {en: 'D MMM YYYY, HH:mm', zh: 'YYYY年M月D日 HH:mm'},
   monthName: {en: 'MMM', zh: 'M月'},
   month: {en: 'MMM YYYY', zh: 'YYYY年M月'},
-} satisfies Record<string, Wording>;
+} satisfies Record<string, LocalizedText>;
 
 export type DateFormat = keyof typeof PATTERNS;
 
@@ -28,6 +28,6 @@ export const formatDate = (
   language: Language,
 ): string =>
   dayjs
-    .utc(after(new Date(value), REGIONAL_OFFSET))
+    .utc(addMilliseconds(new Date(value), REGIONAL_OFFSET))
     .locale(language === 'zh' ? 'zh-cn' : 'en')
     .format(PATTERNS[format][language]);

@@ -4,7 +4,7 @@ export const LANGUAGES = ['zh', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 /** Our own wording, which always exists in both languages. */
-export type Wording = Record<Language, string>;
+export type LocalizedText = Record<Language, string>;
 
 /** NUL and half a surrogate pair: PostgreSQL can store neither. */
 export const isStorable = (text: string): boolean =>
@@ -19,5 +19,5 @@ export const catalogueText = z.object({
 });
 export type CatalogueText = z.infer<typeof catalogueText>;
 
-export const inLanguage = (text: CatalogueText, language: Language): string =>
+export const localizeText = (text: CatalogueText, language: Language): string =>
   text[language] || text.zh;

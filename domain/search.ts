@@ -1,31 +1,33 @@
-import {compact} from './validation';
+import {normalizeCode} from './validation';
 
 /** Case, width, spaces and the apostrophes of pinyin keyboards make no difference to a search. */
-export const searchForm = (text: string): string =>
-  compact(text).replace(/['’]/g, '').replace(/Ü/g, 'V');
+export const normalizeSearchText = (text: string): string =>
+  normalizeCode(text).replace(/['’]/g, '').replace(/Ü/g, 'V');
 
 /** Finds items by any of their spellings: whole matches first, then beginnings, then the rest. */
-export const searchIndex = <Item>(
+export const createSearchIndex = <Item>(
   items: readonly Item[],
-  spellingsOf: (item: Item) => string[],
+  getSearchTerms: (item: Item) => string[],
 ) => {
   const entries = items.map(item => ({
     item,
-    spellings: `\n${spellingsOf(item).map(searchForm).join('\n')}\n`,
+    searchTerms: `\n${getSearchTerms(item).map(normalizeSearchText).join('\n')}\n`,
   }));
 
-  return (typed: string): Item[] => {
-    const words = typed.split(/\s+/).map(searchForm).filter(Boolean);
+  return (rawText: string): Item[] => {
+    const words = rawText.split(/\s+/).map(normalizeSearchText).filter(Boolean);
     if (words.length === 0) {
       return [...items];
     }
     const start = `\n${words.join('')}`;
-    const closeness = (spellings: string) =>
-      Number(spellings.includes(start)) +
-      Number(spellings.includes(`${start}\n`));
+    const getMatchRank = (searchTerms: string) =>
+      Number(searchTerms.includes(start)) +
+      Number(searchTerms.includes(`${start}\n`));
     return entries
-      .filter(({spellings}) => words.every(word => spellings.includes(word)))
-      .map(({item, spellings}) => ({item, rank: closeness(spellings)}))
+      .filter(({searchTerms}) =>
+        words.every(word => searchTerms.includes(word)),
+      )
+      .map(({item, searchTerms}) => ({item, rank: getMatchRank(searchTerms)}))
       .sort((a, b) => b.rank - a.rank)
       .map(({item}) => item);
   };

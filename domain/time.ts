@@ -19,26 +19,28 @@ export type LocalDate = z.infer<typeof localDate>;
 /** A moment on the wire, in ISO 8601. */
 export const instant = z.iso.datetime({offset: true});
 
-export const after = (moment: Date, milliseconds: number): Date =>
+export const addMilliseconds = (moment: Date, milliseconds: number): Date =>
   new Date(moment.getTime() + milliseconds);
 
-export const before = (moment: Date, milliseconds: number): Date =>
-  after(moment, -milliseconds);
+export const subtractMilliseconds = (
+  moment: Date,
+  milliseconds: number,
+): Date => addMilliseconds(moment, -milliseconds);
 
-export const regionalDate = (moment: Date): LocalDate =>
-  after(moment, REGIONAL_OFFSET).toISOString().slice(0, 10);
+export const toRegionalDate = (moment: Date): LocalDate =>
+  addMilliseconds(moment, REGIONAL_OFFSET).toISOString().slice(0, 10);
 
-export const atRegionalTime = (date: LocalDate, time: string): Date =>
+export const parseRegionalTime = (date: LocalDate, time: string): Date =>
   new Date(`${date}T${time}:00+08:00`);
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>
-  regionalDate(after(atRegionalTime(date, '00:00'), days * DAY));
+  toRegionalDate(addMilliseconds(parseRegionalTime(date, '00:00'), days * DAY));
 
 export const startOfRegionalDay = (moment: Date): Date =>
-  atRegionalTime(regionalDate(moment), '00:00');
+  parseRegionalTime(toRegionalDate(moment), '00:00');
 
 export const endOfRegionalDay = (moment: Date): Date =>
-  after(startOfRegionalDay(moment), DAY);
+  addMilliseconds(startOfRegionalDay(moment), DAY);
 
-export const secondsUntil = (moment: Date, now: Date): number =>
+export const getSecondsUntil = (moment: Date, now: Date): number =>
   Math.max(0, Math.ceil((moment.getTime() - now.getTime()) / SECOND));

@@ -1,64 +1,76 @@
 import {z} from 'zod';
-import {isStorable, type Wording} from './language';
-import {invalidInput} from './refusal';
+import {isStorable, type LocalizedText} from './language';
+import {createValidationError} from './errors';
 
 /** What a person typed, tidied, or why it cannot be taken. */
-export type Reading<Value = string> = {value: Value} | {problem: Wording};
+export type ParseResult<Value = string> =
+  {value: Value} | {errorMessage: LocalizedText};
 
-export const REQUIRED: Wording = {en: 'Please fill this in.', zh: '请填写此项。'};
+export const REQUIRED: LocalizedText = {
+  en: 'Please fill this in.',
+  zh: '请填写此项。',
+};
 
-const UNREADABLE: Wording = {
+const UNREADABLE: LocalizedText = {
   en: 'This contains a character that can’t be saved. Please type it again.',
   zh: '含有无法保存的字符，请重新输入。',
 };
 
-const tooLong = (most: number | bigint): Wording => ({
-  en: `Use at most ${most} characters.`,
-  zh: `最多 ${most} 个字符。`,
+const tooLong = (max: number | bigint): LocalizedText => ({
+  en: `Use at most ${max} characters.`,
+  zh: `最多 ${max} 个字符。`,
 });
 
 /** Direction marks and zero-width characters, which come along when pasting. */
-export const withoutInvisibles = (typed: string): string =>
-  typed.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
+export const stripInvisibleCharacters = (rawText: string): string =>
+  rawText.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
 
 /** For numbers and codes, never names: half-width and upper case, without spaces or hyphens. */
-export const compact = (typed: string): string =>
-  withoutInvisibles(typed)
+export const normalizeCode = (rawText: string): string =>
+  stripInvisibleCharacters(rawText)
     .normalize('NFKC')
     .replace(/[\s\u2010-\u2015\u2212-]/g, '')
     .toUpperCase();
 
 /** Makes a reader into the one schema that both the form and the server use. */
-export const typedField = <Value>(read: (typed: string) => Reading<Value>) =>
-  z.string().transform((typed, context) => {
-    const reading = isStorable(typed) ? read(typed) : {problem: UNREADABLE};
-    if ('problem' in reading) {
-      context.issues.push({code: 'custom', input: typed, params: reading});
+export const createFieldSchema = <Value>(
+  read: (rawText: string) => ParseResult<Value>,
+) =>
+  z.string().transform((rawText, context) => {
+    const result = isStorable(rawText)
+      ? read(rawText)
+      : {errorMessage: UNREADABLE};
+    if ('errorMessage' in result) {
+      context.issues.push({code: 'custom', input: rawText, params: result});
       return z.NEVER;
     }
-    return reading.value;
+    return result.value;
   });
 
-export const readText = (
-  typed: string,
-  most: number,
-  {mayBeEmpty = false} = {},
-): Reading => {
-  const value = typed.trim();
-  if (!value && !mayBeEmpty) {
-    return {problem: REQUIRED};
+export const parseText = (
+  rawText: string,
+  max: number,
+  {allowEmpty = false} = {},
+): ParseResult => {
+  const value = rawText.trim();
+  if (!value && !allowEmpty) {
+    return {errorMessage: REQUIRED};
   }
-  return Array.from(value).length > most ? {problem: tooLong(most)} : {value};
+  return Array.from(value).length > max
+    ? {errorMessage: tooLong(max)}
+    : {value};
 };
 
-export const freeText = (most: number, options?: {mayBeEmpty: boolean}) =>
-  typedField(typed => readText(typed, most, options));
+export const createTextSchema = (
+  max: number,
+  options?: {allowEmpty: boolean},
+) => createFieldSchema(rawText => parseText(rawText, max, options));
 
-export const problemOf = (
+export const getIssueMessage = (
   issue: z.core.$ZodIssue | z.core.$ZodRawIssue,
-): Wording => {
-  if (issue.code === 'custom' && issue.params?.problem) {
-    return issue.params.problem;
+): LocalizedText => {
+  if (issue.code === 'custom' && issue.params?.errorMessage) {
+    return issue.params.errorMessage;
   }
   if (issue.code === 'too_big') {
     return issue.origin === 'string'
@@ -75,11 +87,11 @@ export const parseInput = <Schema extends z.ZodType>(
 ): z.output<Schema> => {
   const result = schema.safeParse(input);
   if (!result.success) {
-    throw invalidInput(
+    throw createValidationError(
       Object.fromEntries(
         result.error.issues
           .slice(0, 100)
-          .map(issue => [issue.path.join('.'), problemOf(issue)]),
+          .map(issue => [issue.path.join('.'), getIssueMessage(issue)]),
       ),
     );
   }

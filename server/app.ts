@@ -1,17 +1,17 @@
 import express from 'express';
-import {notFound} from '../domain/refusal';
+import {createNotFoundError} from '../domain/errors';
 import {mountAccount} from './account';
 import {createSessions} from './account/sessions';
-import {createAllowances} from './allowances';
-import type {Core, Handed, Shared} from './core';
+import {createRateLimiter} from './rateLimiter';
+import type {CoreServices, ServerDependencies, Services} from './services';
 import {connectDatabase} from './db/connect';
 import {migrate} from './db/migrate';
 import {mountHome} from './home';
 import {createSearch} from './home/search';
 import {mountHospitals} from './hospitals';
 import {createApi} from './http/api';
-import {answerErrors} from './http/errors';
-import {createFirstReplies} from './http/firstReplies';
+import {createErrorHandler} from './http/errors';
+import {createIdempotencyStore} from './http/idempotency';
 import {serveHealth} from './http/health';
 import {securityHeaders, serveFinishedPage} from './http/pages';
 import {logRequests} from './http/requestLog';
@@ -21,36 +21,36 @@ import {mountPayments} from './payments';
 import {createPrivacy} from './privacy/privacy';
 import {createVault} from './vault';
 
-const mountAreas = (core: Core) => {
+const mountAreas = (core: CoreServices) => {
   const sessions = createSessions(core);
-  const shared: Shared = {
+  const services: Services = {
     ...core,
-    api: createApi(sessions, createFirstReplies(core)),
-    allowances: createAllowances(core),
+    api: createApi(sessions, createIdempotencyStore(core)),
+    rateLimiter: createRateLimiter(core),
     notifier: createNotifier(core),
     privacy: createPrivacy(core),
     search: createSearch(),
   };
 
-  serveHealth(shared);
-  serveFinishedPage(shared);
-  mountHome(shared);
-  const account = mountAccount(shared, sessions);
-  const payments = mountPayments(shared);
-  mountHospitals(shared, account, payments);
+  serveHealth(services);
+  serveFinishedPage(services);
+  mountHome(services);
+  const account = mountAccount(services, sessions);
+  const payments = mountPayments(services);
+  mountHospitals(services, account, payments);
 
-  return {api: shared.api, account};
+  return {api: services.api, account};
 };
 
 /** Builds the server from what it is handed, migrates its database and starts its jobs. */
-export const startServer = async (handed: Handed) => {
-  const {settings, clock, log, upstream} = handed;
+export const startServer = async (dependencies: ServerDependencies) => {
+  const {settings, clock, log, upstream} = dependencies;
   await migrate(settings.databaseUrl);
 
   const db = connectDatabase(settings.databaseUrl, settings.poolSize);
   const jobs = createJobs({db, clock, log});
   const vault = createVault(settings.encryptionKeys, settings.hashKey);
-  const {api, account} = mountAreas({...handed, db, jobs, vault});
+  const {api, account} = mountAreas({...dependencies, db, jobs, vault});
 
   const app = express()
     .set('trust proxy', settings.trustedProxies)
@@ -63,11 +63,11 @@ export const startServer = async (handed: Handed) => {
       next();
     })
     .use(api.router)
-    .use('/partners', upstream.inbox.router)
+    .use('/partners', upstream.webhooks.router)
     .use(() => {
-      throw notFound();
+      throw createNotFoundError();
     })
-    .use(answerErrors(log));
+    .use(createErrorHandler(log));
 
   const stopJobs = await jobs.start(settings.databaseUrl);
 
@@ -75,7 +75,7 @@ export const startServer = async (handed: Handed) => {
     app,
     db,
     account,
-    calls: api.calls,
+    endpoints: api.endpoints,
     async stop() {
       await stopJobs();
       await db.destroy();

@@ -24,38 +24,38 @@ export const createVault = (encryptionKeys: Buffer[], hashKey: Buffer) => {
     throw new Error('The vault needs a key');
   }
 
-  const seal = (plain: string | Buffer): Buffer => {
+  const encrypt = (plain: string | Buffer): Buffer => {
     const nonce = randomBytes(TAG_AT - NONCE_AT);
     const cipher = createCipheriv(CIPHER, current.key, nonce);
     const text = [cipher.update(plain), cipher.final()];
     return Buffer.concat([current.name, nonce, cipher.getAuthTag(), ...text]);
   };
 
-  const openBytes = (sealed: Buffer): Buffer => {
-    const sealer = keys.find(({name}) =>
-      name.equals(sealed.subarray(0, NONCE_AT)),
+  const decryptBytes = (encrypted: Buffer): Buffer => {
+    const matchingKey = keys.find(({name}) =>
+      name.equals(encrypted.subarray(0, NONCE_AT)),
     );
-    if (!sealer) {
+    if (!matchingKey) {
       throw new Error('A value was sealed with a key not in ENCRYPTION_KEYS');
     }
     const decipher = createDecipheriv(
       CIPHER,
-      sealer.key,
-      sealed.subarray(NONCE_AT, TAG_AT),
-    ).setAuthTag(sealed.subarray(TAG_AT, TEXT_AT));
+      matchingKey.key,
+      encrypted.subarray(NONCE_AT, TAG_AT),
+    ).setAuthTag(encrypted.subarray(TAG_AT, TEXT_AT));
     return Buffer.concat([
-      decipher.update(sealed.subarray(TEXT_AT)),
+      decipher.update(encrypted.subarray(TEXT_AT)),
       decipher.final(),
     ]);
   };
 
   return {
-    currentKeyName: current.name,
-    seal,
-    openBytes,
-    open: (sealed: Buffer): string => openBytes(sealed).toString(),
+    currentKeyId: current.name,
+    encrypt,
+    decryptBytes,
+    decrypt: (encrypted: Buffer): string => decryptBytes(encrypted).toString(),
     /** Lets equal values be matched without being readable or guessable. */
-    fingerprint: (purpose: string, value: string): Buffer =>
+    computeHmac: (purpose: string, value: string): Buffer =>
       createHmac('sha256', hashKey).update(`${purpose}:${value}`).digest(),
   };
 };

@@ -6,7 +6,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
-import CrashNotice from './components/CrashNotice';
+import CrashFallback from './components/CrashFallback';
 import type {Api} from './network/api';
 import {ApiContext} from './network/hooks';
 import Navigator from './routes';
@@ -16,19 +16,25 @@ import {ThemeProvider} from './styles/ThemeProvider';
 
 const App = ({api, devices}: {api: Api; devices: Devices}) => {
   const [runtime] = useState(() => createRuntime(api, devices));
-  useEffect(() => runtime.watchPhone(), [runtime]);
+  useEffect(() => runtime.subscribeToDeviceState(), [runtime]);
 
   return (
     <Provider store={runtime.store}>
-      <PersistGate persistor={runtime.persistor} onBeforeLift={runtime.dropLapsedAnswers}>
+      <PersistGate
+        persistor={runtime.persistor}
+        onBeforeLift={runtime.clearExpiredCache}>
         <SafeAreaProvider initialMetrics={devices.safeArea}>
-          <PersistQueryClientProvider client={runtime.queries} persistOptions={runtime.saved}>
+          <PersistQueryClientProvider
+            client={runtime.queryClient}
+            persistOptions={runtime.persistOptions}>
             <ApiContext value={runtime.api}>
               <DevicesContext value={devices}>
                 <I18nextProvider i18n={runtime.i18n}>
                   <ThemeProvider>
                     <GestureHandlerRootView>
-                      <ErrorBoundary FallbackComponent={CrashNotice} onError={devices.hideSplash}>
+                      <ErrorBoundary
+                        FallbackComponent={CrashFallback}
+                        onError={devices.hideSplash}>
                         <Navigator navigation={runtime.navigation} />
                       </ErrorBoundary>
                     </GestureHandlerRootView>

@@ -1,15 +1,18 @@
-import {createNavigationContainerRef, type ParamListBase} from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
 import {createListenerMiddleware} from '@reduxjs/toolkit';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
 import {createI18n} from './language/i18n';
 import type {Api} from './network/api';
-import {createQueryClient, savedAnswers} from './network/queryClient';
+import {createQueryClient, createPersistOptions} from './network/queryClient';
 import {withSession} from './network/sessionApi';
-import {takeDetour} from './routes/detours';
+import {redirectOnAuthError} from './routes/authRedirect';
 import {selectLanguage} from './shared/redux/preferences';
-import {residentForgotten, selectMayShowSaved} from './shared/redux/session';
+import {residentDataCleared, selectCanShowCache} from './shared/redux/session';
 import {createStore, type StoreState} from './shared/redux/store';
 import type {Devices} from './shared/services/devices';
 
@@ -19,14 +22,16 @@ export const createRuntime = (api: Api, devices: Devices) => {
   const store = createStore(devices.storage, listener.middleware);
   const i18n = createI18n(selectLanguage(store.getState()));
   const navigation = createNavigationContainerRef<ParamListBase>();
-  const queries = createQueryClient(error => takeDetour(navigation, error));
-  const saved = savedAnswers(devices.storage);
+  const queryClient = createQueryClient(error =>
+    redirectOnAuthError(navigation, error),
+  );
+  const persistOptions = createPersistOptions(devices.storage);
 
   listener.startListening({
-    actionCreator: residentForgotten,
+    actionCreator: residentDataCleared,
     effect: async () => {
-      queries.clear();
-      await saved.persister.removeClient();
+      queryClient.clear();
+      await persistOptions.persister.removeClient();
     },
   });
 
@@ -35,7 +40,7 @@ export const createRuntime = (api: Api, devices: Devices) => {
     effect: async () => {
       await i18n.changeLanguage(selectLanguage(store.getState()));
       // The server words its answers too.
-      await queries.invalidateQueries();
+      await queryClient.invalidateQueries();
     },
   });
 
@@ -45,18 +50,20 @@ export const createRuntime = (api: Api, devices: Devices) => {
     persistor: persistStore(store),
     i18n,
     navigation,
-    queries,
-    saved,
+    queryClient,
+    persistOptions,
 
-    async dropLapsedAnswers() {
-      if (!selectMayShowSaved(store.getState())) {
-        await saved.persister.removeClient();
+    async clearExpiredCache() {
+      if (!selectCanShowCache(store.getState())) {
+        await persistOptions.persister.removeClient();
       }
     },
 
     /** Tells React Query when the phone is online and the app in front. */
-    watchPhone() {
-      const stopWatching = devices.watchConnection(online => onlineManager.setOnline(online));
+    subscribeToDeviceState() {
+      const stopWatching = devices.watchConnection(online =>
+        onlineManager.setOnline(online),
+      );
       const focus = AppState.addEventListener('change', state =>
         focusManager.setFocused(state === 'active'),
       );

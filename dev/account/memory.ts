@@ -1,18 +1,20 @@
-import type {accountCalls} from '../../domain/account/calls';
+import type {accountEndpoints} from '../../domain/account/endpoints';
 import {maskIdNumber} from '../../domain/account/idNumber';
 import {maskMobile} from '../../domain/account/mobile';
 import * as rules from '../../domain/account/rules';
 import {identityClaim, type IdentityClaim} from '../../domain/account/schemas';
-import {notFound, orNotFound} from '../../domain/refusal';
-import {after, regionalDate, SECOND} from '../../domain/time';
+import {createNotFoundError, requireFound} from '../../domain/errors';
+import {addMilliseconds, toRegionalDate, SECOND} from '../../domain/time';
 import {parseInput} from '../../domain/validation';
 import type {Handlers, Memory, MemoryUser} from '../memory/memory';
 import {SAMPLE_PEOPLE} from '../samples/people';
-import {accountOffice, faceCheckPage} from './office';
+import {accountBackOffice, faceCheckPage} from './backOffice';
 
 const shown = ({idNumber: _, ...user}: MemoryUser) => user;
 
-export const accountInMemory = (memory: Memory): Handlers<typeof accountCalls> => {
+export const createMemoryAccount = (
+  memory: Memory,
+): Handlers<typeof accountEndpoints> => {
   const {clock, users, sessions} = memory;
   const codes: (rules.SentCode & {phone: string; code: string})[] = [];
   const failures: {user: MemoryUser; at: Date}[] = [];
@@ -20,7 +22,7 @@ export const accountInMemory = (memory: Memory): Handlers<typeof accountCalls> =
 
   const userOf = (phone: string) => {
     const user = users.get(phone) ?? {
-      id: memory.newId(),
+      id: memory.generateId(),
       phone,
       idNumber: '',
       idNumberMasked: '',
@@ -31,8 +33,11 @@ export const accountInMemory = (memory: Memory): Handlers<typeof accountCalls> =
   };
 
   const openSession = (user: MemoryUser) => {
-    const token = memory.newId();
-    sessions.set(token, {user, expiresAt: after(clock.now(), rules.SESSION_LIFETIME)});
+    const token = memory.generateId();
+    sessions.set(token, {
+      user,
+      expiresAt: addMilliseconds(clock.now(), rules.SESSION_LIFETIME),
+    });
     return token;
   };
 
@@ -55,21 +60,32 @@ export const accountInMemory = (memory: Memory): Handlers<typeof accountCalls> =
     .filter(person => person.verified)
     .forEach(person => verify(userOf(person.phone), person));
 
-  memory.serve(accountOffice.makeResident, person => {
+  memory.addRoute(accountBackOffice.makeResident, person => {
     const user = verify(userOf(person.phone), person);
     return {...person, token: openSession(user), patientId: user.id};
   });
-  memory.serve(accountOffice.finishFaceCheck, ({idNumber, passed}) =>
-    orNotFound(openChecks.get(idNumber))(passed),
+  memory.addRoute(accountBackOffice.finishFaceCheck, ({idNumber, passed}) =>
+    requireFound(openChecks.get(idNumber))(passed),
   );
 
   return {
     async requestCode({phone}, {language}) {
       const sentAt = clock.now();
-      rules.requireCodeAllowed(codes.filter(sent => sent.phone === phone), '', sentAt);
+      rules.requireCodeAllowed(
+        codes.filter(sent => sent.phone === phone),
+        '',
+        sentAt,
+      );
       const code = Math.random().toFixed(6).slice(2);
       await memory.deliver(phone, rules.codeMessage(code)[language]);
-      codes.unshift({phone, code, sentAt, requester: '', used: false, tries: 0});
+      codes.unshift({
+        phone,
+        code,
+        sentAt,
+        requester: '',
+        used: false,
+        tries: 0,
+      });
       return {resendAfterSeconds: rules.CODE_INTERVAL / SECOND};
     },
 
@@ -89,17 +105,17 @@ export const accountInMemory = (memory: Memory): Handlers<typeof accountCalls> =
       sessions.delete(token);
     },
 
-    me: (_, {user}) => shown(user),
+    getCurrentUser: (_, {user}) => shown(user),
 
     async openCheck(claim, {user, language}) {
       if (user.verification === 'verified') {
         throw rules.alreadyVerified();
       }
-      parseInput(identityClaim(regionalDate(clock.now())), claim);
+      parseInput(identityClaim(toRegionalDate(clock.now())), claim);
       requireUnlocked(user);
-      const {refusing} = await memory.reach('identity');
+      const {shouldReject} = await memory.applyFault('identity');
       const finish = (passed: boolean) => {
-        if (passed && !refusing) {
+        if (passed && !shouldReject) {
           verify(user, claim);
         } else {
           user.verification = 'failed';
@@ -108,21 +124,29 @@ export const accountInMemory = (memory: Memory): Handlers<typeof accountCalls> =
       };
       user.verification = 'pending';
       openChecks.set(claim.idNumber, finish);
-      return {url: memory.addPage(faceCheckPage(maskMobile(user.phone), finish), language)};
+      return {
+        url: memory.addPage(
+          faceCheckPage(maskMobile(user.phone), finish),
+          language,
+        ),
+      };
     },
 
-    checkStatus(_, {user, language}) {
+    getIdentityStatus(_, {user, language}) {
       if (user.verification !== 'failed') {
         return {status: user.verification};
       }
       requireUnlocked(user);
-      return {status: 'failed', reason: rules.CHECK_FAILURES.face_mismatch[language]};
+      return {
+        status: 'failed',
+        reason: rules.CHECK_FAILURES.face_mismatch[language],
+      };
     },
 
-    moves: () => ({items: []}),
+    listAccountMoves: () => ({items: []}),
 
     refuseMove() {
-      throw notFound();
+      throw createNotFoundError();
     },
   };
 };

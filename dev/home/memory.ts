@@ -1,10 +1,12 @@
-import {accessOf} from '../../domain/call';
-import type {homeCalls} from '../../domain/home/calls';
+import {getAccessLevel} from '../../domain/endpoint';
+import type {homeEndpoints} from '../../domain/home/endpoints';
 import {PAGES_ORIGIN, type Handlers, type Memory} from '../memory/memory';
 import {SAMPLE_REGION} from '../samples/region';
 
-export const homeInMemory = (memory: Memory): Handlers<typeof homeCalls> => ({
-  region: (_, {language}) => ({
+export const createMemoryHome = (
+  memory: Memory,
+): Handlers<typeof homeEndpoints> => ({
+  getRegion: (_, {language}) => ({
     ...SAMPLE_REGION,
     name: SAMPLE_REGION.name[language],
     operator: SAMPLE_REGION.operator[language],
@@ -13,6 +15,6 @@ export const homeInMemory = (memory: Memory): Handlers<typeof homeCalls> => ({
   }),
 
   search: async ({q}, {user, language}) => ({
-    items: await memory.search.find(q, accessOf(user), language),
+    items: await memory.search.find(q, getAccessLevel(user), language),
   }),
 });

@@ -1,42 +1,61 @@
-import {birthDateOf} from '../../domain/account/idNumber';
-import type {hospitalCalls} from '../../domain/hospitals/calls';
+import {getBirthDate} from '../../domain/account/idNumber';
+import type {hospitalEndpoints} from '../../domain/hospitals/endpoints';
 import * as rules from '../../domain/hospitals/rules';
 import type {Appointment} from '../../domain/hospitals/schemas';
 import {visitFeeWording} from '../../domain/hospitals/visitFee';
 import type {Language} from '../../domain/language';
-import {orNotFound} from '../../domain/refusal';
-import {after} from '../../domain/time';
-import {bookerOf, NOTICES} from '../../server/hospitals/notices';
+import {requireFound} from '../../domain/errors';
+import {addMilliseconds} from '../../domain/time';
+import {bookerOf, NOTIFICATIONS} from '../../server/hospitals/notices';
 import type {Handlers, Memory, MemoryUser} from '../memory/memory';
 import type {MemoryPayments} from '../payments/memory';
-import {directoryInMemory, shownDepartment, shownHospital, type MemoryClinic} from './directoryMemory';
+import {
+  createMemoryDirectory,
+  shownDepartment,
+  shownHospital,
+  type MemoryClinic,
+} from './directoryMemory';
 import type {MemoryPatient, MemoryPatients} from './patientsMemory';
 import {SAMPLE_HOSPITALS} from './samples';
 
 type Booking = Pick<
   Appointment,
-  'id' | 'status' | 'paymentId' | 'refund' | 'checkInCode' | 'createdAt' | 'holdExpiresAt'
+  | 'id'
+  | 'status'
+  | 'paymentId'
+  | 'refund'
+  | 'checkInCode'
+  | 'createdAt'
+  | 'holdExpiresAt'
 > & {clinic: MemoryClinic; patient: MemoryPatient};
 
-export const hospitalsInMemory = (
+export const createMemoryHospitals = (
   memory: Memory,
   patients: MemoryPatients,
   payments: MemoryPayments,
-): Handlers<typeof hospitalCalls> => {
+): Handlers<typeof hospitalEndpoints> => {
   const {clock} = memory;
-  const directory = directoryInMemory(memory);
+  const directory = createMemoryDirectory(memory);
   const bookings: Booking[] = [];
   const openDays = () => rules.bookingWindow(clock.now(), '07:00');
-  const isActive = ({status, clinic}: Booking) => rules.isActive(status, clinic.date, clock.now());
-  const madeBy = (user: MemoryUser) => bookings.filter(({patient}) => patient.userId === user.id);
-  const find = (user: MemoryUser, id: string) => orNotFound(madeBy(user).find(each => each.id === id));
+  const isActive = ({status, clinic}: Booking) =>
+    rules.isActive(status, clinic.date, clock.now());
+  const madeBy = (user: MemoryUser) =>
+    bookings.filter(({patient}) => patient.userId === user.id);
+  const find = (user: MemoryUser, id: string) =>
+    requireFound(madeBy(user).find(each => each.id === id));
 
   const slotOf = (clinic: MemoryClinic, language: Language) => ({
     ...directory.slotOf(clinic, language),
-    remaining: clinic.capacity - bookings.filter(each => each.clinic === clinic && isActive(each)).length,
+    remaining:
+      clinic.capacity -
+      bookings.filter(each => each.clinic === clinic && isActive(each)).length,
   });
 
-  const shown = ({clinic, ...booking}: Booking, language: Language): Appointment => ({
+  const shown = (
+    {clinic, ...booking}: Booking,
+    language: Language,
+  ): Appointment => ({
     ...booking,
     slotId: clinic.id,
     patientId: booking.patient.id,
@@ -48,41 +67,56 @@ export const hospitalsInMemory = (
     location: clinic.department.location[language],
   });
 
-  memory.beforeEachCall(() => {
+  memory.onBeforeRequest(() => {
     for (const booking of bookings) {
-      if (booking.status === 'pending_payment' && clock.now() >= new Date(booking.holdExpiresAt)) {
+      if (
+        booking.status === 'pending_payment' &&
+        clock.now() >= new Date(booking.holdExpiresAt)
+      ) {
         booking.status = 'expired';
-        memory.notify(NOTICES.expired, bookerOf({id: booking.id, user_id: booking.patient.userId}));
+        memory.notify(
+          NOTIFICATIONS.expired,
+          bookerOf({id: booking.id, user_id: booking.patient.userId}),
+        );
       }
     }
   });
 
-  payments.accept('appointment', ({refId}, user) => {
+  payments.registerPayable('appointment', ({refId}, user) => {
     const booking = find(user, refId);
     const {clinic, patient, status} = booking;
     rules.requirePayable(status, new Date(booking.holdExpiresAt), clock.now());
     return {
-      ...visitFeeWording(clinic.department.hospital.name, patient.name, clinic.date),
+      ...visitFeeWording(
+        clinic.department.hospital.name,
+        patient.name,
+        clinic.date,
+      ),
       amountFen: clinic.feeFen,
       subjectKey: refId,
       payBy: new Date(booking.holdExpiresAt),
-      paid: paymentId => Object.assign(booking, {status: 'booked', paymentId}),
+      onPaid: paymentId =>
+        Object.assign(booking, {status: 'booked', paymentId}),
     };
   });
 
   return {
-    async hospitals(_, {language}) {
-      await memory.reach('hospitals');
-      return {items: SAMPLE_HOSPITALS.map(hospital => shownHospital(hospital, language))};
+    async listHospitals(_, {language}) {
+      await memory.applyFault('hospitals');
+      return {
+        items: SAMPLE_HOSPITALS.map(hospital =>
+          shownHospital(hospital, language),
+        ),
+      };
     },
 
-    departments: ({id}, {language}) => ({
+    listDepartments: ({id}, {language}) => ({
       items: directory.departments
         .filter(({hospital}) => hospital.id === id)
         .map(department => shownDepartment(department, language)),
     }),
 
-    doctors({id}, {language}) {
+    listDoctors({id}, {language}) {
       const {doctors, hospital} = directory.findDepartment(id);
       return {
         items: doctors.map(({code, name, title, specialty}) => ({
@@ -95,7 +129,7 @@ export const hospitalsInMemory = (
       };
     },
 
-    slots({id}, {language}) {
+    listSlots({id}, {language}) {
       const department = directory.findDepartment(id);
       const days = openDays();
       return {
@@ -105,11 +139,14 @@ export const hospitalsInMemory = (
         items: directory
           .clinicsOf(department, days.firstDate)
           .map(clinic => slotOf(clinic, language))
-          .filter(slot => slot.date <= days.lastDate && new Date(slot.endsAt) > clock.now()),
+          .filter(
+            slot =>
+              slot.date <= days.lastDate && new Date(slot.endsAt) > clock.now(),
+          ),
       };
     },
 
-    book({slotId, patientId}, {user, language}) {
+    createAppointment({slotId, patientId}, {user, language}) {
       const now = clock.now();
       const clinic = directory.findClinic(slotId);
       const patient = patients.find(user, patientId);
@@ -120,46 +157,55 @@ export const hospitalsInMemory = (
         now,
         endsAt: new Date(slot.endsAt),
         lastOpenDate: openDays().lastDate,
-        birthDate: birthDateOf(patient.idNumber),
+        birthDate: getBirthDate(patient.idNumber),
         lapsesToday: 0,
         refusalsToday: 0,
         others: bookings
-          .filter(other => other.patient.idNumber === patient.idNumber && isActive(other))
+          .filter(
+            other =>
+              other.patient.idNumber === patient.idNumber && isActive(other),
+          )
           .map(other => ({
             active: true,
             visible: other.patient.userId === user.id,
             sameDepartmentAndDay:
-              other.clinic.department === clinic.department && other.clinic.date === clinic.date,
+              other.clinic.department === clinic.department &&
+              other.clinic.date === clinic.date,
           })),
       });
       if (refusal) {
         throw refusal;
       }
       const booking: Booking = {
-        id: memory.newId(),
+        id: memory.generateId(),
         clinic,
         patient,
         status: clinic.feeFen > 0 ? 'pending_payment' : 'booked',
-        checkInCode: rules.makeCheckInCode(limit => Math.floor(Math.random() * limit)),
+        checkInCode: rules.makeCheckInCode(limit =>
+          Math.floor(Math.random() * limit),
+        ),
         createdAt: now.toISOString(),
-        holdExpiresAt: after(now, rules.HOLD_LIFETIME).toISOString(),
+        holdExpiresAt: addMilliseconds(now, rules.HOLD_LIFETIME).toISOString(),
       };
       bookings.unshift(booking);
       return shown(booking, language);
     },
 
-    appointments: ({when}, {user, language}) => ({
+    listAppointments: ({when}, {user, language}) => ({
       items: madeBy(user)
         .filter(booking => !when || isActive(booking) === (when === 'upcoming'))
         .map(booking => shown(booking, language)),
     }),
 
-    appointment: ({id}, {user, language}) => shown(find(user, id), language),
+    getAppointment: ({id}, {user, language}) => shown(find(user, id), language),
 
-    cancel({id}, {user, language}) {
+    cancelAppointment({id}, {user, language}) {
       const booking = find(user, id);
       if (rules.canCancel(booking.status, booking.clinic.date, clock.now())) {
-        Object.assign(booking, {status: 'cancelled', refund: booking.paymentId && 'refunded'});
+        Object.assign(booking, {
+          status: 'cancelled',
+          refund: booking.paymentId && 'refunded',
+        });
         payments.release(({refId}) => refId === id);
       } else if (booking.status === 'booked') {
         throw rules.tooLateToCancel();

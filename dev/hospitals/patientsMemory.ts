@@ -1,17 +1,21 @@
 import {maskIdNumber} from '../../domain/account/idNumber';
-import type {patientCalls} from '../../domain/hospitals/calls';
-import {patientIsSelf, patientMismatch, requireRoomForPatient} from '../../domain/hospitals/patients';
+import type {patientEndpoints} from '../../domain/hospitals/endpoints';
+import {
+  patientIsSelf,
+  patientMismatch,
+  requireRoomForPatient,
+} from '../../domain/hospitals/patients';
 import type {Patient} from '../../domain/hospitals/schemas';
-import {notFound, orNotFound} from '../../domain/refusal';
+import {createNotFoundError, requireFound} from '../../domain/errors';
 import type {Handlers, Memory, MemoryUser} from '../memory/memory';
 
 export type MemoryPatient = Patient & {idNumber: string};
 
 const noSuchCarer = () => {
-  throw notFound();
+  throw createNotFoundError();
 };
 
-export const patientsInMemory = (memory: Memory) => {
+export const createMemoryPatients = (memory: Memory) => {
   let saved: MemoryPatient[] = [];
 
   const patientsOf = (user: MemoryUser): MemoryPatient[] => [
@@ -19,17 +23,19 @@ export const patientsInMemory = (memory: Memory) => {
     ...saved.filter(({userId}) => userId === user.id),
   ];
   const find = (user: MemoryUser, id: string) =>
-    orNotFound(patientsOf(user).find(patient => patient.id === id));
+    requireFound(patientsOf(user).find(patient => patient.id === id));
 
-  const handlers: Handlers<typeof patientCalls> = {
-    list: (_, {user}) => ({items: patientsOf(user)}),
+  const handlers: Handlers<typeof patientEndpoints> = {
+    listPatients: (_, {user}) => ({items: patientsOf(user)}),
 
-    async add(request, {user}) {
-      const known = patientsOf(user).find(({idNumber}) => idNumber === request.idNumber);
+    async addPatient(request, {user}) {
+      const known = patientsOf(user).find(
+        ({idNumber}) => idNumber === request.idNumber,
+      );
       if (known?.relation === 'self') {
         throw patientIsSelf();
       }
-      if ((await memory.reach('identity')).refusing) {
+      if ((await memory.applyFault('identity')).shouldReject) {
         throw patientMismatch();
       }
       if (known) {
@@ -37,19 +43,24 @@ export const patientsInMemory = (memory: Memory) => {
       }
       requireRoomForPatient(patientsOf(user).length - 1);
       const idNumberMasked = maskIdNumber(request.idNumber);
-      const patient = {...request, id: memory.newId(), userId: user.id, idNumberMasked};
+      const patient = {
+        ...request,
+        id: memory.generateId(),
+        userId: user.id,
+        idNumberMasked,
+      };
       saved.push(patient);
       return patient;
     },
 
-    remove({id}, {user}) {
+    removePatient({id}, {user}) {
       if (find(user, id).relation === 'self') {
         throw patientIsSelf();
       }
       saved = saved.filter(patient => patient.id !== id);
     },
 
-    carers: () => ({items: []}),
+    listCarers: () => ({items: []}),
     blockCarer: noSuchCarer,
     allowCarer: noSuchCarer,
   };
@@ -57,4 +68,4 @@ export const patientsInMemory = (memory: Memory) => {
   return {handlers, find};
 };
 
-export type MemoryPatients = ReturnType<typeof patientsInMemory>;
+export type MemoryPatients = ReturnType<typeof createMemoryPatients>;

@@ -17,7 +17,10 @@ export const createMemoryBackend = () => {
       page && (
         <Page>
           {[page.heading, ...page.lines].map((line, index) => (
-            <AppText key={line.en} kind={index ? 'body' : 'heading'} align="center">
+            <AppText
+              key={line.en}
+              kind={index ? 'body' : 'heading'}
+              align="center">
               {line[page.language]}
             </AppText>
           ))}
@@ -27,7 +30,7 @@ export const createMemoryBackend = () => {
               kind={index ? 'secondary' : 'primary'}
               label={label[page.language]}
               onPress={() => {
-                memory.catchUp();
+                memory.runDueTasks();
                 choose();
                 onMessage('finished');
               }}
@@ -38,5 +41,9 @@ export const createMemoryBackend = () => {
     );
   };
 
-  return {api: createMemoryApi(memory), office: memory.office, WebView};
+  return {
+    api: createMemoryApi(memory),
+    callBackOffice: memory.callBackOffice,
+    WebView,
+  };
 };

@@ -1,78 +1,96 @@
 import type {z} from 'zod';
 import type {User} from '../../domain/account/schemas';
-import type {CallGroup} from '../../domain/call';
+import type {EndpointGroup} from '../../domain/endpoint';
 import type {Language} from '../../domain/language';
-import {orNotFound} from '../../domain/refusal';
+import {requireFound} from '../../domain/errors';
 import {parseInput} from '../../domain/validation';
 import {createSearch} from '../../server/home/search';
-import type {Addressee, Notice} from '../../server/notifications/notifier';
-import type {CallOptions} from '../../src/network/api';
-import type {Office, OfficeCall, ServeOffice} from '../office/call';
-import {createControls} from '../office/controls';
-import type {StandInPage} from '../office/partnerPage';
+import type {
+  Recipient,
+  NotificationTemplate,
+} from '../../server/notifications/notifier';
+import type {RequestOptions} from '../../src/network/api';
+import type {
+  BackOfficeClient,
+  BackOfficeEndpoint,
+  AddBackOfficeRoute,
+} from '../backOffice/endpoint';
+import {createControls} from '../backOffice/controls';
+import type {FakePartnerPage} from '../backOffice/partnerPage';
 
 export const PAGES_ORIGIN = 'https://pages.invalid';
 
 export type MemoryUser = User & {idNumber: string};
 
-export type MemoryCaller = CallOptions & {language: Language; user: MemoryUser};
-
-export type Handlers<Group extends CallGroup> = {
-  [Name in keyof Group]: (
-    input: z.output<Group[Name]['input']>,
-    caller: Group[Name]['access'] extends 'guest'
-      ? Omit<MemoryCaller, 'user'> & {user?: MemoryUser}
-      : MemoryCaller,
-  ) => z.output<Group[Name]['output']> | Promise<z.output<Group[Name]['output']>>;
+export type MemoryRequestContext = RequestOptions & {
+  language: Language;
+  user: MemoryUser;
 };
 
-const newId = () =>
+export type Handlers<Group extends EndpointGroup> = {
+  [Name in keyof Group]: (
+    input: z.output<Group[Name]['input']>,
+    context: Group[Name]['access'] extends 'guest'
+      ? Omit<MemoryRequestContext, 'user'> & {user?: MemoryUser}
+      : MemoryRequestContext,
+  ) =>
+    z.output<Group[Name]['output']> | Promise<z.output<Group[Name]['output']>>;
+};
+
+const generateId = () =>
   'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
     Math.floor(Math.random() * 16).toString(16),
   );
 
 /** What the areas of the in-memory Api share. */
 export const createMemory = () => {
-  const controls = new Map<OfficeCall, (input: unknown) => unknown>();
-  const pages = new Map<string, StandInPage & {language: Language}>();
-  const dueWork: (() => void)[] = [];
-  const notices: (Notice & Addressee & {id: string; read: boolean; createdAt: string})[] = [];
-  const catchUp = () => dueWork.forEach(work => work());
+  const controls = new Map<BackOfficeEndpoint, (input: unknown) => unknown>();
+  const pages = new Map<string, FakePartnerPage & {language: Language}>();
+  const dueTasks: (() => void)[] = [];
+  const notifications: (NotificationTemplate &
+    Recipient & {id: string; read: boolean; createdAt: string})[] = [];
+  const runDueTasks = () => dueTasks.forEach(work => work());
 
-  const serve: ServeOffice = (call, handle) => {
-    controls.set(call, input => handle(parseInput(call.input, input)));
+  const addRoute: AddBackOfficeRoute = (endpoint, handle) => {
+    controls.set(endpoint, input => handle(parseInput(endpoint.input, input)));
   };
 
-  const office: Office = async (call, input) => {
-    catchUp();
-    return (await orNotFound(controls.get(call))(input)) as never;
+  const callBackOffice: BackOfficeClient = async (endpoint, input) => {
+    runDueTasks();
+    return (await requireFound(controls.get(endpoint))(input)) as never;
   };
 
-  const shared = createControls(serve);
+  const shared = createControls(addRoute);
   return {
     ...shared,
     users: new Map<string, MemoryUser>(),
     sessions: new Map<string, {user: MemoryUser; expiresAt: Date}>(),
     search: createSearch(),
     pages,
-    notices,
-    newId,
-    serve,
-    office,
-    catchUp,
+    notifications,
+    generateId,
+    addRoute,
+    callBackOffice,
+    runDueTasks,
 
     /** Nothing runs in the background, so what has fallen due is done just before it could be seen. */
-    beforeEachCall(work: () => void) {
-      dueWork.push(work);
+    onBeforeRequest(work: () => void) {
+      dueTasks.push(work);
     },
 
-    notify(notice: Notice, to: Addressee) {
+    notify(notice: NotificationTemplate, to: Recipient) {
       const createdAt = shared.clock.now().toISOString();
-      notices.unshift({...notice, ...to, id: newId(), read: false, createdAt});
+      notifications.unshift({
+        ...notice,
+        ...to,
+        id: generateId(),
+        read: false,
+        createdAt,
+      });
     },
 
-    addPage(page: StandInPage, language: Language) {
-      const url = `${PAGES_ORIGIN}/${newId()}`;
+    addPage(page: FakePartnerPage, language: Language) {
+      const url = `${PAGES_ORIGIN}/${generateId()}`;
       pages.set(url, {...page, language});
       return url;
     },

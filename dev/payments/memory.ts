@@ -1,35 +1,53 @@
 import type {Language} from '../../domain/language';
-import type {paymentCalls} from '../../domain/payments/calls';
-import {PAYMENT_LIFETIME, paymentInProgress, receiptNumber} from '../../domain/payments/rules';
-import type {Payment, PaymentPurpose, PaymentRequest} from '../../domain/payments/schemas';
-import {orNotFound} from '../../domain/refusal';
-import {after} from '../../domain/time';
+import type {paymentEndpoints} from '../../domain/payments/endpoints';
+import {
+  PAYMENT_LIFETIME,
+  paymentInProgress,
+  receiptNumber,
+} from '../../domain/payments/rules';
+import type {
+  Payment,
+  PaymentPurpose,
+  PaymentRequest,
+} from '../../domain/payments/schemas';
+import {requireFound} from '../../domain/errors';
+import {addMilliseconds} from '../../domain/time';
 import type {Quote} from '../../server/payments/payable';
 import type {Handlers, Memory, MemoryUser} from '../memory/memory';
-import {bankOffice, cashierPage} from './office';
+import {bankBackOffice, cashierPage} from './backOffice';
 
-interface MemoryQuote extends Omit<Quote, 'opened'> {
-  paid(paymentId: string): void;
+interface MemoryQuote extends Omit<Quote, 'onCreated'> {
+  onPaid(paymentId: string): void;
 }
 
-type Quoter = (request: PaymentRequest, user: MemoryUser) => MemoryQuote | Promise<MemoryQuote>;
+type Quoter = (
+  request: PaymentRequest,
+  user: MemoryUser,
+) => MemoryQuote | Promise<MemoryQuote>;
 
 type Entry = Omit<Payment, 'title' | 'detail'> & {quote: MemoryQuote};
 
-const shown = ({quote, sheetUrl, ...payment}: Entry, language: Language): Payment => ({
+const shown = (
+  {quote, sheetUrl, ...payment}: Entry,
+  language: Language,
+): Payment => ({
   ...payment,
   title: quote.title[language],
   detail: quote.detail[language],
   sheetUrl: payment.status === 'created' ? sheetUrl : undefined,
 });
 
-export const paymentsInMemory = (memory: Memory) => {
+export const createMemoryPayments = (memory: Memory) => {
   const quoters = new Map<PaymentPurpose, Quoter>();
   const entries: Entry[] = [];
   const now = () => memory.clock.now().toISOString();
   const inProgress = () => entries.filter(entry => entry.status === 'created');
   const find = (id: string, user?: MemoryUser) =>
-    orNotFound(entries.find(entry => entry.id === id && (!user || entry.userId === user.id)));
+    requireFound(
+      entries.find(
+        entry => entry.id === id && (!user || entry.userId === user.id),
+      ),
+    );
 
   const chargeOf = ({paidAt, refundedAt, amountFen}: Entry) => ({
     chargedFen: paidAt ? amountFen : 0,
@@ -41,25 +59,34 @@ export const paymentsInMemory = (memory: Memory) => {
       entry.status = outcome;
       if (outcome === 'paid') {
         entry.paidAt = now();
-        entry.quote.paid(entry.id);
+        entry.quote.onPaid(entry.id);
       }
     }
     return chargeOf(entry);
   };
 
-  memory.beforeEachCall(() =>
+  memory.onBeforeRequest(() =>
     inProgress()
       .filter(entry => entry.expiresAt <= now())
       .forEach(entry => (entry.status = 'closed')),
   );
-  memory.serve(bankOffice.charge, ({paymentId, outcome}) => charge(find(paymentId), outcome));
-  memory.serve(bankOffice.charged, ({paymentId}) => chargeOf(find(paymentId)));
+  memory.addRoute(bankBackOffice.charge, ({paymentId, outcome}) =>
+    charge(find(paymentId), outcome),
+  );
+  memory.addRoute(bankBackOffice.charged, ({paymentId}) =>
+    chargeOf(find(paymentId)),
+  );
 
-  const handlers: Handlers<typeof paymentCalls> = {
-    async open(request, {user, language}) {
-      const quote = await orNotFound(quoters.get(request.purpose))(request, user);
-      const {refusing} = await memory.reach('bank');
-      const earlier = inProgress().find(entry => entry.quote.subjectKey === quote.subjectKey);
+  const handlers: Handlers<typeof paymentEndpoints> = {
+    async createPayment(request, {user, language}) {
+      const quote = await requireFound(quoters.get(request.purpose))(
+        request,
+        user,
+      );
+      const {shouldReject} = await memory.applyFault('bank');
+      const earlier = inProgress().find(
+        entry => entry.quote.subjectKey === quote.subjectKey,
+      );
       if (earlier) {
         if (earlier.userId !== user.id) {
           throw paymentInProgress();
@@ -72,23 +99,28 @@ export const paymentsInMemory = (memory: Memory) => {
       const entry: Entry = {
         ...request,
         quote,
-        id: memory.newId(),
+        id: memory.generateId(),
         userId: user.id,
         receiptNo: receiptNumber(memory.clock.now(), entries.length + 1),
         amountFen: quote.amountFen,
-        status: refusing ? 'failed' : 'created',
+        status: shouldReject ? 'failed' : 'created',
         refundPending: false,
         createdAt: now(),
-        expiresAt: (quote.payBy ?? after(memory.clock.now(), PAYMENT_LIFETIME)).toISOString(),
-        sheetUrl: memory.addPage(cashierPage(quote.amountFen, outcome => charge(entry, outcome)), language),
+        expiresAt: (
+          quote.payBy ?? addMilliseconds(memory.clock.now(), PAYMENT_LIFETIME)
+        ).toISOString(),
+        sheetUrl: memory.addPage(
+          cashierPage(quote.amountFen, outcome => charge(entry, outcome)),
+          language,
+        ),
       };
       entries.unshift(entry);
       return shown(entry, language);
     },
 
-    payment: ({id}, {user, language}) => shown(find(id, user), language),
+    getPayment: ({id}, {user, language}) => shown(find(id, user), language),
 
-    history: ({purpose, status}, {user, language}) => ({
+    listPayments: ({purpose, status}, {user, language}) => ({
       items: entries
         .filter(entry => entry.userId === user.id)
         .filter(entry => entry.purpose === (purpose ?? entry.purpose))
@@ -96,7 +128,7 @@ export const paymentsInMemory = (memory: Memory) => {
         .map(entry => shown(entry, language)),
     }),
 
-    close({id}, {user, language}) {
+    closePayment({id}, {user, language}) {
       const entry = find(id, user);
       entry.status = entry.status === 'created' ? 'closed' : entry.status;
       return shown(entry, language);
@@ -106,7 +138,7 @@ export const paymentsInMemory = (memory: Memory) => {
   return {
     handlers,
 
-    accept(purpose: PaymentPurpose, quoter: Quoter) {
+    registerPayable(purpose: PaymentPurpose, quoter: Quoter) {
       quoters.set(purpose, quoter);
     },
 
@@ -123,4 +155,4 @@ export const paymentsInMemory = (memory: Memory) => {
   };
 };
 
-export type MemoryPayments = ReturnType<typeof paymentsInMemory>;
+export type MemoryPayments = ReturnType<typeof createMemoryPayments>;

@@ -1,18 +1,29 @@
-import {QueryClient, QueryClientProvider, useMutationState} from '@tanstack/react-query';
+import {
+  QueryClient,
+  QueryClientProvider,
+  useMutationState,
+} from '@tanstack/react-query';
 import {useWindowDimensions} from 'react-native';
-import type {Office} from '../office/call';
-import {ClockPanel, FaultsPanel, InboxPanel, LoginsPanel} from './controlPanels';
-import {OfficeContext} from './officeHooks';
+import type {BackOfficeClient} from '../backOffice/endpoint';
+import {
+  ClockPanel,
+  FaultsPanel,
+  InboxPanel,
+  LoginsPanel,
+} from './controlPanels';
+import {BackOfficeContext} from './backOfficeHooks';
 
 const queries = new QueryClient({defaultOptions: {queries: {retry: false}}});
 
 const LastFailure = () => (
-  <p role="alert">{useMutationState({select: ({state}) => state.error?.message}).at(-1)}</p>
+  <p role="alert">
+    {useMutationState({select: ({state}) => state.error?.message}).at(-1)}
+  </p>
 );
 
-const BackOffice = ({office}: {office: Office}) =>
+const BackOffice = ({callBackOffice}: {callBackOffice: BackOfficeClient}) =>
   useWindowDimensions().width >= 800 && (
-    <OfficeContext value={office}>
+    <BackOfficeContext value={callBackOffice}>
       <QueryClientProvider client={queries}>
         <aside lang="en" className="back-office">
           <h1>Back office</h1>
@@ -25,7 +36,7 @@ const BackOffice = ({office}: {office: Office}) =>
           </div>
         </aside>
       </QueryClientProvider>
-    </OfficeContext>
+    </BackOfficeContext>
   );
 
 export default BackOffice;

@@ -1,7 +1,7 @@
 import {formatDate} from '../../domain/dateFormats';
-import {controlCalls, MODES, SYSTEMS} from '../office/controls';
+import {controlEndpoints, MODES, SYSTEMS} from '../backOffice/controls';
 import {SAMPLE_PEOPLE} from '../samples/people';
-import {useOfficeAction, useOfficeValue} from './officeHooks';
+import {useBackOfficeMutation, useBackOfficeQuery} from './backOfficeHooks';
 
 export const LoginsPanel = () => (
   <section>
@@ -16,12 +16,15 @@ export const LoginsPanel = () => (
         </li>
       ))}
     </ul>
-    <small>Any other mobile number works too. Its code arrives in the inbox.</small>
+    <small>
+      Any other mobile number works too. Its code arrives in the inbox.
+    </small>
   </section>
 );
 
 export const InboxPanel = () => {
-  const messages = useOfficeValue(controlCalls.messages, {})?.items ?? [];
+  const messages =
+    useBackOfficeQuery(controlEndpoints.messages, {})?.items ?? [];
   return (
     <section>
       <h2>SMS and mail inbox</h2>
@@ -41,8 +44,8 @@ export const InboxPanel = () => {
 const STEPS = {'+1 min': 60, '+15 min': 900, '+1 hour': 3600, '+1 day': 86_400};
 
 export const ClockPanel = () => {
-  const clock = useOfficeValue(controlCalls.clock, {});
-  const setClock = useOfficeAction(controlCalls.setClock);
+  const clock = useBackOfficeQuery(controlEndpoints.clock, {});
+  const setClock = useBackOfficeMutation(controlEndpoints.setClock);
   return (
     <section>
       <h2>Clock</h2>
@@ -53,15 +56,17 @@ export const ClockPanel = () => {
             {label}
           </button>
         ))}
-        <button onClick={() => setClock({now: new Date().toISOString()})}>Now</button>
+        <button onClick={() => setClock({now: new Date().toISOString()})}>
+          Now
+        </button>
       </div>
     </section>
   );
 };
 
 export const FaultsPanel = () => {
-  const faults = useOfficeValue(controlCalls.faults, {});
-  const setFault = useOfficeAction(controlCalls.setFault);
+  const faults = useBackOfficeQuery(controlEndpoints.faults, {});
+  const setFault = useBackOfficeMutation(controlEndpoints.setFault);
   return (
     <section>
       <h2>Faults</h2>

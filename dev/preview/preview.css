@@ -6,7 +6,9 @@
 body {
   margin: 0;
   background: #d3dce2;
-  font: 14px/1.4 system-ui, sans-serif;
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
 }
 
 .preview {
@@ -27,19 +29,72 @@ body {
   padding: 24px 24px 24px 0;
   color: #2b2b2b;
 
-  h1 { margin: 0 0 12px; font-size: 18px; }
-  h2 { margin: 0 0 8px; font-size: 15px; }
-  .panels { columns: 340px; column-gap: 12px; }
-  section { break-inside: avoid; margin-bottom: 12px; padding: 14px; border-radius: 10px; background: #fff; }
-  ul { max-height: 280px; margin: 0; padding: 0; overflow: auto; list-style: none; }
-  li { padding: 6px 0; border-top: 1px solid #e4eaee; overflow-wrap: anywhere; }
-  small { display: block; color: #5f5f5f; }
-  .controls { display: flex; flex-wrap: wrap; align-items: center; gap: 6px; margin-top: 6px; }
-  .controls > span { flex: 1; }
-  button, input, select { padding: 4px 10px; border: 1px solid #9aa8b0; border-radius: 6px; background: #fff; color: inherit; font: inherit; }
-  button { cursor: pointer; }
-  button[aria-pressed='true'] { border-color: #07726f; background: #07726f; color: #fff; }
-  [role='alert'] { color: #b3261e; }
+  h1 {
+    margin: 0 0 12px;
+    font-size: 18px;
+  }
+  h2 {
+    margin: 0 0 8px;
+    font-size: 15px;
+  }
+  .panels {
+    columns: 340px;
+    column-gap: 12px;
+  }
+  section {
+    break-inside: avoid;
+    margin-bottom: 12px;
+    padding: 14px;
+    border-radius: 10px;
+    background: #fff;
+  }
+  ul {
+    max-height: 280px;
+    margin: 0;
+    padding: 0;
+    overflow: auto;
+    list-style: none;
+  }
+  li {
+    padding: 6px 0;
+    border-top: 1px solid #e4eaee;
+    overflow-wrap: anywhere;
+  }
+  small {
+    display: block;
+    color: #5f5f5f;
+  }
+  .controls {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 6px;
+    margin-top: 6px;
+  }
+  .controls > span {
+    flex: 1;
+  }
+  button,
+  input,
+  select {
+    padding: 4px 10px;
+    border: 1px solid #9aa8b0;
+    border-radius: 6px;
+    background: #fff;
+    color: inherit;
+    font: inherit;
+  }
+  button {
+    cursor: pointer;
+  }
+  button[aria-pressed='true'] {
+    border-color: #07726f;
+    background: #07726f;
+    color: #fff;
+  }
+  [role='alert'] {
+    color: #b3261e;
+  }
 }
 
 @media (width >= 800px) {
@@ -53,7 +108,9 @@ body {
     border-radius: 24px;
   }
 
-  .phone { box-shadow: 0 8px 32px rgb(16 40 52 / 25%); }
+  .phone {
+    box-shadow: 0 8px 32px rgb(16 40 52 / 25%);
+  }
 
   body > div:not(.preview):has([aria-modal]) {
     position: fixed;

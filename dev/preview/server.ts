@@ -7,7 +7,16 @@ interface Backend {
 }
 
 // `.web.*` comes first for the libraries' own browser files. The app has none.
-const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
 const moduleTypes = {'.js': 'jsx'} as const;
 
 const forwarding = (prefix: string, target: string) => ({
@@ -15,7 +24,10 @@ const forwarding = (prefix: string, target: string) => ({
 });
 
 /** The page talks to the given backend, and without one runs on the in-memory Api. */
-export const previewConfig = (entry: 'online' | 'offline', backend?: Backend): InlineConfig => ({
+export const previewConfig = (
+  entry: 'online' | 'offline',
+  backend?: Backend,
+): InlineConfig => ({
   configFile: false,
   root: path.join(__dirname, entry),
   cacheDir: path.join(__dirname, '../../node_modules/.vite', entry),
@@ -38,7 +50,9 @@ export const previewConfig = (entry: 'online' | 'offline', backend?: Backend): I
 
 export const startPreview = async (backend?: Backend) => {
   const {createServer} = await import('vite');
-  const server = await createServer(previewConfig(backend ? 'online' : 'offline', backend));
+  const server = await createServer(
+    previewConfig(backend ? 'online' : 'offline', backend),
+  );
   await server.listen();
   return {url: server.resolvedUrls?.local[0]};
 };

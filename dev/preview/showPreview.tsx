@@ -2,13 +2,17 @@ import {createRoot} from 'react-dom/client';
 import App from '../../src/App';
 import type {Api} from '../../src/network/api';
 import type {Devices} from '../../src/shared/services/devices';
-import type {Office} from '../office/call';
+import type {BackOfficeClient} from '../backOffice/endpoint';
 import BackOffice from './BackOffice';
 import {browserDevices} from './devices';
 import './preview.css';
 
 /** The app at phone size, beside the back office. */
-export const showPreview = (api: Api, office: Office, devices?: Partial<Devices>) => {
+export const showPreview = (
+  api: Api,
+  callBackOffice: BackOfficeClient,
+  devices?: Partial<Devices>,
+) => {
   const root = document.body.appendChild(document.createElement('div'));
   root.className = 'preview';
   createRoot(root).render(
@@ -16,7 +20,7 @@ export const showPreview = (api: Api, office: Office, devices?: Partial<Devices>
       <div className="phone">
         <App api={api} devices={{...browserDevices, ...devices}} />
       </div>
-      <BackOffice office={office} />
+      <BackOffice callBackOffice={callBackOffice} />
     </>,
   );
 };

@@ -1,7 +1,7 @@
 /* eslint-disable no-bitwise */
 
 /** The same seed always gives the same draws, so samples stay put between runs. */
-export const seededRandom = (seed: string) => {
+export const createSeededRandom = (seed: string) => {
   let state = 0;
   const next = () => {
     state = (state + 0x9e3779b9) | 0;
@@ -12,12 +12,13 @@ export const seededRandom = (seed: string) => {
     state = (next() * 2 ** 32) ^ character.charCodeAt(0);
   }
 
-  const between = (least: number, most: number) =>
-    least + Math.floor(next() * (most - least + 1));
+  const between = (min: number, max: number) =>
+    min + Math.floor(next() * (max - min + 1));
 
   return {
     between,
     chance: (probability: number) => next() < probability,
-    pick: <Item>(items: readonly Item[]) => items[between(0, items.length - 1)] as Item,
+    pick: <Item>(items: readonly Item[]) =>
+      items[between(0, items.length - 1)] as Item,
   };
 };

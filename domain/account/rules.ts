@@ -1,13 +1,13 @@
-import type {Wording} from '../language';
-import {Refusal, tooManyTries} from '../refusal';
+import type {LocalizedText} from '../language';
+import {AppError, createRateLimitError} from '../errors';
 import {
-  after,
+  addMilliseconds,
   DAY,
   endOfRegionalDay,
   HOUR,
   MINUTE,
-  regionalDate,
-  secondsUntil,
+  toRegionalDate,
+  getSecondsUntil,
   startOfRegionalDay,
 } from '../time';
 
@@ -25,7 +25,7 @@ const UNUSED_CODES_PER_REQUESTER = 10;
 const UNUSED_CODES_IN_ALL = 30;
 const FAILURES_BEFORE_LOCK = 3;
 
-export const codeMessage = (code: string): Wording => ({
+export const codeMessage = (code: string): LocalizedText => ({
   en: `Your sign-in code is ${code}. It lasts 5 minutes. Never tell it to anyone.`,
   zh: `登录验证码 ${code}，5 分钟内有效，请勿告诉任何人。`,
 });
@@ -44,15 +44,15 @@ export const requireCodeAllowed = (
   now: Date,
 ): void => {
   const justSent = earlier.find(
-    ({sentAt}) => now < after(sentAt, CODE_INTERVAL),
+    ({sentAt}) => now < addMilliseconds(sentAt, CODE_INTERVAL),
   );
   if (justSent) {
-    throw tooManyTries(
+    throw createRateLimitError(
       {
         en: 'A code was just sent. You can ask for one a minute.',
         zh: '验证码已发送，每分钟只能获取一次。',
       },
-      secondsUntil(after(justSent.sentAt, CODE_INTERVAL), now),
+      getSecondsUntil(addMilliseconds(justSent.sentAt, CODE_INTERVAL), now),
     );
   }
   const unused = earlier.filter(
@@ -63,18 +63,18 @@ export const requireCodeAllowed = (
     unused.length >= UNUSED_CODES_IN_ALL ||
     theirs.length >= UNUSED_CODES_PER_REQUESTER
   ) {
-    throw tooManyTries(
+    throw createRateLimitError(
       {
         en: 'Too many codes went unused today. Please try again tomorrow.',
         zh: '今天未使用的验证码过多，请明天再试。',
       },
-      secondsUntil(endOfRegionalDay(now), now),
+      getSecondsUntil(endOfRegionalDay(now), now),
     );
   }
 };
 
-const codeRefusal = (code: string, reason: Wording) =>
-  new Refusal(400, code, reason, {fields: {code: reason}});
+const codeRefusal = (code: string, reason: LocalizedText) =>
+  new AppError(400, code, reason, {fields: {code: reason}});
 
 export const codeExpired = () =>
   codeRefusal('code_expired', {
@@ -88,16 +88,19 @@ export const requireCodeAccepted = (
   matches: boolean,
   now: Date,
 ): void => {
-  if (sent.used || now >= after(sent.sentAt, CODE_LIFETIME)) {
+  if (sent.used || now >= addMilliseconds(sent.sentAt, CODE_LIFETIME)) {
     throw codeExpired();
   }
   if (sent.tries > CODE_TRIES) {
-    throw tooManyTries(
+    throw createRateLimitError(
       {
         en: `A code allows ${CODE_TRIES} tries. Ask for a new one.`,
         zh: `每个验证码最多可试 ${CODE_TRIES} 次，请重新获取。`,
       },
-      Math.max(1, secondsUntil(after(sent.sentAt, CODE_INTERVAL), now)),
+      Math.max(
+        1,
+        getSecondsUntil(addMilliseconds(sent.sentAt, CODE_INTERVAL), now),
+      ),
     );
   }
   if (!matches) {
@@ -112,11 +115,11 @@ export const requireCodeAccepted = (
 export const requireUnlocked = (failures: Date[], now: Date): void => {
   const latest = new Date(Math.max(0, ...failures.map(Number)));
   const thatDay = failures.filter(
-    failure => regionalDate(failure) === regionalDate(latest),
+    failure => toRegionalDate(failure) === toRegionalDate(latest),
   );
-  const unlockAt = after(latest, DAY);
+  const unlockAt = addMilliseconds(latest, DAY);
   if (thatDay.length >= FAILURES_BEFORE_LOCK && now < unlockAt) {
-    throw new Refusal(
+    throw new AppError(
       423,
       'verification_locked',
       {
@@ -129,7 +132,7 @@ export const requireUnlocked = (failures: Date[], now: Date): void => {
 };
 
 export const alreadyVerified = () =>
-  new Refusal(409, 'already_verified', {
+  new AppError(409, 'already_verified', {
     en: 'This account is already verified.',
     zh: '该账号已完成实名认证。',
   });
@@ -147,5 +150,5 @@ export const CHECK_FAILURES = {
     en: 'This ID number belongs to an account whose owner refused to move it.',
     zh: '该身份证号已绑定其他账号，且对方拒绝了换绑。',
   },
-} satisfies Record<string, Wording>;
+} satisfies Record<string, LocalizedText>;
 export type CheckFailure = keyof typeof CHECK_FAILURES;

@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {rowId} from '../call';
+import {rowId} from '../endpoint';
 import {instant, type LocalDate} from '../time';
-import {compact, typedField} from '../validation';
+import {normalizeCode, createFieldSchema} from '../validation';
 import {idNumberField} from './idNumber';
 import {mobileField} from './mobile';
 import {personNameField} from './personName';
@@ -20,11 +20,11 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
-export const codeField = typedField<string>(typed => {
-  const value = compact(typed);
+export const codeField = createFieldSchema<string>(rawText => {
+  const value = normalizeCode(rawText);
   return /^\d{6}$/.test(value)
     ? {value}
-    : {problem: {en: 'The code has 6 digits.', zh: '验证码为 6 位数字。'}};
+    : {errorMessage: {en: 'The code has 6 digits.', zh: '验证码为 6 位数字。'}};
 });
 
 export const signInRequest = z.object({phone: mobileField, code: codeField});

@@ -1,5 +1,5 @@
-import {birthDateOf} from '../account/idNumber';
-import {Refusal} from '../refusal';
+import {getBirthDate} from '../account/idNumber';
+import {AppError} from '../errors';
 import type {LocalDate} from '../time';
 
 export const MAX_SAVED_PATIENTS = 8;
@@ -10,11 +10,11 @@ export const ageOn = (birthDate: LocalDate, date: LocalDate): number =>
   Number(date.slice(5) < birthDate.slice(5));
 
 export const needsGuardian = (idNumber: string, today: LocalDate): boolean =>
-  ageOn(birthDateOf(idNumber), today) < 14;
+  ageOn(getBirthDate(idNumber), today) < 14;
 
 export const requireRoomForPatient = (saved: number): void => {
   if (saved >= MAX_SAVED_PATIENTS) {
-    throw new Refusal(422, 'patient_limit', {
+    throw new AppError(422, 'patient_limit', {
       en: `You can save ${MAX_SAVED_PATIENTS} patients. Remove one first.`,
       zh: `最多保存 ${MAX_SAVED_PATIENTS} 位就诊人，请先删除一位。`,
     });
@@ -22,19 +22,19 @@ export const requireRoomForPatient = (saved: number): void => {
 };
 
 export const patientMismatch = () =>
-  new Refusal(422, 'patient_mismatch', {
+  new AppError(422, 'patient_mismatch', {
     en: 'This name and ID number don’t belong together. Compare both with the card.',
     zh: '姓名与身份证号不一致，请对照身份证检查。',
   });
 
 export const patientIsSelf = () =>
-  new Refusal(409, 'patient_is_self', {
+  new AppError(409, 'patient_is_self', {
     en: 'You are always on your own list of patients.',
     zh: '您本人始终在就诊人列表中。',
   });
 
 export const patientBlocked = () =>
-  new Refusal(422, 'patient_blocked', {
+  new AppError(422, 'patient_blocked', {
     en: 'This person removed themselves from your account. They can allow it again in their own app.',
     zh: '对方已将自己从您的账号中移除，可由其本人在邻办中重新允许。',
   });

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idNumberField} from '../account/idNumber';
 import {personNameField} from '../account/personName';
-import {listOf, rowId} from '../call';
+import {createListSchema, rowId} from '../endpoint';
 import {fen} from '../money';
 import {instant, localDate, type LocalDate} from '../time';
 
@@ -56,7 +56,7 @@ export const slot = z.object({
 });
 export type Slot = z.infer<typeof slot>;
 
-export const slotWeek = listOf(slot).extend({
+export const slotWeek = createListSchema(slot).extend({
   hospital,
   department,
   firstDate: localDate,

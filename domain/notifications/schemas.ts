@@ -1,10 +1,16 @@
 import {z} from 'zod';
-import {rowId} from '../call';
+import {rowId} from '../endpoint';
 import {instant} from '../time';
 
 /** What a notification opens. */
 export const subject = z.object({
-  type: z.enum(['application', 'appointment', 'waitlist', 'payment', 'account']),
+  type: z.enum([
+    'application',
+    'appointment',
+    'waitlist',
+    'payment',
+    'account',
+  ]),
   id: rowId,
 });
 export type Subject = z.infer<typeof subject>;

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {pageRequest, rowId} from '../call';
+import {pageRequest, rowId} from '../endpoint';
 import {fen} from '../money';
 import {instant} from '../time';
 

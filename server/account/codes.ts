@@ -5,10 +5,10 @@ import {
   requireCodeAllowed,
   type SentCode,
 } from '../../domain/account/rules';
-import {before, DAY, HOUR} from '../../domain/time';
-import type {Allowance} from '../allowances';
-import type {Shared} from '../core';
-import {Outage} from '../upstream/outage';
+import {subtractMilliseconds, DAY, HOUR} from '../../domain/time';
+import type {RateLimit} from '../rateLimiter';
+import type {Services} from '../services';
+import {UpstreamError} from '../upstream/upstreamError';
 
 type CodeRow = SentCode & {id: number; code_hash: Buffer};
 
@@ -22,18 +22,18 @@ const COLUMNS = [
 ];
 
 /** One-time codes that prove someone can read what is sent to a number or mailbox. */
-export const createCodes = (shared: Shared) => {
-  const {db, clock, vault, jobs, allowances, settings} = shared;
+export const createCodes = (services: Services) => {
+  const {db, clock, vault, jobs, rateLimiter, settings} = services;
   const codes = () => db('one_time_codes');
   const sentTo = (recipient: string) => ({
-    recipient_hash: vault.fingerprint('recipient', recipient),
+    recipient_hash: vault.computeHmac('recipient', recipient),
   });
   const hashOf = (recipient: string, code: string) =>
-    vault.fingerprint('code', `${recipient}:${code}`);
+    vault.computeHmac('code', `${recipient}:${code}`);
 
-  const perAddress: Allowance = {
+  const perAddress: RateLimit = {
     name: 'codes per address',
-    most: settings.codesPerAddressHour,
+    max: settings.codesPerAddressHour,
     period: HOUR,
     reason: {
       en: `This network has asked for ${settings.codesPerAddressHour} codes in an hour. Please try again later.`,
@@ -41,8 +41,10 @@ export const createCodes = (shared: Shared) => {
     },
   };
 
-  jobs.every(HOUR, 'purge_codes', () =>
-    codes().where('sent_at', '<', before(clock.now(), DAY)).delete(),
+  jobs.definePeriodic(HOUR, 'purge_codes', () =>
+    codes()
+      .where('sent_at', '<', subtractMilliseconds(clock.now(), DAY))
+      .delete(),
   );
 
   const record = (recipient: string, requester: string, code: string) =>
@@ -51,7 +53,7 @@ export const createCodes = (shared: Shared) => {
       const now = clock.now();
       const earlier: CodeRow[] = await trx('one_time_codes')
         .where(sentTo(recipient))
-        .whereBetween('sent_at', [before(now, DAY), now])
+        .whereBetween('sent_at', [subtractMilliseconds(now, DAY), now])
         .select(COLUMNS);
       requireCodeAllowed(earlier, requester, now);
       await trx('one_time_codes').insert({
@@ -69,16 +71,20 @@ export const createCodes = (shared: Shared) => {
       address: string,
       deliver: (code: string) => Promise<void>,
     ) {
-      await allowances.spend(perAddress, address);
+      await rateLimiter.consume(perAddress, address);
       const code = String(randomInt(1_000_000)).padStart(6, '0');
-      const requester = vault.fingerprint('address', address).toString('hex');
+      const requester = vault.computeHmac('address', address).toString('hex');
       await record(recipient, requester, code);
       await deliver(code).catch(async error => {
         // An undelivered code must not use up the resident's allowance. A guessed-at one still counts.
         await codes()
-          .where({...sentTo(recipient), code_hash: hashOf(recipient, code), tries: 0})
+          .where({
+            ...sentTo(recipient),
+            code_hash: hashOf(recipient, code),
+            tries: 0,
+          })
           .delete();
-        throw new Outage('The code’s sender', error);
+        throw new UpstreamError('The code’s sender', error);
       });
     },
 
@@ -92,7 +98,9 @@ export const createCodes = (shared: Shared) => {
       }
       const matches = timingSafeEqual(sent.code_hash, hashOf(recipient, code));
       requireCodeAccepted(sent, matches, clock.now());
-      if (!(await codes().where({id: sent.id, used: false}).update({used: true}))) {
+      if (
+        !(await codes().where({id: sent.id, used: false}).update({used: true}))
+      ) {
         throw codeExpired();
       }
     },

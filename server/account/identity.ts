@@ -7,15 +7,28 @@ import {
 } from '../../domain/account/rules';
 import {identityClaim, type IdentityClaim} from '../../domain/account/schemas';
 import type {Language} from '../../domain/language';
-import {after, before, DAY, HOUR, regionalDate} from '../../domain/time';
+import {
+  addMilliseconds,
+  subtractMilliseconds,
+  DAY,
+  HOUR,
+  toRegionalDate,
+} from '../../domain/time';
 import {parseInput} from '../../domain/validation';
-import type {Allowance} from '../allowances';
-import type {Shared} from '../core';
+import type {RateLimit} from '../rateLimiter';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import {finishedUrl} from '../http/pages';
 import type {CheckResult} from '../upstream/identityProvider';
 import type {Moves} from './moves';
-import {checks, latestCheck, storedIdNumber, users, type CheckRow, type UserRow} from './rows';
+import {
+  checks,
+  latestCheck,
+  storedIdNumber,
+  users,
+  type CheckRow,
+  type UserRow,
+} from './rows';
 import type {Resident} from './sessions';
 
 type OnVerified = (
@@ -23,9 +36,9 @@ type OnVerified = (
   person: {userId: string; name: string; idNumber: string},
 ) => Promise<void>;
 
-const OPENED_CHECKS: Allowance = {
+const OPENED_CHECKS: RateLimit = {
   name: 'opened checks',
-  most: 20,
+  max: 20,
   period: DAY,
   reason: {
     en: 'You can start 20 identity checks a day.',
@@ -38,21 +51,27 @@ const mayStillPass = (check: CheckRow | undefined): check is CheckRow =>
   check?.state === 'open' ||
   (check?.state === 'failed' && check.failure !== 'move_refused');
 
-export const createIdentity = (shared: Shared, moves: Moves) => {
-  const {db, clock, vault, jobs, upstream, privacy, allowances, settings} = shared;
+export const createIdentity = (services: Services, moves: Moves) => {
+  const {db, clock, vault, jobs, upstream, privacy, rateLimiter, settings} =
+    services;
   const listeners: OnVerified[] = [];
 
   // A check holds a name and ID number, possibly a stranger's, that nothing needs for long.
-  jobs.every(HOUR, 'purge_identity_checks', () =>
+  jobs.definePeriodic(HOUR, 'purge_identity_checks', () =>
     checks(db)
       .whereNot({state: 'moving'})
-      .where('opened_at', '<', before(clock.now(), 30 * DAY))
+      .where('opened_at', '<', subtractMilliseconds(clock.now(), 30 * DAY))
       .delete(),
   );
 
   const pass = async (trx: Db, check: CheckRow, user: UserRow) => {
-    await trx.raw("select pg_advisory_xact_lock(hashtext(encode(?, 'hex')))", [check.id_hash]);
-    const owner = await users(trx).where({id_hash: check.id_hash}).forUpdate().first();
+    await trx.raw("select pg_advisory_xact_lock(hashtext(encode(?, 'hex')))", [
+      check.id_hash,
+    ]);
+    const owner = await users(trx)
+      .where({id_hash: check.id_hash})
+      .forUpdate()
+      .first();
     if (owner) {
       return moves.begin(trx, check, user, owner);
     }
@@ -60,30 +79,45 @@ export const createIdentity = (shared: Shared, moves: Moves) => {
     await users(trx).where({id: user.id}).update({
       real_name: check.full_name,
       id_hash: check.id_hash,
-      id_sealed: check.id_sealed,
+      id_encrypted: check.id_encrypted,
       verified_at: clock.now(),
     });
     for (const listener of listeners) {
       await listener(trx, {
         userId: user.id,
         name: check.full_name,
-        idNumber: vault.open(check.id_sealed),
+        idNumber: vault.decrypt(check.id_encrypted),
       });
     }
   };
 
-  const apply = (asked: CheckRow, result: Exclude<CheckResult, {state: 'open'}>) =>
+  const apply = (
+    asked: CheckRow,
+    result: Exclude<CheckResult, {state: 'open'}>,
+  ) =>
     db.transaction(async trx => {
-      const user = await users(trx).where({id: asked.user_id}).forUpdate().first();
+      const user = await users(trx)
+        .where({id: asked.user_id})
+        .forUpdate()
+        .first();
       const check = await latestCheck(trx, asked.user_id);
-      if (!user || user.verified_at || !mayStillPass(check) || check.id !== asked.id) {
+      if (
+        !user ||
+        user.verified_at ||
+        !mayStillPass(check) ||
+        check.id !== asked.id
+      ) {
         return;
       }
       const at = new Date(result.at);
-      const inTime = at < after(check.opened_at, CHECK_LIFETIME);
+      const inTime = at < addMilliseconds(check.opened_at, CHECK_LIFETIME);
       if (result.state === 'passed' && (inTime || result.by === 'counter')) {
         await pass(trx, check, user);
-      } else if (result.state === 'failed' && inTime && check.state === 'open') {
+      } else if (
+        result.state === 'failed' &&
+        inTime &&
+        check.state === 'open'
+      ) {
         await checks(trx)
           .where({id: check.id})
           .update({state: 'failed', failure: result.failure, failed_at: at});
@@ -105,7 +139,7 @@ export const createIdentity = (shared: Shared, moves: Moves) => {
   const requireNotLocked = async (userId: string) => {
     const failures: Date[] = await db('identity_checks')
       .where({user_id: userId})
-      .where('failed_at', '>', before(clock.now(), 2 * DAY))
+      .where('failed_at', '>', subtractMilliseconds(clock.now(), 2 * DAY))
       .pluck('failed_at');
     requireUnlocked(failures, clock.now());
   };
@@ -126,11 +160,11 @@ export const createIdentity = (shared: Shared, moves: Moves) => {
       if (resident.access === 'verified') {
         throw alreadyVerified();
       }
-      parseInput(identityClaim(regionalDate(clock.now())), claim);
+      parseInput(identityClaim(toRegionalDate(clock.now())), claim);
       // An unreported failure must count before another try is allowed.
       await refresh(resident.id);
       await requireNotLocked(resident.id);
-      await allowances.spend(OPENED_CHECKS, resident.id);
+      await rateLimiter.consume(OPENED_CHECKS, resident.id);
 
       const checkId = randomUUID();
       const page = await upstream.identity.openCheck({
@@ -141,11 +175,16 @@ export const createIdentity = (shared: Shared, moves: Moves) => {
         returnUrl: finishedUrl(settings, language),
       });
       await db.transaction(async trx => {
-        const user = await users(trx).where({id: resident.id}).forUpdate().first();
+        const user = await users(trx)
+          .where({id: resident.id})
+          .forUpdate()
+          .first();
         if (!user || user.verified_at) {
           throw alreadyVerified();
         }
-        await checks(trx).where({user_id: user.id, state: 'moving'}).update({state: 'dropped'});
+        await checks(trx)
+          .where({user_id: user.id, state: 'moving'})
+          .update({state: 'dropped'});
         await checks(trx).insert({
           ...storedIdNumber(vault, claim.idNumber),
           id: checkId,

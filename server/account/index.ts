@@ -1,10 +1,10 @@
-import {accountCalls as calls} from '../../domain/account/calls';
+import {accountEndpoints as endpoints} from '../../domain/account/endpoints';
 import {CODE_INTERVAL, codeMessage} from '../../domain/account/rules';
 import {SECOND} from '../../domain/time';
-import type {Shared} from '../core';
-import {smsText} from '../notifications/notifier';
+import type {Services} from '../services';
+import {formatSms} from '../notifications/notifier';
 import {fromIdentityProvider} from '../upstream/identityProvider';
-import {unlessOutage} from '../upstream/outage';
+import {ignoreUpstreamError} from '../upstream/upstreamError';
 import {createCodes} from './codes';
 import {createIdentity} from './identity';
 import {createMoves} from './moves';
@@ -12,56 +12,61 @@ import {readProfile} from './profile';
 import type {Sessions} from './sessions';
 import {createSignIn} from './signIn';
 
-export const mountAccount = (shared: Shared, sessions: Sessions) => {
-  const {api, sms, upstream} = shared;
-  const codes = createCodes(shared);
-  const signIn = createSignIn(shared, sessions);
-  const moves = createMoves(shared);
-  const identity = createIdentity(shared, moves);
+export const mountAccount = (services: Services, sessions: Sessions) => {
+  const {api, sms, upstream} = services;
+  const codes = createCodes(services);
+  const signIn = createSignIn(services, sessions);
+  const moves = createMoves(services);
+  const identity = createIdentity(services, moves);
 
-  api.serve(calls.requestCode, async ({phone}, {req, language}) => {
+  api.addRoute(endpoints.requestCode, async ({phone}, {req, language}) => {
     await codes.send(phone, req.ip ?? '', code =>
-      sms.send(phone, smsText(codeMessage(code), language)),
+      sms.send(phone, formatSms(codeMessage(code), language)),
     );
     return {resendAfterSeconds: CODE_INTERVAL / SECOND};
   });
 
-  api.serve(calls.signIn, async ({phone, code}, {language}) => {
+  api.addRoute(endpoints.signIn, async ({phone, code}, {language}) => {
     await codes.redeem(phone, code);
     const {token, userId} = await signIn(phone, language);
-    const {user} = await readProfile(shared, userId, language);
+    const {user} = await readProfile(services, userId, language);
     return {token, user};
   });
 
-  api.serve(calls.signOut, (_, {req}) => sessions.end(req));
+  api.addRoute(endpoints.signOut, (_, {req}) => sessions.end(req));
 
-  api.serve(calls.me, async (_, {resident, language}) => {
-    const {user} = await readProfile(shared, resident.id, language);
+  api.addRoute(endpoints.getCurrentUser, async (_, {resident, language}) => {
+    const {user} = await readProfile(services, resident.id, language);
     return user;
   });
 
-  api.serve(calls.openCheck, (claim, {resident, language}) =>
+  api.addRoute(endpoints.openCheck, (claim, {resident, language}) =>
     identity.open(resident, claim, language),
   );
 
-  api.serve(calls.checkStatus, async (_, {resident, language, req}) => {
-    await identity.refresh(resident.id).catch(unlessOutage);
-    // Passing can hand this session to the account that the ID number already had.
-    const {id} = (await sessions.holder(req)) ?? resident;
-    const {identity: check} = await readProfile(shared, id, language);
-    if (check.status === 'failed') {
-      await identity.requireNotLocked(id);
-    }
-    return check;
-  });
+  api.addRoute(
+    endpoints.getIdentityStatus,
+    async (_, {resident, language, req}) => {
+      await identity.refresh(resident.id).catch(ignoreUpstreamError);
+      // Passing can hand this session to the account that the ID number already had.
+      const {id} = (await sessions.findResident(req)) ?? resident;
+      const {identity: check} = await readProfile(services, id, language);
+      if (check.status === 'failed') {
+        await identity.requireNotLocked(id);
+      }
+      return check;
+    },
+  );
 
-  api.serve(calls.moves, async (_, {resident}) => ({
+  api.addRoute(endpoints.listAccountMoves, async (_, {resident}) => ({
     items: await moves.against(resident),
   }));
 
-  api.serve(calls.refuseMove, ({id}, {resident}) => moves.refuse(resident, id));
+  api.addRoute(endpoints.refuseMove, ({id}, {resident}) =>
+    moves.refuse(resident, id),
+  );
 
-  upstream.inbox.on(
+  upstream.webhooks.on(
     upstream.partners.identity,
     fromIdentityProvider.checkChanged,
     async ({checkId}) => {

@@ -1,15 +1,15 @@
 import {maskMobile} from '../../domain/account/mobile';
 import {MOVE_DELAY} from '../../domain/account/rules';
 import type {AccountMove} from '../../domain/account/schemas';
-import {notFound} from '../../domain/refusal';
-import {after} from '../../domain/time';
-import type {Shared} from '../core';
+import {createNotFoundError} from '../../domain/errors';
+import {addMilliseconds} from '../../domain/time';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
-import type {Notice} from '../notifications/notifier';
+import type {NotificationTemplate} from '../notifications/notifier';
 import {checks, users, type CheckRow, type UserRow} from './rows';
 import type {VerifiedResident} from './sessions';
 
-const moveRequested = (newPhoneMasked: string): Notice => ({
+const moveRequested = (newPhoneMasked: string): NotificationTemplate => ({
   kind: 'move_requested',
   bySms: true,
   title: {en: 'Is this your new number?', zh: '这是您的新手机号吗？'},
@@ -20,14 +20,16 @@ const moveRequested = (newPhoneMasked: string): Notice => ({
 });
 
 /** One ID number is one account, so a check passed on another number moves the account there. */
-export const createMoves = (shared: Shared) => {
-  const {db, clock, vault, jobs, notifier, privacy} = shared;
+export const createMoves = (services: Services) => {
+  const {db, clock, vault, jobs, notifier, privacy} = services;
 
   /** The newcomer's empty account gives its number and sessions to the owner's, and goes. */
   const move = async (trx: Db, newcomer: UserRow, owner: UserRow) => {
     await trx('sessions').where({user_id: owner.id}).delete();
-    await trx('sessions').where({user_id: newcomer.id}).update({user_id: owner.id});
-    await privacy.carryOver(trx, newcomer.id, owner.id);
+    await trx('sessions')
+      .where({user_id: newcomer.id})
+      .update({user_id: owner.id});
+    await privacy.transferHistory(trx, newcomer.id, owner.id);
     await users(trx).where({id: newcomer.id}).delete();
     await users(trx).where({id: owner.id}).update({
       phone: newcomer.phone,
@@ -44,7 +46,8 @@ export const createMoves = (shared: Shared) => {
 
   const completing = jobs.define('move_account', checkId =>
     db.transaction(async trx => {
-      const waiting = () => checks(trx).where({id: checkId, state: 'moving'}).first();
+      const waiting = () =>
+        checks(trx).where({id: checkId, state: 'moving'}).first();
       const check = await waiting();
       if (!check) {
         return;
@@ -55,7 +58,9 @@ export const createMoves = (shared: Shared) => {
       if (newcomer && owner && (await waiting().forUpdate())) {
         await move(trx, newcomer, owner);
       } else {
-        await checks(trx).where({id: checkId, state: 'moving'}).update({state: 'dropped'});
+        await checks(trx)
+          .where({id: checkId, state: 'moving'})
+          .update({state: 'dropped'});
       }
     }),
   );
@@ -63,12 +68,14 @@ export const createMoves = (shared: Shared) => {
   return {
     async begin(trx: Db, check: CheckRow, newcomer: UserRow, owner: UserRow) {
       const phone = newcomer.phone ?? '';
-      if (owner.dormant_phone_hash?.equals(vault.fingerprint('phone', phone))) {
+      if (owner.dormant_phone_hash?.equals(vault.computeHmac('phone', phone))) {
         return move(trx, newcomer, owner);
       }
-      const movesAt = after(clock.now(), MOVE_DELAY);
-      await checks(trx).where({id: check.id}).update({state: 'moving', moves_at: movesAt});
-      await completing.owe(trx, check.id, movesAt);
+      const movesAt = addMilliseconds(clock.now(), MOVE_DELAY);
+      await checks(trx)
+        .where({id: check.id})
+        .update({state: 'moving', moves_at: movesAt});
+      await completing.enqueue(trx, check.id, movesAt);
       await notifier.notify(trx, moveRequested(maskMobile(phone)), {
         userId: owner.id,
         subject: {type: 'account', id: owner.id},
@@ -76,7 +83,9 @@ export const createMoves = (shared: Shared) => {
     },
 
     async against({idHash}: VerifiedResident): Promise<AccountMove[]> {
-      const rows: {id: string; phone: string; moves_at: Date}[] = await checks(db)
+      const rows: {id: string; phone: string; moves_at: Date}[] = await checks(
+        db,
+      )
         .join('users', 'users.id', 'user_id')
         .where('identity_checks.id_hash', idHash)
         .where({state: 'moving'})
@@ -91,9 +100,13 @@ export const createMoves = (shared: Shared) => {
     async refuse({idHash}: VerifiedResident, checkId: string) {
       const refused = await checks(db)
         .where({id: checkId, id_hash: idHash, state: 'moving'})
-        .update({state: 'failed', failure: 'move_refused', failed_at: clock.now()});
+        .update({
+          state: 'failed',
+          failure: 'move_refused',
+          failed_at: clock.now(),
+        });
       if (!refused) {
-        throw notFound();
+        throw createNotFoundError();
       }
     },
   };

@@ -2,9 +2,9 @@ import {maskIdNumber} from '../../domain/account/idNumber';
 import {CHECK_FAILURES, CHECK_LIFETIME} from '../../domain/account/rules';
 import type {IdentityStatus, User} from '../../domain/account/schemas';
 import type {Language} from '../../domain/language';
-import {orNotFound} from '../../domain/refusal';
-import {after} from '../../domain/time';
-import type {Core} from '../core';
+import {requireFound} from '../../domain/errors';
+import {addMilliseconds} from '../../domain/time';
+import type {CoreServices} from '../services';
 import {latestCheck, users, type CheckRow} from './rows';
 
 const statusOf = (
@@ -19,19 +19,20 @@ const statusOf = (
     return {status: 'failed', reason: CHECK_FAILURES[check.failure][language]};
   }
   const isOpen =
-    check?.state === 'open' && now < after(check.opened_at, CHECK_LIFETIME);
+    check?.state === 'open' &&
+    now < addMilliseconds(check.opened_at, CHECK_LIFETIME);
   return {status: isOpen ? 'pending' : 'none'};
 };
 
 /** An account and its identity check, as their owner sees them. */
 export const readProfile = async (
-  {db, clock, vault}: Core,
+  {db, clock, vault}: CoreServices,
   userId: string,
   language: Language,
 ): Promise<{user: User; identity: IdentityStatus}> => {
   // The check is read first, so that one passing meanwhile shows as verified.
   const check = await latestCheck(db, userId);
-  const row = orNotFound(await users(db).where({id: userId}).first());
+  const row = requireFound(await users(db).where({id: userId}).first());
   const identity: IdentityStatus = row.verified_at
     ? {status: 'verified'}
     : statusOf(check, clock.now(), language);
@@ -41,7 +42,9 @@ export const readProfile = async (
       id: row.id,
       phone: row.phone ?? '',
       realName: row.real_name ?? undefined,
-      idNumberMasked: row.id_sealed ? maskIdNumber(vault.open(row.id_sealed)) : '',
+      idNumberMasked: row.id_encrypted
+        ? maskIdNumber(vault.decrypt(row.id_encrypted))
+        : '',
       verification: identity.status,
       verifiedAt: row.verified_at?.toISOString(),
     },

@@ -11,7 +11,7 @@ export interface UserRow {
   language: Language;
   real_name: string | null;
   id_hash: Buffer | null;
-  id_sealed: Buffer | null;
+  id_encrypted: Buffer | null;
   verified_at: Date | null;
   signed_in_at: Date;
   created_at: Date;
@@ -23,7 +23,7 @@ export interface CheckRow {
   user_id: string;
   full_name: string;
   id_hash: Buffer;
-  id_sealed: Buffer;
+  id_encrypted: Buffer;
   state: 'open' | 'passed' | 'failed' | 'moving' | 'dropped';
   failure: CheckFailure | null;
   opened_at: Date;
@@ -41,6 +41,6 @@ export const latestCheck = (db: Db, userId: string) =>
 
 /** An ID number as it is stored: one column to match it by and one to read it from. */
 export const storedIdNumber = (vault: Vault, idNumber: string) => ({
-  id_hash: vault.fingerprint('id number', idNumber),
-  id_sealed: vault.seal(idNumber),
+  id_hash: vault.computeHmac('id number', idNumber),
+  id_encrypted: vault.encrypt(idNumber),
 });

@@ -1,10 +1,10 @@
 import {hash, randomBytes} from 'node:crypto';
 import type {Request} from 'express';
 import {SESSION_LIFETIME} from '../../domain/account/rules';
-import {after, HOUR} from '../../domain/time';
-import type {Core} from '../core';
+import {addMilliseconds, HOUR} from '../../domain/time';
+import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
-import {statement} from '../db/statements';
+import {prepareStatement} from '../db/statements';
 
 interface Visitor {
   access: 'visitor';
@@ -16,14 +16,17 @@ export interface VerifiedResident extends Omit<Visitor, 'access'> {
   access: 'verified';
   realName: string;
   idHash: Buffer;
-  /** `vault.open` gives the ID number. */
-  idSealed: Buffer;
+  /** `vault.decrypt` gives the ID number. */
+  idEncrypted: Buffer;
 }
 
 export type Resident = Visitor | VerifiedResident;
 
-const findHolder = statement<Resident, {tokenHash: Buffer; now: Date}>(`
-  select users.id, phone, real_name as "realName", id_hash as "idHash", id_sealed as "idSealed",
+const selectSessionResident = prepareStatement<
+  Resident,
+  {tokenHash: Buffer; now: Date}
+>(`
+  select users.id, phone, real_name as "realName", id_hash as "idHash", id_encrypted as "idEncrypted",
     case when verified_at is null then 'visitor' else 'verified' end as access
   from sessions join users on users.id = user_id
   where token_hash = :tokenHash and expires_at > :now`);
@@ -33,8 +36,8 @@ const hashOf = (token: string) => hash('sha256', token, 'buffer');
 const tokenOf = (req: Request) =>
   /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
 
-export const createSessions = ({db, clock, jobs}: Core) => {
-  jobs.every(HOUR, 'purge_sessions', () =>
+export const createSessions = ({db, clock, jobs}: CoreServices) => {
+  jobs.definePeriodic(HOUR, 'purge_sessions', () =>
     db('sessions').where('expires_at', '<', clock.now()).delete(),
   );
 
@@ -44,19 +47,19 @@ export const createSessions = ({db, clock, jobs}: Core) => {
       await trx('sessions').insert({
         token_hash: hashOf(token),
         user_id: userId,
-        expires_at: after(clock.now(), SESSION_LIFETIME),
+        expires_at: addMilliseconds(clock.now(), SESSION_LIFETIME),
       });
       return token;
     },
 
     /** Never cached, so that signing out works at once in every process. */
-    async holder(req: Request): Promise<Resident | undefined> {
+    async findResident(req: Request): Promise<Resident | undefined> {
       const token = tokenOf(req);
       if (!token) {
         return undefined;
       }
       const values = {tokenHash: hashOf(token), now: clock.now()};
-      return (await findHolder(db, values))[0];
+      return (await selectSessionResident(db, values))[0];
     },
 
     async end(req: Request) {

@@ -1,24 +1,26 @@
 import {DORMANCY} from '../../domain/account/rules';
 import type {Language} from '../../domain/language';
-import {orNotFound} from '../../domain/refusal';
-import {before} from '../../domain/time';
-import type {Shared} from '../core';
+import {requireFound} from '../../domain/errors';
+import {subtractMilliseconds} from '../../domain/time';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import {users} from './rows';
 import type {Sessions} from './sessions';
 
 export const createSignIn = (
-  {db, clock, vault, privacy}: Shared,
+  {db, clock, vault, privacy}: Services,
   sessions: Sessions,
 ) => {
   /** The number may have been reissued, so its old account waits for its owner to pass the check again. */
   const setDormantAside = async (trx: Db, phone: string, now: Date) => {
     const dormant = () =>
-      users(trx).where({phone}).where('signed_in_at', '<', before(now, DORMANCY));
+      users(trx)
+        .where({phone})
+        .where('signed_in_at', '<', subtractMilliseconds(now, DORMANCY));
     await dormant().whereNull('verified_at').delete();
     await dormant().update({
       phone: null,
-      dormant_phone_hash: vault.fingerprint('phone', phone),
+      dormant_phone_hash: vault.computeHmac('phone', phone),
     });
   };
 
@@ -32,7 +34,7 @@ export const createSignIn = (
         .onConflict('phone')
         .merge(['language', 'signed_in_at'])
         .returning('id');
-      const userId = orNotFound(user).id;
+      const userId = requireFound(user).id;
       await privacy.logAccess(trx, userId, 'sign_in', {
         en: 'Signed in with an SMS code',
         zh: '使用短信验证码登录',

@@ -4,7 +4,7 @@ import pg from 'pg';
 import type {Db} from './connect';
 
 /** SQL with `:named` values, prepared once on each connection. */
-export const statement = <Row, Values extends object>(sql: string) => {
+export const prepareStatement = <Row, Values extends object>(sql: string) => {
   const options = {name: hash('sha1', sql)};
   return async (db: Db, values: Values): Promise<Row[]> => {
     const result: {rows: Row[]} = await db
@@ -14,12 +14,15 @@ export const statement = <Row, Values extends object>(sql: string) => {
   };
 };
 
-export const violates = (error: unknown, ...constraints: string[]): boolean =>
+export const isConstraintViolation = (
+  error: unknown,
+  ...constraints: string[]
+): boolean =>
   error instanceof pg.DatabaseError &&
   constraints.includes(error.constraint ?? '');
 
 /** The same parts always give the same UUID, so that a repeat lands on the same row. */
-export const derivedId = (...parts: string[]): string =>
+export const deriveUuid = (...parts: string[]): string =>
   hash('sha256', JSON.stringify(parts)).replace(
     /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
     '$1-$2-8$3-a$4-$5',

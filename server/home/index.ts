@@ -1,23 +1,23 @@
-import {homeCalls} from '../../domain/home/calls';
-import {inLanguage} from '../../domain/language';
-import type {Shared} from '../core';
+import {homeEndpoints} from '../../domain/home/endpoints';
+import {localizeText} from '../../domain/language';
+import type {Services} from '../services';
 
-export const mountHome = ({api, search, settings}: Shared) => {
+export const mountHome = ({api, search, settings}: Services) => {
   const {region, webOrigins} = settings;
 
-  api.serve(homeCalls.region, async (_, {language}) => ({
+  api.addRoute(homeEndpoints.getRegion, async (_, {language}) => ({
     ...region,
-    name: inLanguage(region.name, language),
-    operator: inLanguage(region.operator, language),
-    serviceCounter: inLanguage(region.serviceCounter, language),
+    name: localizeText(region.name, language),
+    operator: localizeText(region.operator, language),
+    serviceCounter: localizeText(region.serviceCounter, language),
     webOrigins,
   }));
 
-  api.serve(
-    homeCalls.search,
+  api.addRoute(
+    homeEndpoints.search,
     async ({q}, {resident, language}) => ({
       items: await search.find(q, resident?.access ?? 'guest', language),
     }),
-    {knowsGuests: true},
+    {optionalAuth: true},
   );
 };

@@ -1,4 +1,4 @@
-import {allows, type Access} from '../../domain/call';
+import {hasAccess, type Access} from '../../domain/endpoint';
 import type {SearchHit} from '../../domain/home/schemas';
 import type {Language} from '../../domain/language';
 
@@ -16,10 +16,10 @@ export const createSearch = () => {
       sources.push({access, find});
     },
 
-    async find(words: string, held: Access, language: Language) {
+    async find(words: string, grantedAccess: Access, language: Language) {
       const found = await Promise.all(
         sources
-          .filter(({access}) => words && allows(held, access))
+          .filter(({access}) => words && hasAccess(grantedAccess, access))
           .map(({find}) => find(words, language)),
       );
       return found.flatMap(hits => hits.slice(0, HITS_PER_SOURCE));

@@ -1,14 +1,23 @@
 import {maskIdNumber} from '../../domain/account/idNumber';
-import type {PageRequest} from '../../domain/call';
-import type {Appointment, AppointmentStatus, Relation} from '../../domain/hospitals/schemas';
-import {inLanguage, type Language} from '../../domain/language';
-import {orNotFound} from '../../domain/refusal';
-import {regionalDate} from '../../domain/time';
+import type {PageRequest} from '../../domain/endpoint';
+import type {
+  Appointment,
+  AppointmentStatus,
+  Relation,
+} from '../../domain/hospitals/schemas';
+import {localizeText, type Language} from '../../domain/language';
+import {requireFound} from '../../domain/errors';
+import {toRegionalDate} from '../../domain/time';
 import type {VerifiedResident} from '../account/sessions';
-import type {Core} from '../core';
+import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
-import {newestFirst} from '../db/paging';
-import {presentHospital, presentSlot, type HospitalRow, type SlotRow} from './rows';
+import {paginateNewestFirst} from '../db/pagination';
+import {
+  presentHospital,
+  presentSlot,
+  type HospitalRow,
+  type SlotRow,
+} from './rows';
 
 export interface AppointmentRow extends SlotRow {
   id: string;
@@ -23,7 +32,7 @@ export interface AppointmentRow extends SlotRow {
   created_at: Date;
   hold_expires_at: Date;
   patient_name: string;
-  id_sealed: Buffer;
+  id_encrypted: Buffer;
   relation: Relation;
   hospital: HospitalRow;
 }
@@ -37,7 +46,7 @@ export interface Viewer {
 export const selectAppointments = (source: string) => `
   select a.id, a.sequence, a.user_id, a.patient_id, a.status, a.fee_fen, a.payment_id,
     a.check_in_code, a.created_at, a.hold_expires_at, slot_details.*,
-    patients.name as patient_name, patients.id_sealed, patients.relation,
+    patients.name as patient_name, patients.id_encrypted, patients.relation,
     to_json(hospitals) as hospital,
     (select case when refund_pending then 'pending' when status = 'refunded' then 'refunded' end
       from payments where id = a.payment_id) as refund
@@ -54,14 +63,20 @@ export const appointmentDetails = (db: Db) =>
 const UPCOMING = "(status in ('pending_payment', 'booked') and date >= ?)";
 
 /** Reads appointments as a resident may see them: those they made, and those made in their name. */
-export const createAppointments = ({db, clock, vault}: Core) => {
+export const createAppointments = ({db, clock, vault}: CoreServices) => {
   const visibleTo = ({id, idHash}: VerifiedResident, on = db) =>
     appointmentDetails(on).whereIn(
       'patient_id',
-      on('patients').where({user_id: id}).orWhere({id_hash: idHash}).select('id'),
+      on('patients')
+        .where({user_id: id})
+        .orWhere({id_hash: idHash})
+        .select('id'),
     );
 
-  const present = (row: AppointmentRow, {resident, language}: Viewer): Appointment => {
+  const present = (
+    row: AppointmentRow,
+    {resident, language}: Viewer,
+  ): Appointment => {
     const bookedByOther = row.user_id !== resident.id;
     return {
       id: row.id,
@@ -77,20 +92,23 @@ export const createAppointments = ({db, clock, vault}: Core) => {
       bookedByOther,
       slot: presentSlot(row, language),
       hospital: presentHospital(row.hospital, language),
-      location: row.location ? inLanguage(row.location, language) : undefined,
+      location: row.location ? localizeText(row.location, language) : undefined,
       patient: {
         name: row.patient_name,
-        idNumberMasked: maskIdNumber(vault.open(row.id_sealed)),
+        idNumberMasked: maskIdNumber(vault.decrypt(row.id_encrypted)),
         relation: bookedByOther ? 'self' : row.relation,
       },
     };
   };
 
-  const find = async (resident: VerifiedResident, id: string): Promise<AppointmentRow> =>
-    orNotFound(await visibleTo(resident).where({id}).first());
+  const find = async (
+    resident: VerifiedResident,
+    id: string,
+  ): Promise<AppointmentRow> =>
+    requireFound(await visibleTo(resident).where({id}).first());
 
   const upcoming = (resident: VerifiedResident, on = db) =>
-    visibleTo(resident, on).whereRaw(UPCOMING, [regionalDate(clock.now())]);
+    visibleTo(resident, on).whereRaw(UPCOMING, [toRegionalDate(clock.now())]);
 
   return {
     visibleTo,
@@ -98,14 +116,23 @@ export const createAppointments = ({db, clock, vault}: Core) => {
     present,
     find,
 
-    read: async (id: string, viewer: Viewer) => present(await find(viewer.resident, id), viewer),
+    read: async (id: string, viewer: Viewer) =>
+      present(await find(viewer.resident, id), viewer),
 
-    list({when, ...page}: PageRequest & {when?: 'upcoming' | 'past'}, viewer: Viewer) {
+    list(
+      {when, ...page}: PageRequest & {when?: 'upcoming' | 'past'},
+      viewer: Viewer,
+    ) {
       const query = visibleTo(viewer.resident);
       if (when) {
-        query.whereRaw(`${UPCOMING} = ?`, [regionalDate(clock.now()), when === 'upcoming']);
+        query.whereRaw(`${UPCOMING} = ?`, [
+          toRegionalDate(clock.now()),
+          when === 'upcoming',
+        ]);
       }
-      return newestFirst(query, page, (row: AppointmentRow) => present(row, viewer));
+      return paginateNewestFirst(query, page, (row: AppointmentRow) =>
+        present(row, viewer),
+      );
     },
   };
 };

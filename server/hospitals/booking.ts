@@ -8,11 +8,11 @@ import {
   slotTaken,
 } from '../../domain/hospitals/rules';
 import type {Appointment, BookingRequest} from '../../domain/hospitals/schemas';
-import {orNotFound} from '../../domain/refusal';
-import {after} from '../../domain/time';
-import type {Core} from '../core';
-import {violates} from '../db/statements';
-import type {Caller} from '../http/api';
+import {requireFound} from '../../domain/errors';
+import {addMilliseconds} from '../../domain/time';
+import type {CoreServices} from '../services';
+import {isConstraintViolation} from '../db/statements';
+import type {RequestContext} from '../http/api';
 import type {Appointments} from './appointments';
 import {freeSpentSeats, readBookingFacts, takePlace} from './bookingStatements';
 import {addStrikes} from './places';
@@ -21,42 +21,60 @@ import {addStrikes} from './places';
 const TRIES = 8;
 
 const lostRace = (error: unknown) => {
-  if (!violates(error, 'one_per_seat', 'one_per_department_and_day', 'appointments_pkey')) {
+  if (
+    !isConstraintViolation(
+      error,
+      'one_per_seat',
+      'one_per_department_and_day',
+      'appointments_pkey',
+    )
+  ) {
     throw error;
   }
   return [];
 };
 
 export const createBooking =
-  ({db, clock, settings}: Core, appointments: Appointments) =>
-  async (request: BookingRequest, caller: Caller): Promise<Appointment> => {
+  ({db, clock, settings}: CoreServices, appointments: Appointments) =>
+  async (
+    request: BookingRequest,
+    context: RequestContext,
+  ): Promise<Appointment> => {
     const now = clock.now();
     const window = bookingWindow(now, settings.slotReleaseTime);
     const attempt = {
       ...request,
-      id: caller.requestId,
-      userId: caller.resident.id,
+      id: context.requestId,
+      userId: context.resident.id,
       now,
       today: window.firstDate,
       lastOpenDate: window.lastDate,
       checkInCode: makeCheckInCode(randomInt),
-      holdExpiresAt: after(now, HOLD_LIFETIME),
+      holdExpiresAt: addMilliseconds(now, HOLD_LIFETIME),
     };
 
     for (let tries = 0; tries < TRIES; tries++) {
       const [made] = await takePlace(db, attempt).catch(lostRace);
       if (made) {
-        return appointments.present({...made, remaining: made.remaining_now}, caller);
+        return appointments.present(
+          {...made, remaining: made.remaining_now},
+          context,
+        );
       }
 
-      const facts = orNotFound((await readBookingFacts(db, attempt))[0]);
+      const facts = requireFound((await readBookingFacts(db, attempt))[0]);
       if (facts.isRepeat) {
-        return appointments.read(attempt.id, caller);
+        return appointments.read(attempt.id, context);
       }
       const refusal = bookingRefusal({...attempt, ...facts});
       if (refusal) {
         if (isLimitRefusal(refusal)) {
-          await addStrikes(db, {userIds: [attempt.userId], date: attempt.today, lapses: 0, refusals: 1});
+          await addStrikes(db, {
+            userIds: [attempt.userId],
+            date: attempt.today,
+            lapses: 0,
+            refusals: 1,
+          });
         }
         throw refusal;
       }

@@ -6,7 +6,7 @@ import {
 } from '../../domain/hospitals/rules';
 import type {BookingRequest} from '../../domain/hospitals/schemas';
 import type {LocalDate} from '../../domain/time';
-import {statement} from '../db/statements';
+import {prepareStatement} from '../db/statements';
 import {selectAppointments, type AppointmentRow} from './appointments';
 import {TELL_HOSPITAL} from './hospitalUpdates';
 
@@ -29,7 +29,7 @@ const SAME_DEPARTMENT_AND_DAY = `
  * Takes a place and makes its appointment in one statement, or returns no row. The guards only
  * spare work: under a race it is the constraints that hold the limits.
  */
-export const takePlace = statement<
+export const takePlace = prepareStatement<
   AppointmentRow & {remaining_now: number},
   Attempt & {checkInCode: string; holdExpiresAt: Date}
 >(`
@@ -58,13 +58,16 @@ export const takePlace = statement<
       number, case when fee_fen = 0 then 'booked' else 'pending_payment' end,
       fee_fen, :checkInCode, :now, :holdExpiresAt
     from place, patient, free
-    returning *, case when fee_fen = 0 then owe('${TELL_HOSPITAL}', cast(id as text)) end as told)
+    returning *, case when fee_fen = 0 then enqueue_job('${TELL_HOSPITAL}', cast(id as text)) end as told)
   select details.*, place.remaining as remaining_now
   from (${selectAppointments('made')}) details, place`);
 
 /** Everything that the rules need to say why no place was taken. */
-export const readBookingFacts = statement<
-  Omit<BookingFacts, 'now' | 'lastOpenDate'> & {isRepeat: boolean; hasSpentSeat: boolean},
+export const readBookingFacts = prepareStatement<
+  Omit<BookingFacts, 'now' | 'lastOpenDate'> & {
+    isRepeat: boolean;
+    hasSpentSeat: boolean;
+  },
   Attempt
 >(`
   with patient as (${PATIENT})
@@ -89,7 +92,7 @@ export const readBookingFacts = statement<
   ) others`);
 
 /** Visits whose day has passed give their seats back, reported or not. */
-export const freeSpentSeats = statement<never, Attempt>(`
+export const freeSpentSeats = prepareStatement<never, Attempt>(`
   update appointments set seat = null
   where person_hash = (select id_hash from patients where id = :patientId)
     and seat is not null and date < :today`);

@@ -1,11 +1,24 @@
 import {bookingWindow} from '../../domain/hospitals/rules';
-import type {Department, Doctor, SlotWeek} from '../../domain/hospitals/schemas';
-import {inLanguage, type CatalogueText, type Language} from '../../domain/language';
-import {orNotFound} from '../../domain/refusal';
+import type {
+  Department,
+  Doctor,
+  SlotWeek,
+} from '../../domain/hospitals/schemas';
+import {
+  localizeText,
+  type CatalogueText,
+  type Language,
+} from '../../domain/language';
+import {requireFound} from '../../domain/errors';
 import type {LocalDate} from '../../domain/time';
-import type {Core} from '../core';
-import {statement} from '../db/statements';
-import {presentHospital, presentSlot, type HospitalRow, type SlotRow} from './rows';
+import type {CoreServices} from '../services';
+import {prepareStatement} from '../db/statements';
+import {
+  presentHospital,
+  presentSlot,
+  type HospitalRow,
+  type SlotRow,
+} from './rows';
 
 interface DepartmentRow {
   id: string;
@@ -23,7 +36,7 @@ interface DoctorRow {
   specialty: CatalogueText | null;
 }
 
-const openSlots = statement<
+const openSlots = prepareStatement<
   SlotRow,
   {departmentId: string; firstDate: LocalDate; lastDate: LocalDate; now: Date}
 >(`
@@ -32,26 +45,32 @@ const openSlots = statement<
     and ends_at > :now and listed
   order by starts_at, doctor_position, slot_id`);
 
-const findDepartment = statement<DepartmentRow & {hospital: HospitalRow}, {departmentId: string}>(`
+const findDepartment = prepareStatement<
+  DepartmentRow & {hospital: HospitalRow},
+  {departmentId: string}
+>(`
   select departments.*, to_json(hospitals) as hospital
   from departments join hospitals on hospitals.id = hospital_id
   where departments.id = :departmentId`);
 
-const presentDepartment = (row: DepartmentRow, language: Language): Department => ({
+const presentDepartment = (
+  row: DepartmentRow,
+  language: Language,
+): Department => ({
   id: row.id,
   hospitalId: row.hospital_id,
-  name: inLanguage(row.name, language),
-  location: row.location ? inLanguage(row.location, language) : undefined,
+  name: localizeText(row.name, language),
+  location: row.location ? localizeText(row.location, language) : undefined,
   minAge: row.min_age ?? undefined,
   maxAge: row.max_age ?? undefined,
 });
 
 /** What residents browse: hospitals, their departments, doctors and slots. */
-export const createDirectory = ({db, clock, settings}: Core) => {
+export const createDirectory = ({db, clock, settings}: CoreServices) => {
   /** An empty list is an answer only if its parent exists. */
   const under = async <Row>(table: string, id: string, rows: Row[]) => {
     if (rows.length === 0) {
-      orNotFound(await db(table).where({id}).first('id'));
+      requireFound(await db(table).where({id}).first('id'));
     }
     return rows;
   };
@@ -62,11 +81,16 @@ export const createDirectory = ({db, clock, settings}: Core) => {
       return rows.map(row => presentHospital(row, language));
     },
 
-    async departments(hospitalId: string, language: Language): Promise<Department[]> {
+    async departments(
+      hospitalId: string,
+      language: Language,
+    ): Promise<Department[]> {
       const rows: DepartmentRow[] = await db('departments')
         .where({hospital_id: hospitalId, listed: true})
         .orderBy('position');
-      return (await under('hospitals', hospitalId, rows)).map(row => presentDepartment(row, language));
+      return (await under('hospitals', hospitalId, rows)).map(row =>
+        presentDepartment(row, language),
+      );
     },
 
     async doctors(departmentId: string, language: Language): Promise<Doctor[]> {
@@ -76,9 +100,11 @@ export const createDirectory = ({db, clock, settings}: Core) => {
       return (await under('departments', departmentId, rows)).map(row => ({
         id: row.id,
         departmentId,
-        name: inLanguage(row.name, language),
-        title: inLanguage(row.title, language),
-        specialty: row.specialty ? inLanguage(row.specialty, language) : undefined,
+        name: localizeText(row.name, language),
+        title: localizeText(row.title, language),
+        specialty: row.specialty
+          ? localizeText(row.specialty, language)
+          : undefined,
       }));
     },
 
@@ -89,7 +115,7 @@ export const createDirectory = ({db, clock, settings}: Core) => {
         openSlots(db, {...window, departmentId, now}),
         findDepartment(db, {departmentId}),
       ]);
-      const department = orNotFound(found);
+      const department = requireFound(found);
       return {
         ...window,
         hospital: presentHospital(department.hospital, language),

@@ -1,22 +1,25 @@
 import {canCancel, tooLateToCancel} from '../../domain/hospitals/rules';
-import {notFound, orNotFound} from '../../domain/refusal';
-import {regionalDate} from '../../domain/time';
+import {createNotFoundError, requireFound} from '../../domain/errors';
+import {toRegionalDate} from '../../domain/time';
 import type {VerifiedResident} from '../account/sessions';
-import type {Shared} from '../core';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
-import {statement} from '../db/statements';
+import {prepareStatement} from '../db/statements';
 import type {Payments} from '../payments';
 import {appointmentDetails, type AppointmentRow} from './appointments';
 import type {HospitalUpdates} from './hospitalUpdates';
-import {bookerOf, NOTICES} from './notices';
+import {bookerOf, NOTIFICATIONS} from './notices';
 import {addStrikes, givePlacesBack} from './places';
 
-type Row = Pick<AppointmentRow, 'id' | 'user_id' | 'slot_id' | 'status' | 'date' | 'payment_id'>;
+type Row = Pick<
+  AppointmentRow,
+  'id' | 'user_id' | 'slot_id' | 'status' | 'date' | 'payment_id'
+>;
 
 const EXPIRY_BATCH = 1000;
 
 // A hold with a payment in progress waits until the bank has said whether it took the money.
-const expireBatch = statement<Row, {now: Date}>(`
+const expireBatch = prepareStatement<Row, {now: Date}>(`
   update appointments set status = 'expired', seat = null
   where id = any (array(
     select id from appointments
@@ -26,11 +29,11 @@ const expireBatch = statement<Row, {now: Date}>(`
   returning id, user_id, slot_id`);
 
 const locked = async (trx: Db, id: string): Promise<Row> =>
-  orNotFound(await trx('appointments').where({id}).forNoKeyUpdate().first());
+  requireFound(await trx('appointments').where({id}).forNoKeyUpdate().first());
 
 /** The ways an appointment ends: cancelled, lapsed, or reported by the hospital. */
 export const createEndings = (
-  {db, clock, notifier}: Shared,
+  {db, clock, notifier}: Services,
   payments: Payments,
   hospitalUpdates: HospitalUpdates,
 ) => ({
@@ -43,15 +46,21 @@ export const createEndings = (
       if (!canCancel(row.status, row.date, clock.now())) {
         throw tooLateToCancel();
       }
-      await trx('appointments').where({id}).update({status: 'cancelled', seat: null});
+      await trx('appointments')
+        .where({id})
+        .update({status: 'cancelled', seat: null});
       if (row.payment_id) {
         await payments.release(trx, row.payment_id);
       }
       if (row.status === 'booked') {
-        await hospitalUpdates.owe(trx, row.id);
+        await hospitalUpdates.enqueue(trx, row.id);
       }
       if (row.user_id !== by.id) {
-        await notifier.notify(trx, NOTICES.cancelledByPatient, bookerOf(row));
+        await notifier.notify(
+          trx,
+          NOTIFICATIONS.cancelledByPatient,
+          bookerOf(row),
+        );
       }
       await givePlacesBack(trx, {slotIds: [row.slot_id]});
     }),
@@ -63,10 +72,14 @@ export const createEndings = (
         const now = clock.now();
         const rows = await expireBatch(trx, {now});
         if (rows.length > 0) {
-          await notifier.notify(trx, NOTICES.expired, ...rows.map(bookerOf));
+          await notifier.notify(
+            trx,
+            NOTIFICATIONS.expired,
+            ...rows.map(bookerOf),
+          );
           await addStrikes(trx, {
             userIds: rows.map(row => row.user_id),
-            date: regionalDate(now),
+            date: toRegionalDate(now),
             lapses: 1,
             refusals: 0,
           });
@@ -77,15 +90,25 @@ export const createEndings = (
     } while (expired.length === EXPIRY_BATCH);
   },
 
-  reportVisit: (hospitalId: string, id: string, outcome: 'attended' | 'missed') =>
+  reportVisit: (
+    hospitalId: string,
+    id: string,
+    outcome: 'attended' | 'missed',
+  ) =>
     db.transaction(async trx => {
-      if (!(await appointmentDetails(trx).where({id, hospital_id: hospitalId}).first())) {
-        throw notFound();
+      if (
+        !(await appointmentDetails(trx)
+          .where({id, hospital_id: hospitalId})
+          .first())
+      ) {
+        throw createNotFoundError();
       }
       const row = await locked(trx, id);
       if (row.status === 'booked') {
-        await trx('appointments').where({id}).update({status: outcome, seat: null});
-        await notifier.notify(trx, NOTICES[outcome], bookerOf(row));
+        await trx('appointments')
+          .where({id})
+          .update({status: outcome, seat: null});
+        await notifier.notify(trx, NOTIFICATIONS[outcome], bookerOf(row));
       }
     }),
 });

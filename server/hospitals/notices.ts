@@ -1,11 +1,11 @@
-import type {Addressee, Notice} from '../notifications/notifier';
+import type {Recipient, NotificationTemplate} from '../notifications/notifier';
 
-export const bookerOf = (row: {id: string; user_id: string}): Addressee => ({
+export const bookerOf = (row: {id: string; user_id: string}): Recipient => ({
   userId: row.user_id,
   subject: {type: 'appointment', id: row.id},
 });
 
-export const NOTICES = {
+export const NOTIFICATIONS = {
   booked: {
     kind: 'appointment_booked',
     title: {en: 'Appointment booked', zh: '预约成功'},
@@ -35,6 +35,9 @@ export const NOTICES = {
   missed: {
     kind: 'appointment_missed',
     title: {en: 'Appointment missed', zh: '预约未签到'},
-    body: {en: 'No check-in was recorded for it.', zh: '没有查到该预约的签到记录。'},
+    body: {
+      en: 'No check-in was recorded for it.',
+      zh: '没有查到该预约的签到记录。',
+    },
   },
-} satisfies Record<string, Notice>;
+} satisfies Record<string, NotificationTemplate>;

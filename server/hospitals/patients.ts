@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {birthDateOf, maskIdNumber} from '../../domain/account/idNumber';
+import {getBirthDate, maskIdNumber} from '../../domain/account/idNumber';
 import {maskMobile} from '../../domain/account/mobile';
 import {maskName} from '../../domain/account/personName';
 import {
@@ -16,13 +16,13 @@ import {
   type Patient,
   type Relation,
 } from '../../domain/hospitals/schemas';
-import {notFound} from '../../domain/refusal';
-import {DAY, regionalDate, type LocalDate} from '../../domain/time';
+import {createNotFoundError} from '../../domain/errors';
+import {DAY, toRegionalDate, type LocalDate} from '../../domain/time';
 import {parseInput} from '../../domain/validation';
 import {storedIdNumber} from '../account/rows';
 import type {VerifiedResident} from '../account/sessions';
-import type {Allowance} from '../allowances';
-import type {Shared} from '../core';
+import type {RateLimit} from '../rateLimiter';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
 
 interface PatientRow {
@@ -30,7 +30,7 @@ interface PatientRow {
   user_id: string;
   name: string;
   id_hash: Buffer;
-  id_sealed: Buffer;
+  id_encrypted: Buffer;
   birth_date: LocalDate;
   relation: Relation;
   /** Kept out of the list, but kept, because appointments name it. */
@@ -38,9 +38,9 @@ interface PatientRow {
   blocked: boolean;
 }
 
-const MISMATCHES: Allowance = {
+const MISMATCHES: RateLimit = {
   name: 'patient mismatches',
-  most: 10,
+  max: 10,
   period: DAY,
   reason: {
     en: 'After 10 names and ID numbers that don’t match, adding patients waits a day.',
@@ -52,18 +52,18 @@ const patientRows = (db: Db) => db<PatientRow>('patients');
 
 const requireChanged = (rows: number) => {
   if (rows === 0) {
-    throw notFound();
+    throw createNotFoundError();
   }
 };
 
-export const createPatients = (shared: Shared) => {
-  const {db, clock, vault, upstream, allowances, privacy} = shared;
+export const createPatients = (services: Services) => {
+  const {db, clock, vault, upstream, rateLimiter, privacy} = services;
 
   const present = (row: PatientRow): Patient => ({
     id: row.id,
     userId: row.user_id,
     name: row.name,
-    idNumberMasked: maskIdNumber(vault.open(row.id_sealed)),
+    idNumberMasked: maskIdNumber(vault.decrypt(row.id_encrypted)),
     relation: row.relation,
   });
 
@@ -71,7 +71,7 @@ export const createPatients = (shared: Shared) => {
     ...storedIdNumber(vault, idNumber),
     user_id: userId,
     name,
-    birth_date: birthDateOf(idNumber),
+    birth_date: getBirthDate(idNumber),
   });
 
   const requireRoom = async (on: Db, userId: string, idHash: Buffer) => {
@@ -88,7 +88,10 @@ export const createPatients = (shared: Shared) => {
 
   return {
     /** A resident's own patient has the account's id. */
-    async addSelf(trx: Db, self: {userId: string; name: string; idNumber: string}) {
+    async addSelf(
+      trx: Db,
+      self: {userId: string; name: string; idNumber: string},
+    ) {
       await patientRows(trx).insert({
         ...person(self.userId, self.name, self.idNumber),
         id: self.userId,
@@ -104,17 +107,28 @@ export const createPatients = (shared: Shared) => {
     },
 
     async add(resident: VerifiedResident, request: NewPatient) {
-      const today = regionalDate(clock.now());
+      const today = toRegionalDate(clock.now());
       const {name, idNumber, relation} = parseInput(newPatient(today), request);
-      const row = {...person(resident.id, name, idNumber), relation, removed: false};
+      const row = {
+        ...person(resident.id, name, idNumber),
+        relation,
+        removed: false,
+      };
       if (row.id_hash.equals(resident.idHash)) {
         throw patientIsSelf();
       }
       await requireRoom(db, resident.id, row.id_hash);
-      const matches = await allowances.guess(MISMATCHES, resident.id, async () => {
-        const reply = await upstream.identity.matchPerson({fullName: name, idNumber});
-        return reply.matches;
-      });
+      const matches = await rateLimiter.consumeOnFailure(
+        MISMATCHES,
+        resident.id,
+        async () => {
+          const reply = await upstream.identity.matchPerson({
+            fullName: name,
+            idNumber,
+          });
+          return reply.matches;
+        },
+      );
       if (!matches) {
         throw patientMismatch();
       }
@@ -151,12 +165,16 @@ export const createPatients = (shared: Shared) => {
     },
 
     async carers(resident: VerifiedResident): Promise<Carer[]> {
-      const rows: {id: string; blocked: boolean; real_name: string; phone: string | null}[] =
-        await savedByOthers(resident)
-          .join('users', 'users.id', 'user_id')
-          .whereRaw('(blocked or not removed)')
-          .orderBy('sequence')
-          .select('patients.id', 'blocked', 'real_name', 'phone');
+      const rows: {
+        id: string;
+        blocked: boolean;
+        real_name: string;
+        phone: string | null;
+      }[] = await savedByOthers(resident)
+        .join('users', 'users.id', 'user_id')
+        .whereRaw('(blocked or not removed)')
+        .orderBy('sequence')
+        .select('patients.id', 'blocked', 'real_name', 'phone');
       return rows.map(({id, blocked, real_name, phone}) => ({
         id,
         blocked,
@@ -167,12 +185,16 @@ export const createPatients = (shared: Shared) => {
 
     async blockCarer(resident: VerifiedResident, id: string) {
       requireChanged(
-        await savedByOthers(resident).where({id}).update({removed: true, blocked: true}),
+        await savedByOthers(resident)
+          .where({id})
+          .update({removed: true, blocked: true}),
       );
     },
 
     async allowCarer(resident: VerifiedResident, id: string) {
-      requireChanged(await savedByOthers(resident).where({id}).update({blocked: false}));
+      requireChanged(
+        await savedByOthers(resident).where({id}).update({blocked: false}),
+      );
     },
   };
 };

@@ -1,8 +1,8 @@
 import type {LocalDate} from '../../domain/time';
-import {statement} from '../db/statements';
+import {prepareStatement} from '../db/statements';
 
 /** Gives back one place for each mention of a slot. Locking in id order keeps batches from deadlocking. */
-export const givePlacesBack = statement<never, {slotIds: string[]}>(`
+export const givePlacesBack = prepareStatement<never, {slotIds: string[]}>(`
   with freed as (
     select id, count(*) as places from unnest(cast(:slotIds as uuid[])) id group by id),
   locked as (
@@ -12,7 +12,7 @@ export const givePlacesBack = statement<never, {slotIds: string[]}>(`
   from locked where slots.id = locked.id`);
 
 /** Adds the given lapses and refusals to an account's day, once for each mention of it. */
-export const addStrikes = statement<
+export const addStrikes = prepareStatement<
   never,
   {userIds: string[]; date: LocalDate; lapses: number; refusals: number}
 >(`

@@ -1,5 +1,9 @@
 import type {Hospital, Period, Slot} from '../../domain/hospitals/schemas';
-import {inLanguage, type CatalogueText, type Language} from '../../domain/language';
+import {
+  localizeText,
+  type CatalogueText,
+  type Language,
+} from '../../domain/language';
 import type {LocalDate} from '../../domain/time';
 
 export interface HospitalRow {
@@ -29,12 +33,15 @@ export interface SlotRow {
   remaining: number;
 }
 
-export const presentHospital = (row: HospitalRow, language: Language): Hospital => ({
+export const presentHospital = (
+  row: HospitalRow,
+  language: Language,
+): Hospital => ({
   id: row.id,
-  name: inLanguage(row.name, language),
+  name: localizeText(row.name, language),
   grade: row.grade,
-  district: inLanguage(row.district, language),
-  address: inLanguage(row.address, language),
+  district: localizeText(row.district, language),
+  address: localizeText(row.address, language),
   phone: row.phone,
 });
 
@@ -42,10 +49,10 @@ export const presentSlot = (row: SlotRow, language: Language): Slot => ({
   id: row.slot_id,
   hospitalId: row.hospital_id,
   departmentId: row.department_id,
-  department: inLanguage(row.department, language),
+  department: localizeText(row.department, language),
   doctorId: row.doctor_id,
-  doctor: inLanguage(row.doctor, language),
-  doctorTitle: inLanguage(row.doctor_title, language),
+  doctor: localizeText(row.doctor, language),
+  doctorTitle: localizeText(row.doctor_title, language),
   date: row.date,
   period: row.period,
   startsAt: row.starts_at.toISOString(),

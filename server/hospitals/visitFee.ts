@@ -1,34 +1,36 @@
 import {holdEnded, requirePayable} from '../../domain/hospitals/rules';
 import {visitFeeWording} from '../../domain/hospitals/visitFee';
-import {orNotFound} from '../../domain/refusal';
-import type {Shared} from '../core';
+import {requireFound} from '../../domain/errors';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import type {Payments} from '../payments';
 import type {Payable} from '../payments/payable';
 import {appointmentDetails} from './appointments';
 import type {HospitalUpdates} from './hospitalUpdates';
-import {bookerOf, NOTICES} from './notices';
+import {bookerOf, NOTIFICATIONS} from './notices';
 
 const hold = (trx: Db, id: string) =>
   trx('appointments').where({id, status: 'pending_payment'});
 
 /** How a hold is paid for and becomes a booking. */
 export const visitFee = (
-  {db, clock, notifier}: Shared,
+  {db, clock, notifier}: Services,
   payments: Payments,
   hospitalUpdates: HospitalUpdates,
 ): Payable => ({
-  async quote(resident, {refId}) {
-    const row = orNotFound(
-      await appointmentDetails(db).where({id: refId, user_id: resident.id}).first(),
+  async getQuote(resident, {refId}) {
+    const row = requireFound(
+      await appointmentDetails(db)
+        .where({id: refId, user_id: resident.id})
+        .first(),
     );
     requirePayable(row.status, row.hold_expires_at, clock.now());
     return {
-...visitFeeWording(row.hospital.name, row.patient_name, row.date),
+      ...visitFeeWording(row.hospital.name, row.patient_name, row.date),
       amountFen: row.fee_fen,
       subjectKey: row.id,
       payBy: row.hold_expires_at,
-      async opened(trx, paymentId) {
+      async onCreated(trx, paymentId) {
         if (!(await hold(trx, row.id).update({payment_id: paymentId}))) {
           throw holdEnded();
         }
@@ -36,22 +38,22 @@ export const visitFee = (
     };
   },
 
-  async paid(trx, payment) {
+  async onPaid(trx, payment) {
     const row: {id: string; user_id: string; payment_id: string} | undefined =
       await hold(trx, payment.ref_id)
         .where('hold_expires_at', '>=', payment.paid_at)
         .forNoKeyUpdate()
         .first('id', 'user_id', 'payment_id');
     if (!row) {
-      return 'unwanted';
+      return 'rejected';
     }
     await hold(trx, row.id).update({status: 'booked', payment_id: payment.id});
     if (row.payment_id !== payment.id) {
       // One that the bank had called failed went through after another was opened.
       await payments.release(trx, row.payment_id);
     }
-    await hospitalUpdates.owe(trx, row.id);
-    await notifier.notify(trx, NOTICES.booked, bookerOf(row));
-    return 'kept';
+    await hospitalUpdates.enqueue(trx, row.id);
+    await notifier.notify(trx, NOTIFICATIONS.booked, bookerOf(row));
+    return 'accepted';
   },
 });

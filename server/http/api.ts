@@ -6,13 +6,13 @@ import express, {
   type Response,
 } from 'express';
 import type {z} from 'zod';
-import {requireAccess, type Call} from '../../domain/call';
+import {requireAccess, type Endpoint} from '../../domain/endpoint';
 import {LANGUAGES, type Language} from '../../domain/language';
-import {notFound, Refusal} from '../../domain/refusal';
+import {createNotFoundError, AppError} from '../../domain/errors';
 import {parseInput} from '../../domain/validation';
 import type {Resident, Sessions, VerifiedResident} from '../account/sessions';
-import {derivedId} from '../db/statements';
-import type {FirstReplies} from './firstReplies';
+import {deriveUuid} from '../db/statements';
+import type {IdempotencyStore} from './idempotency';
 
 interface ResidentAt {
   guest: Resident | undefined;
@@ -20,7 +20,7 @@ interface ResidentAt {
   verified: VerifiedResident;
 }
 
-export interface Caller<Who = VerifiedResident> {
+export interface RequestContext<Who = VerifiedResident> {
   resident: Who;
   language: Language;
   /** The same for each repeat under one Idempotency-Key. As a new row's id it makes a retry safe after a crash. */
@@ -28,42 +28,42 @@ export interface Caller<Who = VerifiedResident> {
   req: Request;
 }
 
-type Handler<C extends Call> = (
+type Handler<C extends Endpoint> = (
   input: z.output<C['input']>,
-  caller: Caller<ResidentAt[C['access']]>,
+  context: RequestContext<ResidentAt[C['access']]>,
 ) => Promise<z.output<C['output']>>;
 
 interface Options {
   /** Replaces the JSON parser, for uploads. */
-  readBody?: RequestHandler;
+  bodyParser?: RequestHandler;
   /** The handler answers repeats itself, by `requestId`, so no reply is stored. */
-  repeatsItself?: boolean;
+  handlesIdempotency?: boolean;
   /** Looks up the session although guests may call. */
-  knowsGuests?: boolean;
+  optionalAuth?: boolean;
 }
 
 const readJson = express.json({limit: '256kb'});
 
-export const languageOf = (req: Request): Language =>
+export const getRequestLanguage = (req: Request): Language =>
   req.acceptsLanguages(...LANGUAGES) === 'en' ? 'en' : 'zh';
 
-const inputOf = <C extends Call>(call: C, req: Request) => {
+const parseRequest = <C extends Endpoint>(endpoint: C, req: Request) => {
   try {
     const given = req.body ?? req.query;
-    return parseInput<C['input']>(call.input, {...given, ...req.params});
+    return parseInput<C['input']>(endpoint.input, {...given, ...req.params});
   } catch (error) {
     // A malformed id names nothing, like any other unknown id.
-    const fields = error instanceof Refusal ? error.details.fields : undefined;
+    const fields = error instanceof AppError ? error.details.fields : undefined;
     throw Object.keys(req.params).some(name => fields?.[name])
-      ? notFound()
+      ? createNotFoundError()
       : error;
   }
 };
 
-const repeatId = (req: Request, resident: Resident, input: unknown) => {
+const deriveRequestId = (req: Request, resident: Resident, input: unknown) => {
   const key = req.get('Idempotency-Key');
   return key && req.method === 'POST' && !req.path.startsWith('/auth/')
-    ? derivedId(
+    ? deriveUuid(
         resident.id,
         key,
         req.path,
@@ -74,50 +74,59 @@ const repeatId = (req: Request, resident: Resident, input: unknown) => {
 };
 
 /** The route table. Each route checks access, parses, calls its handler and answers. */
-export const createApi = (sessions: Sessions, firstReplies: FirstReplies) => {
+export const createApi = (
+  sessions: Sessions,
+  idempotency: IdempotencyStore,
+) => {
   const router = express.Router();
-  const calls: Call[] = [];
+  const endpoints: Endpoint[] = [];
 
-  const serve = <C extends Call>(
-    call: C,
+  const addRoute = <C extends Endpoint>(
+    endpoint: C,
     handle: Handler<C>,
-    {readBody = readJson, repeatsItself, knowsGuests}: Options = {},
+    {bodyParser = readJson, handlesIdempotency, optionalAuth}: Options = {},
   ) => {
-    const read = promisify(readBody);
-    const hasBody = call.method === 'post' || call.method === 'put';
-    const needsSession = call.access !== 'guest' || knowsGuests;
+    const read = promisify(bodyParser);
+    const hasBody = endpoint.method === 'post' || endpoint.method === 'put';
+    const needsSession = endpoint.access !== 'guest' || optionalAuth;
 
-    calls.push(call);
-    router[call.method](call.path, async (req: Request, res: Response) => {
-      const resident = needsSession ? await sessions.holder(req) : undefined;
-      requireAccess(resident?.access ?? 'guest', call.access);
-      if (hasBody) {
-        await read(req, res);
-        req.body ??= {};
-      }
-      const input = inputOf(call, req);
-      const repeatable = resident && repeatId(req, resident, input);
-      const answer = () =>
-        handle(input, {
-          resident: resident as ResidentAt[C['access']],
-          language: languageOf(req),
-          requestId: repeatable ?? randomUUID(),
-          req,
-        });
-      const reply = await (repeatable && !repeatsItself
-        ? firstReplies.once(repeatable, resident.id, answer)
-        : answer());
+    endpoints.push(endpoint);
+    router[endpoint.method](
+      endpoint.path,
+      async (req: Request, res: Response) => {
+        const resident = needsSession
+          ? await sessions.findResident(req)
+          : undefined;
+        requireAccess(resident?.access ?? 'guest', endpoint.access);
+        if (hasBody) {
+          await read(req, res);
+          req.body ??= {};
+        }
+        const input = parseRequest(endpoint, req);
+        const idempotentRequestId =
+          resident && deriveRequestId(req, resident, input);
+        const answer = () =>
+          handle(input, {
+            resident: resident as ResidentAt[C['access']],
+            language: getRequestLanguage(req),
+            requestId: idempotentRequestId ?? randomUUID(),
+            req,
+          });
+        const reply = await (idempotentRequestId && !handlesIdempotency
+          ? idempotency.once(idempotentRequestId, resident.id, answer)
+          : answer());
 
-      res.status(call.status ?? 200);
-      if (call.produces) {
-        res.type(call.produces).send(reply);
-      } else {
-        res.json(reply);
-      }
-    });
+        res.status(endpoint.status ?? 200);
+        if (endpoint.produces) {
+          res.type(endpoint.produces).send(reply);
+        } else {
+          res.json(reply);
+        }
+      },
+    );
   };
 
-  return {router, calls, serve};
+  return {router, endpoints, addRoute};
 };
 
 export type Api = ReturnType<typeof createApi>;

@@ -1,13 +1,13 @@
 import type {ErrorRequestHandler} from 'express';
 import {z} from 'zod';
 import {
-  invalidInput,
-  Refusal,
-  tooLarge,
+  createValidationError,
+  AppError,
+  createTooLargeError,
   UNAVAILABLE,
-} from '../../domain/refusal';
+} from '../../domain/errors';
 import type {Log} from '../log';
-import {languageOf} from './api';
+import {getRequestLanguage} from './api';
 
 /** How Express and its body parsers report a request that they cannot read. */
 const unreadable = z.object({
@@ -17,24 +17,26 @@ const unreadable = z.object({
 
 const KB = 1024;
 
-const asRefusal = (error: unknown): Refusal => {
-  if (error instanceof Refusal) {
+const toAppError = (error: unknown): AppError => {
+  if (error instanceof AppError) {
     return error;
   }
   const {data} = unreadable.safeParse(error);
   if (data?.limit) {
     const kilobytes = data.limit / KB;
-    return tooLarge(
+    return createTooLargeError(
       kilobytes < KB ? `${kilobytes} KB` : `${kilobytes / KB} MB`,
     );
   }
-  return data ? invalidInput({}) : new Refusal(500, 'internal', UNAVAILABLE);
+  return data
+    ? createValidationError({})
+    : new AppError(500, 'internal', UNAVAILABLE);
 };
 
-export const answerErrors =
+export const createErrorHandler =
   (log: Log): ErrorRequestHandler =>
   (error: unknown, req, res, _next) => {
-    const refusal = asRefusal(error);
+    const refusal = toAppError(error);
     if (refusal.status >= 500) {
       const level = refusal === error ? 'warn' : 'error';
       log[level]({error, route: req.route?.path}, 'request failed');
@@ -42,5 +44,7 @@ export const answerErrors =
     if (refusal.details.retryAfterSeconds !== undefined) {
       res.set('Retry-After', String(refusal.details.retryAfterSeconds));
     }
-    res.status(refusal.status).json(refusal.toReply(languageOf(req)));
+    res
+      .status(refusal.status)
+      .json(refusal.toResponse(getRequestLanguage(req)));
   };

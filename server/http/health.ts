@@ -1,21 +1,21 @@
 import {z} from 'zod';
-import {noInput, type Call} from '../../domain/call';
-import type {Shared} from '../core';
-import {Outage} from '../upstream/outage';
+import {noInput, type Endpoint} from '../../domain/endpoint';
+import type {Services} from '../services';
+import {UpstreamError} from '../upstream/upstreamError';
 
-const healthCall = {
+const healthEndpoint = {
   summary: 'Whether this process can serve requests',
   method: 'get',
   path: '/health',
   access: 'guest',
   input: noInput,
   output: z.object({status: z.literal('ok')}),
-} as const satisfies Call;
+} as const satisfies Endpoint;
 
-export const serveHealth = ({api, db}: Shared) =>
-  api.serve(healthCall, async () => {
+export const serveHealth = ({api, db}: Services) =>
+  api.addRoute(healthEndpoint, async () => {
     await db.raw('select 1').catch(error => {
-      throw new Outage('database', error);
+      throw new UpstreamError('database', error);
     });
     return {status: 'ok' as const};
   });

@@ -2,9 +2,9 @@ import {hash} from 'node:crypto';
 import helmet from 'helmet';
 import Mustache from 'mustache';
 import {z} from 'zod';
-import type {Call} from '../../domain/call';
+import type {Endpoint} from '../../domain/endpoint';
 import {LANGUAGES, type Language} from '../../domain/language';
-import type {Shared} from '../core';
+import type {Services} from '../services';
 import type {Settings} from '../settings/server';
 
 const TELL_THE_APP =
@@ -51,7 +51,7 @@ export const securityHeaders = ({frameAncestors}: Settings) =>
 /** A web view sends the phone's language, not the app's, so a page's address names it. */
 export const pageLanguage = z.object({lang: z.enum(LANGUAGES).catch('zh')});
 
-const finishedCall = {
+const finishedEndpoint = {
   summary: 'Where a partner’s page returns. It only tells the app to ask again',
   method: 'get',
   path: '/finished',
@@ -59,10 +59,10 @@ const finishedCall = {
   input: pageLanguage,
   output: z.string(),
   produces: 'text/html',
-} as const satisfies Call;
+} as const satisfies Endpoint;
 
 export const finishedUrl = ({publicUrl}: Settings, language: Language) =>
-  `${publicUrl}${finishedCall.path}?lang=${language}`;
+  `${publicUrl}${finishedEndpoint.path}?lang=${language}`;
 
 export const finishedPage = (language: Language): string =>
   renderPage(`<script>${TELL_THE_APP}</script>`, {
@@ -73,5 +73,5 @@ export const finishedPage = (language: Language): string =>
     }[language],
   });
 
-export const serveFinishedPage = ({api}: Shared) =>
-  api.serve(finishedCall, async ({lang}) => finishedPage(lang));
+export const serveFinishedPage = ({api}: Services) =>
+  api.addRoute(finishedEndpoint, async ({lang}) => finishedPage(lang));

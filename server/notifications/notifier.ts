@@ -1,41 +1,46 @@
-import type {Language, Wording} from '../../domain/language';
+import type {Language, LocalizedText} from '../../domain/language';
 import type {Subject} from '../../domain/notifications/schemas';
-import type {Core} from '../core';
+import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
 
 /** It can show on a lock screen, so it holds no medical or ID detail. */
-export interface Notice {
+export interface NotificationTemplate {
   kind: string;
-  title: Wording;
-  body: Wording;
+  title: LocalizedText;
+  body: LocalizedText;
   bySms?: boolean;
 }
 
-export interface Addressee {
+export interface Recipient {
   userId: string;
   subject: Subject;
 }
 
 /** Carriers deliver only messages that open with the sender's registered signature. */
-export const smsText = (body: Wording, language: Language) =>
+export const formatSms = (body: LocalizedText, language: Language) =>
   `【邻办】${body[language]}`;
 
-export const createNotifier = ({db, clock, jobs, sms}: Core) => {
+export const createNotifier = ({db, clock, jobs, sms}: CoreServices) => {
   const texting = jobs.define('text_notification', async id => {
-    const row: {phone: string; language: Language; body: Wording} | undefined =
+    const row:
+      {phone: string; language: Language; body: LocalizedText} | undefined =
       await db('notifications')
         .join('users', 'users.id', 'user_id')
         .where('notifications.id', id)
         .whereNotNull('phone')
         .first('phone', 'language', 'body');
     if (row) {
-      await sms.send(row.phone, smsText(row.body, row.language));
+      await sms.send(row.phone, formatSms(row.body, row.language));
     }
   });
 
   return {
     /** Call it in the transaction that makes the change, so that neither exists without the other. */
-    async notify(trx: Db, {bySms, ...notice}: Notice, ...to: Addressee[]) {
+    async notify(
+      trx: Db,
+      {bySms, ...notice}: NotificationTemplate,
+      ...to: Recipient[]
+    ) {
       if (to.length === 0) {
         return;
       }
@@ -49,7 +54,7 @@ export const createNotifier = ({db, clock, jobs, sms}: Core) => {
         ['id'],
       );
       if (bySms) {
-        await texting.owe(
+        await texting.enqueue(
           trx,
           rows.map(({id}) => id),
         );

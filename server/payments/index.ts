@@ -1,12 +1,12 @@
-import {paymentCalls as calls} from '../../domain/payments/calls';
+import {paymentEndpoints as endpoints} from '../../domain/payments/endpoints';
 import type {PaymentPurpose} from '../../domain/payments/schemas';
-import {orNotFound} from '../../domain/refusal';
-import type {Shared} from '../core';
-import {newestFirst} from '../db/paging';
-import type {Caller} from '../http/api';
+import {requireFound} from '../../domain/errors';
+import type {Services} from '../services';
+import {paginateNewestFirst} from '../db/pagination';
+import type {RequestContext} from '../http/api';
 import {fromBank} from '../upstream/bank';
-import {unlessOutage} from '../upstream/outage';
-import {paymentsKeeper} from './dataKeeper';
+import {ignoreUpstreamError} from '../upstream/upstreamError';
+import {createPaymentDataHandler} from './personalData';
 import {createLedger} from './ledger';
 import {createOpening} from './opening';
 import type {Payable, Payables} from './payable';
@@ -14,61 +14,68 @@ import {createRefunds} from './refunds';
 import {paymentRows, presentPayment, type PaymentRow} from './rows';
 import {serveSheet} from './sheet';
 
-export const mountPayments = (shared: Shared) => {
-  const {api, db, upstream, privacy} = shared;
+export const mountPayments = (services: Services) => {
+  const {api, db, upstream, privacy} = services;
   const payables: Payables = new Map();
-  const ledger = createLedger(shared, payables, createRefunds(shared));
-  const open = createOpening(shared, payables, ledger);
-  const sheetUrl = serveSheet(shared);
+  const ledger = createLedger(services, payables, createRefunds(services));
+  const open = createOpening(services, payables, ledger);
+  const sheetUrl = serveSheet(services);
 
-  const present = (row: PaymentRow, {language}: Caller) => ({
+  const present = (row: PaymentRow, {language}: RequestContext) => ({
     ...presentPayment(row, language),
     sheetUrl: row.status === 'created' ? sheetUrl(row.id, language) : undefined,
   });
-  const paymentsOf = ({resident}: Caller) =>
+  const paymentsOf = ({resident}: RequestContext) =>
     paymentRows(db).where({user_id: resident.id});
-  const own = async (id: string, caller: Caller) =>
-    orNotFound(await paymentsOf(caller).where({id}).first());
+  const own = async (id: string, context: RequestContext) =>
+    requireFound(await paymentsOf(context).where({id}).first());
 
-  api.serve(calls.open, async (request, caller) =>
-    present(await open(request, caller), caller),
+  api.addRoute(endpoints.createPayment, async (request, context) =>
+    present(await open(request, context), context),
   );
 
-  api.serve(calls.payment, async ({id}, caller) => {
-    const known = await own(id, caller);
-    const fresh = await ledger.refresh(known).catch(unlessOutage);
-    return present(fresh ?? known, caller);
+  api.addRoute(endpoints.getPayment, async ({id}, context) => {
+    const known = await own(id, context);
+    const fresh = await ledger.refresh(known).catch(ignoreUpstreamError);
+    return present(fresh ?? known, context);
   });
 
-  api.serve(calls.history, ({purpose, status, ...page}, caller) =>
-    newestFirst(
-      paymentsOf(caller).where({...(purpose && {purpose}), ...(status && {status})}),
+  api.addRoute(endpoints.listPayments, ({purpose, status, ...page}, context) =>
+    paginateNewestFirst(
+      paymentsOf(context).where({
+        ...(purpose && {purpose}),
+        ...(status && {status}),
+      }),
       page,
-      (row: PaymentRow) => present(row, caller),
+      (row: PaymentRow) => present(row, context),
     ),
   );
 
-  api.serve(calls.close, async ({id}, caller) => {
-    const payment = await own(id, caller);
+  api.addRoute(endpoints.closePayment, async ({id}, context) => {
+    const payment = await own(id, context);
     return present(
       payment.status === 'created' ? await ledger.close(payment) : payment,
-      caller,
+      context,
     );
   });
 
-  upstream.inbox.on(upstream.partners.bank, fromBank.orderChanged, async order => {
-    await ledger.record(order);
-    return {};
-  });
+  upstream.webhooks.on(
+    upstream.partners.bank,
+    fromBank.orderChanged,
+    async order => {
+      await ledger.record(order);
+      return {};
+    },
+  );
 
-  privacy.addKeeper(paymentsKeeper(db));
+  privacy.registerHandler(createPaymentDataHandler(db));
 
   return {
-    accept(purpose: PaymentPurpose, payable: Payable) {
+    registerPayable(purpose: PaymentPurpose, payable: Payable) {
       payables.set(purpose, payable);
     },
     release: ledger.release,
-    onKept: ledger.onKept,
+    onPaymentAccepted: ledger.onPaymentAccepted,
   };
 };
 

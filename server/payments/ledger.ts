@@ -1,6 +1,6 @@
-import {orNotFound, Refusal} from '../../domain/refusal';
-import {after, MINUTE, SECOND} from '../../domain/time';
-import type {Shared} from '../core';
+import {requireFound, AppError} from '../../domain/errors';
+import {addMilliseconds, MINUTE, SECOND} from '../../domain/time';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import type {BankOrder} from '../upstream/bank';
 import type {PaidPayment, Payables} from './payable';
@@ -11,31 +11,31 @@ const FIRST_LOOK = 10 * SECOND;
 /** A bank can take money just as an order closes, so it is watched a while longer. */
 const LAST_LOOK = 15 * MINUTE;
 
-type OnKept = (trx: Db, payment: PaidPayment) => Promise<void>;
+type PaymentListener = (trx: Db, payment: PaidPayment) => Promise<void>;
 
 const wrongAmount = () =>
-  new Refusal(422, 'wrong_amount', {
+  new AppError(422, 'wrong_amount', {
     en: 'The bank’s amount differs from the order’s.',
     zh: '银行金额与订单金额不一致。',
   });
 
 /** Brings each payment into line with what the bank says of it. */
 export const createLedger = (
-  {db, clock, jobs, upstream}: Shared,
+  {db, clock, jobs, upstream}: Services,
   payables: Payables,
   refund: Refund,
 ) => {
-  const listeners: OnKept[] = [];
+  const listeners: PaymentListener[] = [];
 
   const takeMoney = async (trx: Db, unpaid: PaymentRow, paidAt: Date) => {
     const change = {status: 'paid', paid_at: paidAt} as const;
     await paymentRows(trx).where({id: unpaid.id}).update(change);
     const payment = {...unpaid, ...change};
-    const isKept =
+    const isAccepted =
       unpaid.status !== 'closed' &&
       unpaid.user_id !== null &&
-      (await payables.get(unpaid.purpose)?.paid(trx, payment)) === 'kept';
-    if (!isKept) {
+      (await payables.get(unpaid.purpose)?.onPaid(trx, payment)) === 'accepted';
+    if (!isAccepted) {
       return refund(trx, payment.id);
     }
     for (const listener of listeners) {
@@ -47,7 +47,7 @@ export const createLedger = (
   const record = (order: BankOrder) =>
     db.transaction(async trx => {
       const row = () => paymentRows(trx).where({id: order.orderNo});
-      const payment = orNotFound(await row().forNoKeyUpdate().first());
+      const payment = requireFound(await row().forNoKeyUpdate().first());
       if (order.amountFen !== payment.amount_fen) {
         throw wrongAmount();
       }
@@ -58,7 +58,7 @@ export const createLedger = (
       } else if (order.state !== 'open' && payment.status === 'created') {
         await row().update({status: order.state});
       }
-      return orNotFound(await row().first());
+      return requireFound(await row().first());
     });
 
   const close = async ({id}: PaymentRow) =>
@@ -69,7 +69,7 @@ export const createLedger = (
     if (payment.paid_at) {
       return payment;
     }
-    const isOver = payment.close_wanted || clock.now() >= payment.expires_at;
+    const isOver = payment.close_requested || clock.now() >= payment.expires_at;
     if (payment.status === 'created' && isOver) {
       return close(payment);
     }
@@ -79,14 +79,20 @@ export const createLedger = (
 
   // Notices may never come, so the bank is also asked, less often as the payment ages.
   const watching = jobs.define('watch_payment', async id => {
-    const payment = await refresh(orNotFound(await paymentRows(db).where({id}).first()));
+    const payment = await refresh(
+      requireFound(await paymentRows(db).where({id}).first()),
+    );
     const now = clock.now();
-    const lastLook = after(payment.expires_at, LAST_LOOK);
+    const lastLook = addMilliseconds(payment.expires_at, LAST_LOOK);
     if (payment.status !== 'created') {
-      return payment.paid_at || now >= lastLook ? undefined : after(now, MINUTE);
+      return payment.paid_at || now >= lastLook
+        ? undefined
+        : addMilliseconds(now, MINUTE);
     }
     const pause = Math.max(FIRST_LOOK, (+now - +payment.created_at) / 2);
-    return new Date(Math.min(+after(now, pause), +payment.expires_at));
+    return new Date(
+      Math.min(+addMilliseconds(now, pause), +payment.expires_at),
+    );
   });
 
   return {
@@ -94,12 +100,18 @@ export const createLedger = (
     refresh,
     close,
 
-    onKept(listener: OnKept) {
+    onPaymentAccepted(listener: PaymentListener) {
       listeners.push(listener);
     },
 
     watch: (trx: Db, id: string, expiresAt: Date) =>
-      watching.owe(trx, id, new Date(Math.min(+after(clock.now(), FIRST_LOOK), +expiresAt))),
+      watching.enqueue(
+        trx,
+        id,
+        new Date(
+          Math.min(+addMilliseconds(clock.now(), FIRST_LOOK), +expiresAt),
+        ),
+      ),
 
     /** For a subject that has ended: its payment is refunded if paid, and otherwise closed. */
     async release(trx: Db, paymentId: string) {
@@ -110,8 +122,12 @@ export const createLedger = (
         .forNoKeyUpdate()
         .skipLocked()
         .select('id');
-      if (await paymentRows(trx).whereIn('id', idle).update({close_wanted: true})) {
-        await watching.owe(trx, paymentId);
+      if (
+        await paymentRows(trx)
+          .whereIn('id', idle)
+          .update({close_requested: true})
+      ) {
+        await watching.enqueue(trx, paymentId);
       }
     },
   };

@@ -5,18 +5,18 @@ import {
   paymentInProgress,
 } from '../../domain/payments/rules';
 import type {PaymentRequest} from '../../domain/payments/schemas';
-import {orNotFound} from '../../domain/refusal';
-import {after} from '../../domain/time';
-import type {Shared} from '../core';
+import {requireFound} from '../../domain/errors';
+import {addMilliseconds} from '../../domain/time';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
-import type {Caller} from '../http/api';
+import type {RequestContext} from '../http/api';
 import {finishedUrl} from '../http/pages';
 import type {Ledger} from './ledger';
 import type {Payables, Quote} from './payable';
 import {paymentRows, type PaymentRow} from './rows';
 
 export const createOpening = (
-  {db, clock, upstream, settings}: Shared,
+  {db, clock, upstream, settings}: Services,
   payables: Payables,
   ledger: Ledger,
 ) => {
@@ -24,11 +24,11 @@ export const createOpening = (
   const insert = async (
     {purpose, refId}: PaymentRequest,
     quote: Quote,
-    {resident, language}: Caller,
+    {resident, language}: RequestContext,
   ) => {
     const id = randomUUID();
     const now = clock.now();
-    const expiresAt = quote.payBy ?? after(now, PAYMENT_LIFETIME);
+    const expiresAt = quote.payBy ?? addMilliseconds(now, PAYMENT_LIFETIME);
     const {cashierUrl} = await upstream.bank.openOrder({
       orderNo: id,
       amountFen: quote.amountFen,
@@ -56,7 +56,7 @@ export const createOpening = (
         .ignore()
         .returning('*');
       if (payment) {
-        await quote.opened?.(trx, id);
+        await quote.onCreated?.(trx, id);
         await ledger.watch(trx, id, expiresAt);
       }
       return payment;
@@ -64,14 +64,21 @@ export const createOpening = (
   };
 
   /** Opens a payment at the server's price, or resumes the caller's own that is in progress. */
-  return async (request: PaymentRequest, caller: Caller): Promise<PaymentRow> => {
+  return async (
+    request: PaymentRequest,
+    context: RequestContext,
+  ): Promise<PaymentRow> => {
     const {purpose} = request;
-    const quote = await orNotFound(payables.get(purpose)).quote(caller.resident, request);
+    const quote = await requireFound(payables.get(purpose)).getQuote(
+      context.resident,
+      request,
+    );
     const inProgress = () =>
       paymentRows(db)
         .where({purpose, subject_key: quote.subjectKey, status: 'created'})
         .first();
-    const isOwn = (payment: PaymentRow) => payment.user_id === caller.resident.id;
+    const isOwn = (payment: PaymentRow) =>
+      payment.user_id === context.resident.id;
     const canResume = (payment: PaymentRow) =>
       isOwn(payment) && payment.amount_fen === quote.amountFen;
 
@@ -93,7 +100,8 @@ export const createOpening = (
       throw alreadyPaid();
     }
 
-    const payment = (await insert(request, quote, caller)) ?? (await inProgress());
+    const payment =
+      (await insert(request, quote, context)) ?? (await inProgress());
     if (!payment || !canResume(payment)) {
       throw paymentInProgress();
     }

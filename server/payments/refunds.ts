@@ -1,10 +1,10 @@
 import {formatMoney} from '../../domain/money';
-import type {Shared} from '../core';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
-import type {Notice} from '../notifications/notifier';
+import type {NotificationTemplate} from '../notifications/notifier';
 import {paymentRows} from './rows';
 
-const refundedNotice = (amount: string): Notice => ({
+const refundedNotice = (amount: string): NotificationTemplate => ({
   kind: 'refunded',
   title: {en: 'Refund sent', zh: '退款已完成'},
   body: {
@@ -13,7 +13,13 @@ const refundedNotice = (amount: string): Notice => ({
   },
 });
 
-export const createRefunds = ({db, clock, jobs, upstream, notifier}: Shared) => {
+export const createRefunds = ({
+  db,
+  clock,
+  jobs,
+  upstream,
+  notifier,
+}: Services) => {
   const refunding = jobs.define('refund', async id => {
     const owed = (on: Db) => paymentRows(on).where({id, refund_pending: true});
     const payment = await owed(db).first();
@@ -30,13 +36,21 @@ export const createRefunds = ({db, clock, jobs, upstream, notifier}: Shared) => 
     }
     await db.transaction(async trx => {
       const [refunded] = await owed(trx)
-        .update({status: 'refunded', refund_pending: false, refunded_at: clock.now()})
+        .update({
+          status: 'refunded',
+          refund_pending: false,
+          refunded_at: clock.now(),
+        })
         .returning('user_id');
       if (refunded?.user_id) {
-        await notifier.notify(trx, refundedNotice(formatMoney(payment.amount_fen)), {
-          userId: refunded.user_id,
-          subject: {type: 'payment', id},
-        });
+        await notifier.notify(
+          trx,
+          refundedNotice(formatMoney(payment.amount_fen)),
+          {
+            userId: refunded.user_id,
+            subject: {type: 'payment', id},
+          },
+        );
       }
     });
   });
@@ -47,7 +61,7 @@ export const createRefunds = ({db, clock, jobs, upstream, notifier}: Shared) => 
       .where({id: paymentId, status: 'paid'})
       .update({refund_pending: true});
     if (owed) {
-      await refunding.owe(trx, paymentId);
+      await refunding.enqueue(trx, paymentId);
     }
   };
 };

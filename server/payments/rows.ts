@@ -1,4 +1,4 @@
-import type {Language, Wording} from '../../domain/language';
+import type {Language, LocalizedText} from '../../domain/language';
 import {receiptNumber} from '../../domain/payments/rules';
 import type {
   Payment,
@@ -12,15 +12,15 @@ export interface PaymentRow {
   sequence: number;
   /** The payer and the wording are null once the account is deleted. */
   user_id: string | null;
-  title: Wording | null;
-  detail: Wording | null;
+  title: LocalizedText | null;
+  detail: LocalizedText | null;
   purpose: PaymentPurpose;
   ref_id: string;
   subject_key: string;
   amount_fen: number;
   status: PaymentStatus;
   refund_pending: boolean;
-  close_wanted: boolean;
+  close_requested: boolean;
   cashier_url: string;
   created_at: Date;
   expires_at: Date;

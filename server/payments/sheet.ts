@@ -1,23 +1,24 @@
 import {timingSafeEqual} from 'node:crypto';
 import {z} from 'zod';
-import {rowId, type Call} from '../../domain/call';
+import {rowId, type Endpoint} from '../../domain/endpoint';
 import {formatDate} from '../../domain/dateFormats';
 import type {Language} from '../../domain/language';
 import {formatMoney} from '../../domain/money';
-import {notFound} from '../../domain/refusal';
-import type {Shared} from '../core';
+import {createNotFoundError} from '../../domain/errors';
+import type {Services} from '../services';
 import {finishedPage, pageLanguage, renderPage} from '../http/pages';
 import {paymentRows, presentPayment, type PaymentRow} from './rows';
 
-const sheetCall = {
-  summary: 'The payment sheet. Its address is its only key, until the payment expires',
+const sheetEndpoint = {
+  summary:
+    'The payment sheet. Its address is its only key, until the payment expires',
   method: 'get',
   path: '/sheets/:id/:key',
   access: 'guest',
   input: pageLanguage.extend({id: rowId, key: z.hash('sha256')}),
   output: z.string(),
   produces: 'text/html',
-} as const satisfies Call;
+} as const satisfies Endpoint;
 
 const SHEET = `
 <p>{{detail}}</p>
@@ -40,17 +41,17 @@ const renderSheet = (row: PaymentRow, language: Language) => {
 };
 
 /** Serves the sheet, and returns the function that gives a payment's address. */
-export const serveSheet = ({api, db, clock, vault, settings}: Shared) => {
-  const keyOf = (id: string) => vault.fingerprint('sheet', id);
+export const serveSheet = ({api, db, clock, vault, settings}: Services) => {
+  const keyOf = (id: string) => vault.computeHmac('sheet', id);
 
-  api.serve(sheetCall, async ({id, key, lang}) => {
+  api.addRoute(sheetEndpoint, async ({id, key, lang}) => {
     const payment =
       timingSafeEqual(Buffer.from(key, 'hex'), keyOf(id)) &&
       (await paymentRows(db).where({id}).first());
     if (!payment || clock.now() >= payment.expires_at) {
-      throw notFound();
+      throw createNotFoundError();
     }
-    return payment.status === 'created' && !payment.close_wanted
+    return payment.status === 'created' && !payment.close_requested
       ? renderSheet(payment, lang)
       : finishedPage(lang);
   });

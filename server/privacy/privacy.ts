@@ -1,27 +1,30 @@
-import type {Language, Wording} from '../../domain/language';
+import type {Language, LocalizedText} from '../../domain/language';
 import type {AccessKind, ConsentKind} from '../../domain/privacy/schemas';
 import type {Resident} from '../account/sessions';
-import type {Core} from '../core';
+import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
 
 /** How one area honours a resident's rights over the data that it keeps. */
-export interface DataKeeper {
+export interface PersonalDataHandler {
   /** Readable sections for the resident's export. */
   export(resident: Resident, language: Language): Promise<object>;
   /** Why the account cannot be deleted yet, if so. */
-  unfinished?(trx: Db, resident: Resident): Promise<Wording | undefined>;
+  findDeletionBlocker?(
+    trx: Db,
+    resident: Resident,
+  ): Promise<LocalizedText | undefined>;
   /** Erases whatever does not go with the `users` row. */
   erase?(trx: Db, resident: Resident): Promise<void>;
 }
 
-export const createPrivacy = ({clock}: Core) => {
-  const keepers: DataKeeper[] = [];
+export const createPrivacy = ({clock}: CoreServices) => {
+  const handlers: PersonalDataHandler[] = [];
 
   return {
-    keepers,
+    handlers,
 
-    addKeeper(keeper: DataKeeper) {
-      keepers.push(keeper);
+    registerHandler(handler: PersonalDataHandler) {
+      handlers.push(handler);
     },
 
     async recordConsent(trx: Db, userId: string, kind: ConsentKind) {
@@ -36,7 +39,7 @@ export const createPrivacy = ({clock}: Core) => {
       trx: Db,
       userId: string,
       kind: AccessKind,
-      description: Wording,
+      description: LocalizedText,
     ) {
       await trx('access_log').insert({
         user_id: userId,
@@ -47,9 +50,11 @@ export const createPrivacy = ({clock}: Core) => {
     },
 
     /** When one account is folded into another, its consents and log go along. */
-    async carryOver(trx: Db, fromUserId: string, toUserId: string) {
+    async transferHistory(trx: Db, fromUserId: string, toUserId: string) {
       for (const table of ['consents', 'access_log']) {
-        await trx(table).where({user_id: fromUserId}).update({user_id: toUserId});
+        await trx(table)
+          .where({user_id: fromUserId})
+          .update({user_id: toUserId});
       }
     },
   };

@@ -8,12 +8,12 @@ export const count = z.coerce.number().int().min(1);
 
 export const spaceSeparated = <Item extends z.ZodType<unknown, string>>(
   item: Item,
-  least = 0,
+  min = 0,
 ) =>
   z
     .string()
     .transform(list => list.split(/\s+/).filter(Boolean))
-    .pipe(z.array(item).min(least) as z.ZodType<z.output<Item>[], string[]>);
+    .pipe(z.array(item).min(min) as z.ZodType<z.output<Item>[], string[]>);
 
 export const json = <Shape extends z.ZodType>(shape: Shape) =>
   text

@@ -1,11 +1,15 @@
 import {z} from 'zod';
-import {rowId} from '../../domain/call';
+import {rowId} from '../../domain/endpoint';
 import {LANGUAGES} from '../../domain/language';
 import {fen} from '../../domain/money';
 import {instant} from '../../domain/time';
 import {httpsUrl} from '../settings/fields';
 import type {Partners} from '../settings/partners';
-import {senderTo, type Messages, type Sender} from './messages';
+import {
+  createPartnerClient,
+  type Messages,
+  type PartnerClient,
+} from './messages';
 
 const orderNumber = z.object({orderNo: rowId});
 const order = orderNumber.extend({amountFen: fen.positive()});
@@ -56,7 +60,7 @@ export const fromBank = {
   },
 } satisfies Messages;
 
-export type Bank = Sender<typeof toBank>;
+export type Bank = PartnerClient<typeof toBank>;
 
 export const connectBank = (partners: Partners): Bank =>
-  senderTo(partners.bank, toBank);
+  createPartnerClient(partners.bank, toBank);

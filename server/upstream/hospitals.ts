@@ -1,16 +1,20 @@
 import {z} from 'zod';
-import {rowId} from '../../domain/call';
+import {rowId} from '../../domain/endpoint';
 import {period} from '../../domain/hospitals/schemas';
 import {catalogueText} from '../../domain/language';
-import {yuanAsFen} from '../../domain/money';
+import {yuanToFen} from '../../domain/money';
 import {localDate} from '../../domain/time';
-import {freeText} from '../../domain/validation';
+import {createTextSchema} from '../../domain/validation';
 import type {Partners} from '../settings/partners';
-import {senderTo, type Messages, type Sender} from './messages';
-import {Outage} from './outage';
+import {
+  createPartnerClient,
+  type Messages,
+  type PartnerClient,
+} from './messages';
+import {UpstreamError} from './upstreamError';
 
 /** The hospital's own name for a department, doctor or slot. */
-const code = freeText(64);
+const code = createTextSchema(64);
 const age = z.int().min(0).max(150).optional();
 const timeOfDay = z.iso.time({precision: -1});
 
@@ -20,9 +24,12 @@ const revision = z.int().min(0);
 const withOwnCodes = <Item extends z.ZodType<{code: string}>>(item: Item) =>
   z
     .array(item)
-    .refine(items => new Set(items.map(each => each.code)).size === items.length, {
-      params: {problem: {en: 'A code appears twice.', zh: '编码重复。'}},
-    });
+    .refine(
+      items => new Set(items.map(each => each.code)).size === items.length,
+      {
+        params: {errorMessage: {en: 'A code appears twice.', zh: '编码重复。'}},
+      },
+    );
 
 const publishedSlot = z.object({
   code,
@@ -32,7 +39,7 @@ const publishedSlot = z.object({
   period,
   from: timeOfDay,
   to: timeOfDay,
-  fee: yuanAsFen.pipe(z.int().min(0)),
+  fee: yuanToFen.pipe(z.int().min(0)),
   capacity: z.int().min(0).max(100_000),
 });
 export type PublishedSlot = z.output<typeof publishedSlot>;
@@ -42,10 +49,10 @@ export type SlotChanges = z.output<typeof slotChanges>;
 
 const schedule = slotChanges.extend({
   name: catalogueText,
-  grade: freeText(8),
+  grade: createTextSchema(8),
   district: catalogueText,
   address: catalogueText,
-  phone: freeText(32),
+  phone: createTextSchema(32),
   departments: withOwnCodes(
     z.object({
       code,
@@ -109,14 +116,19 @@ export const toHospital = {
   },
 } satisfies Messages;
 
-export type Hospitals = (hospitalId: string) => Sender<typeof toHospital>;
+export type Hospitals = (
+  hospitalId: string,
+) => PartnerClient<typeof toHospital>;
 
 export const connectHospitals =
   ({hospitals}: Partners): Hospitals =>
   hospitalId => {
     const partner = hospitals.find(({id}) => id === hospitalId);
     if (!partner) {
-      throw new Outage(hospitalId, new Error('It is not listed in HOSPITALS'));
+      throw new UpstreamError(
+        hospitalId,
+        new Error('It is not listed in HOSPITALS'),
+      );
     }
-    return senderTo(partner, toHospital);
+    return createPartnerClient(partner, toHospital);
   };

@@ -1,10 +1,14 @@
 import {z} from 'zod';
-import {rowId} from '../../domain/call';
+import {rowId} from '../../domain/endpoint';
 import {LANGUAGES} from '../../domain/language';
 import {instant} from '../../domain/time';
 import {httpsUrl} from '../settings/fields';
 import type {Partners} from '../settings/partners';
-import {senderTo, type Messages, type Sender} from './messages';
+import {
+  createPartnerClient,
+  type Messages,
+  type PartnerClient,
+} from './messages';
 
 const person = z.object({fullName: z.string(), idNumber: z.string()});
 const check = z.object({checkId: rowId});
@@ -59,7 +63,7 @@ export const fromIdentityProvider = {
   },
 } satisfies Messages;
 
-export type IdentityProvider = Sender<typeof toIdentityProvider>;
+export type IdentityProvider = PartnerClient<typeof toIdentityProvider>;
 
 export const connectIdentityProvider = (partners: Partners): IdentityProvider =>
-  senderTo(partners.identity, toIdentityProvider);
+  createPartnerClient(partners.identity, toIdentityProvider);

@@ -2,12 +2,12 @@ import type {Partners} from '../settings/partners';
 import {connectBank} from './bank';
 import {connectHospitals} from './hospitals';
 import {connectIdentityProvider} from './identityProvider';
-import {createInbox} from './inbox';
+import {createWebhookRouter} from './webhooks';
 
 /** The real adapter for each outside system, and the inbox for what they send. */
 export const connectUpstream = (partners: Partners) => ({
   partners,
-  inbox: createInbox(),
+  webhooks: createWebhookRouter(),
   identity: connectIdentityProvider(partners),
   bank: connectBank(partners),
   hospitals: connectHospitals(partners),

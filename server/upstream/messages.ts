@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 import type {Partner} from '../settings/partners';
-import {Outage, UPSTREAM_TIMEOUT} from './outage';
-import {signedHeaders} from './signing';
+import {UpstreamError, UPSTREAM_TIMEOUT} from './upstreamError';
+import {createSignedHeaders} from './signing';
 
 /**
  * One signed POST of `{type, data}`, in either direction. The type travels in the body because the
@@ -16,7 +16,7 @@ export interface Message {
 
 export type Messages = Record<string, Message>;
 
-export type Sender<Group extends Messages> = {
+export type PartnerClient<Group extends Messages> = {
   [Name in keyof Group]: (
     data: z.input<Group[Name]['data']>,
   ) => Promise<z.output<Group[Name]['reply']>>;
@@ -27,7 +27,7 @@ const send = async (partner: Partner, message: Message, data: unknown) => {
   try {
     const response = await fetch(partner.url, {
       method: 'POST',
-      headers: signedHeaders(partner.keys, body),
+      headers: createSignedHeaders(partner.keys, body),
       body,
       redirect: 'error',
       signal: AbortSignal.timeout(UPSTREAM_TIMEOUT),
@@ -39,12 +39,12 @@ const send = async (partner: Partner, message: Message, data: unknown) => {
     }
     return message.reply.parse(reply);
   } catch (error) {
-    throw new Outage(partner.id, error);
+    throw new UpstreamError(partner.id, error);
   }
 };
 
 /** The real adapter for one partner. A reply that does not fit its schema counts as an outage. */
-export const senderTo = <Group extends Messages>(
+export const createPartnerClient = <Group extends Messages>(
   partner: Partner,
   messages: Group,
 ) =>
@@ -53,4 +53,4 @@ export const senderTo = <Group extends Messages>(
       name,
       (data: unknown) => send(partner, message, data),
     ]),
-  ) as Sender<Group>;
+  ) as PartnerClient<Group>;

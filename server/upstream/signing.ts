@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Request} from 'express';
 import {Webhook} from 'standardwebhooks';
 
-export const signedHeaders = (keys: string[], body: string) => {
+export const createSignedHeaders = (keys: string[], body: string) => {
   const id = randomUUID();
   // Real time, not the handed clock: the receiver compares it with its own.
   const sentAt = new Date();
@@ -17,7 +17,7 @@ export const signedHeaders = (keys: string[], body: string) => {
 };
 
 /** The parsed body, if one of the keys signed it in the last five minutes. */
-export const verifiedBody = (keys: string[], req: Request): unknown => {
+export const verifySignedBody = (keys: string[], req: Request): unknown => {
   const headers = Object.fromEntries(
     ['webhook-id', 'webhook-timestamp', 'webhook-signature'].map(name => [
       name,

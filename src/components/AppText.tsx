@@ -16,7 +16,12 @@ const AppText = ({
   ...text
 }: Props) => {
   const {type, colors} = useTheme();
-  return <Text {...text} style={[type[kind], {color: colors[color], textAlign: align}, style]} />;
+  return (
+    <Text
+      {...text}
+      style={[type[kind], {color: colors[color], textAlign: align}, style]}
+    />
+  );
 };
 
 export default AppText;

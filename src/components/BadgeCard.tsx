@@ -13,7 +13,7 @@ const BadgeCard = ({
   color = 'brand',
   children,
 }: PropsWithChildren<{icon: IconName; color?: ColorName}>) => {
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   return (
     <Card style={styles.card}>
       <View style={styles.badge}>
@@ -24,7 +24,7 @@ const BadgeCard = ({
   );
 };
 
-const sheet = ({colors, gutter}: Theme) =>
+const createStyles = ({colors, gutter}: Theme) =>
   StyleSheet.create({
     card: {marginTop: BADGE / 2},
     badge: {

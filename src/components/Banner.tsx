@@ -23,15 +23,24 @@ interface Props {
   edgeToEdge?: boolean;
 }
 
-const Banner = ({tone, text, icon = ICONS[tone], action, edgeToEdge}: Props) => {
-  const styles = useStyles(sheet);
+const Banner = ({
+  tone,
+  text,
+  icon = ICONS[tone],
+  action,
+  edgeToEdge,
+}: Props) => {
+  const styles = useStyles(createStyles);
   const isNews = tone !== 'info';
   useAnnouncement(isNews ? text : undefined);
   return (
     <Inset tone={tone} style={[styles.banner, edgeToEdge && styles.edgeToEdge]}>
       <View style={styles.message}>
         <Icon name={icon} color={tone} scale={0.9} />
-        <AppText role={isNews ? 'alert' : undefined} color={tone} style={styles.text}>
+        <AppText
+          role={isNews ? 'alert' : undefined}
+          color={tone}
+          style={styles.text}>
           {text}
         </AppText>
       </View>
@@ -40,7 +49,7 @@ const Banner = ({tone, text, icon = ICONS[tone], action, edgeToEdge}: Props) => 
   );
 };
 
-const sheet = ({gutter}: Theme) =>
+const createStyles = ({gutter}: Theme) =>
   StyleSheet.create({
     banner: {gap: 10},
     edgeToEdge: {borderRadius: 0, paddingHorizontal: gutter},

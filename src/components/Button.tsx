@@ -16,7 +16,7 @@ const LABEL_COLORS = {
 export interface ButtonProps {
   label: string;
   /** What a screen reader says, where the label alone is ambiguous. */
-  spokenLabel?: string;
+  accessibilityLabel?: string;
   onPress(): void;
   kind?: keyof typeof LABEL_COLORS;
   icon?: IconName;
@@ -24,18 +24,30 @@ export interface ButtonProps {
   busy?: boolean;
 }
 
-const Button = ({label, spokenLabel, onPress, kind = 'primary', icon, disabled, busy}: ButtonProps) => {
-  const styles = useStyles(sheet);
+const Button = ({
+  label,
+  accessibilityLabel,
+  onPress,
+  kind = 'primary',
+  icon,
+  disabled,
+  busy,
+}: ButtonProps) => {
+  const styles = useStyles(createStyles);
   const {colors} = useTheme();
   const {Spinner} = useDevices();
   const color = disabled ? 'secondary' : LABEL_COLORS[kind];
   return (
     <Touchable
-      aria-label={spokenLabel ?? label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, styles[kind], disabled && kind !== 'plain' && styles.disabled]}>
+      style={[
+        styles.button,
+        styles[kind],
+        disabled && kind !== 'plain' && styles.disabled,
+      ]}>
       {busy ? (
         <Spinner color={colors[color]} size={20} />
       ) : (
@@ -48,7 +60,7 @@ const Button = ({label, spokenLabel, onPress, kind = 'primary', icon, disabled, 
   );
 };
 
-const sheet = ({colors, touch, radius}: Theme) =>
+const createStyles = ({colors, touch, radius}: Theme) =>
   StyleSheet.create({
     button: {
       minHeight: touch,

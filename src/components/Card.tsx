@@ -3,10 +3,10 @@ import type {Theme} from '../styles/theme';
 import {useStyles} from '../styles/ThemeProvider';
 
 const Card = ({style, ...view}: ViewProps) => (
-  <View {...view} style={[useStyles(sheet).card, style]} />
+  <View {...view} style={[useStyles(createStyles).card, style]} />
 );
 
-const sheet = ({colors, radius, gutter, gap, shadow}: Theme) =>
+const createStyles = ({colors, radius, gutter, gap, shadow}: Theme) =>
   StyleSheet.create({
     card: {
       backgroundColor: colors.card,

@@ -10,7 +10,12 @@ interface Props {
 }
 
 const Chip = ({label, tone = 'action', centered}: Props) => (
-  <View style={[styles.chip, centered && styles.centered, {backgroundColor: useTheme().tints[tone]}]}>
+  <View
+    style={[
+      styles.chip,
+      centered && styles.centered,
+      {backgroundColor: useTheme().tints[tone]},
+    ]}>
     <AppText kind="label" color={tone}>
       {label}
     </AppText>

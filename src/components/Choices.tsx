@@ -14,7 +14,7 @@ interface Props<Value> {
 
 /** One of a few short options: a filter, a relation, an amount. */
 const Choices = <Value,>({label, options, value, onChange}: Props<Value>) => {
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
@@ -38,7 +38,7 @@ const Choices = <Value,>({label, options, value, onChange}: Props<Value>) => {
   );
 };
 
-const sheet = ({colors, touch, radius}: Theme) =>
+const createStyles = ({colors, touch, radius}: Theme) =>
   StyleSheet.create({
     group: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
     option: {

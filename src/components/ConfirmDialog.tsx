@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {refusalOf} from '../network/apiError';
+import {getClientError} from '../network/apiError';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
 import Dialog from './Dialog';
-import {FailureBanner} from './Failure';
+import {ErrorBanner} from './errorStates';
 
 interface Props {
   title: string;
@@ -19,7 +19,14 @@ interface Props {
 }
 
 /** Asks before anything is cancelled, withdrawn or deleted. */
-const ConfirmDialog = ({title, text, confirmLabel, keepLabel, onConfirm, onClose}: Props) => {
+const ConfirmDialog = ({
+  title,
+  text,
+  confirmLabel,
+  keepLabel,
+  onConfirm,
+  onClose,
+}: Props) => {
   const {t} = useTranslation();
   const [attempt, setAttempt] = useState<{busy?: boolean; error?: unknown}>({});
 
@@ -31,7 +38,7 @@ const ConfirmDialog = ({title, text, confirmLabel, keepLabel, onConfirm, onClose
     } catch (error) {
       setAttempt({error});
       // A dialog would cover the Sign-in screen that this refusal opens.
-      if (refusalOf(error)?.code === 'sign_in_required') {
+      if (getClientError(error)?.code === 'sign_in_required') {
         onClose();
       }
     }
@@ -40,10 +47,19 @@ const ConfirmDialog = ({title, text, confirmLabel, keepLabel, onConfirm, onClose
   return (
     <Dialog title={title} onClose={onClose}>
       <AppText>{text}</AppText>
-      <FailureBanner error={attempt.error} onRetry={confirm} />
+      <ErrorBanner error={attempt.error} onRetry={confirm} />
       <ButtonRow>
-        <Button kind="secondary" label={keepLabel ?? t('common.keep')} onPress={onClose} />
-        <Button kind="danger" label={confirmLabel} busy={attempt.busy} onPress={confirm} />
+        <Button
+          kind="secondary"
+          label={keepLabel ?? t('common.keep')}
+          onPress={onClose}
+        />
+        <Button
+          kind="danger"
+          label={confirmLabel}
+          busy={attempt.busy}
+          onPress={confirm}
+        />
       </ButtonRow>
     </Dialog>
   );

@@ -10,7 +10,12 @@ export interface FieldProps {
 }
 
 /** A control's label above it, and its error or hint below. */
-const Field = ({label, hint, error, children}: PropsWithChildren<FieldProps>) => {
+const Field = ({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldProps>) => {
   useAnnouncement(error);
   return (
     <View style={styles.field}>

@@ -17,7 +17,14 @@ interface Props {
 /** Decoration only: whatever it means is also said in words. */
 const Icon = ({name, color = 'secondary', scale = 1}: Props) => {
   const {colors, icon} = useTheme();
-  return <MaterialDesignIcons aria-hidden name={name} color={colors[color]} size={icon * scale} />;
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      color={colors[color]}
+      size={icon * scale}
+    />
+  );
 };
 
 export default Icon;

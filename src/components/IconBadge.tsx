@@ -4,7 +4,7 @@ import {useStyles, useTheme} from '../styles/ThemeProvider';
 import Icon, {type IconName} from './Icon';
 
 const IconBadge = ({icon, tone = 'action'}: {icon: IconName; tone?: Tone}) => {
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const {tints} = useTheme();
   return (
     <View style={[styles.badge, {backgroundColor: tints[tone]}]}>
@@ -13,7 +13,7 @@ const IconBadge = ({icon, tone = 'action'}: {icon: IconName; tone?: Tone}) => {
   );
 };
 
-const sheet = ({icon}: Theme) =>
+const createStyles = ({icon}: Theme) =>
   StyleSheet.create({
     badge: {
       width: icon + 20,

@@ -12,14 +12,22 @@ interface Props {
 }
 
 const IconButton = ({icon, label, onPress, color = 'action'}: Props) => (
-  <Touchable aria-label={label} onPress={onPress} style={useStyles(sheet).target}>
+  <Touchable
+    aria-label={label}
+    onPress={onPress}
+    style={useStyles(createStyles).target}>
     <Icon name={icon} color={color} scale={1.15} />
   </Touchable>
 );
 
-const sheet = ({touch}: Theme) =>
+const createStyles = ({touch}: Theme) =>
   StyleSheet.create({
-    target: {width: touch, height: touch, alignItems: 'center', justifyContent: 'center'},
+    target: {
+      width: touch,
+      height: touch,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   });
 
 export default IconButton;

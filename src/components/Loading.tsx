@@ -7,7 +7,11 @@ const Loading = () => {
   const {t} = useTranslation();
   const {Spinner} = useDevices();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.centre}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.centre}>
       <Spinner color={useTheme().colors.brand} size={40} />
     </View>
   );

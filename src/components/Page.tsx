@@ -7,11 +7,12 @@ const Page = (scroll: ScrollViewProps) => (
   <ScrollView
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
-    contentContainerStyle={useStyles(sheet).content}
+    contentContainerStyle={useStyles(createStyles).content}
     {...scroll}
   />
 );
 
-const sheet = ({gutter, gap}: Theme) => StyleSheet.create({content: {padding: gutter, gap}});
+const createStyles = ({gutter, gap}: Theme) =>
+  StyleSheet.create({content: {padding: gutter, gap}});
 
 export default Page;

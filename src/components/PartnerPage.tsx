@@ -8,7 +8,7 @@ import {useDevices} from '../shared/services/devices';
 import type {Theme} from '../styles/theme';
 import {useStyles} from '../styles/ThemeProvider';
 import Banner from './Banner';
-import {FailureCard} from './Failure';
+import {ErrorCard} from './errorStates';
 import Loading from './Loading';
 import Page from './Page';
 
@@ -22,10 +22,12 @@ interface Props {
 /** The web view for the face check and the payment sheet. It loads only allowed origins and gets no token. */
 const PartnerPage = ({url, title, onFinished}: Props) => {
   const {t} = useTranslation();
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const {WebView} = useDevices();
   const region = useRegion();
-  const [state, setState] = useState<'loading' | 'shown' | 'failed' | 'no_wallet'>('loading');
+  const [state, setState] = useState<
+    'loading' | 'shown' | 'failed' | 'no_wallet'
+  >('loading');
   const origins = region.data?.webOrigins ?? [];
   const isAllowed = treatAddress(url, origins) === 'load';
 
@@ -51,13 +53,15 @@ const PartnerPage = ({url, title, onFinished}: Props) => {
     };
     return (
       <Page>
-        <FailureCard error={region.error} onRetry={retry} />
+        <ErrorCard error={region.error} onRetry={retry} />
       </Page>
     );
   }
   return (
     <View style={styles.frame}>
-      {state === 'no_wallet' && <Banner edgeToEdge tone="warning" text={t('common.noWallet')} />}
+      {state === 'no_wallet' && (
+        <Banner edgeToEdge tone="warning" text={t('common.noWallet')} />
+      )}
       {isAllowed && (
         <WebView
           url={url}
@@ -77,7 +81,7 @@ const PartnerPage = ({url, title, onFinished}: Props) => {
   );
 };
 
-const sheet = ({colors}: Theme) =>
+const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     frame: {flex: 1},
     overlay: {justifyContent: 'center', backgroundColor: colors.page},

@@ -3,7 +3,13 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import type {Theme} from '../styles/theme';
 import {useStyles} from '../styles/ThemeProvider';
 import Loading from './Loading';
-import {NoAnswer, shownData, StaleNotice, usePullToRefresh, type Query} from './queryStates';
+import {
+  QueryFallback,
+  getVisibleData,
+  StaleDataBanner,
+  usePullToRefresh,
+  type Query,
+} from './queryStates';
 import {RowSlice} from './Rows';
 import SectionTitle from './SectionTitle';
 import StateCard, {type StateCardProps} from './StateCard';
@@ -16,7 +22,7 @@ interface Props<Item> {
   header?: ReactNode;
   /** Neighbours with the same title share one card under it. */
   sectionOf?(item: Item): {title: string; note?: string};
-  failureText?: string;
+  errorText?: string;
   children(item: Item): ReactNode;
 }
 
@@ -27,15 +33,16 @@ const QueryList = <Item extends {id: string}>({
   empty,
   header,
   sectionOf,
-  failureText,
+  errorText,
   children,
 }: Props<Item>) => {
-  const styles = useStyles(sheet);
-  const rows = shownData(query) === undefined ? undefined : items;
+  const styles = useStyles(createStyles);
+  const rows = getVisibleData(query) === undefined ? undefined : items;
 
   const renderRow = ({item, index}: {item: Item; index: number}) => {
     const section = sectionOf?.(item);
-    const isApartFrom = (other?: Item) => !other || sectionOf?.(other).title !== section?.title;
+    const isApartFrom = (other?: Item) =>
+      !other || sectionOf?.(other).title !== section?.title;
     const first = isApartFrom(rows?.[index - 1]);
     const last = isApartFrom(rows?.[index + 1]);
     return (
@@ -51,7 +58,7 @@ const QueryList = <Item extends {id: string}>({
   const mayLoadMore = query.hasNextPage && !query.error;
   return (
     <>
-      <StaleNotice query={query} />
+      <StaleDataBanner query={query} />
       <FlatList
         tabIndex={0}
         data={rows}
@@ -60,12 +67,20 @@ const QueryList = <Item extends {id: string}>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         refreshControl={usePullToRefresh(query)}
-        onEndReached={() => mayLoadMore && !query.isFetching && query.fetchNextPage?.()}
+        onEndReached={() =>
+          mayLoadMore && !query.isFetching && query.fetchNextPage?.()
+        }
         ListHeaderComponent={
-          header ? <View style={[styles.spaced, styles.aboveNext]}>{header}</View> : null
+          header ? (
+            <View style={[styles.spaced, styles.aboveNext]}>{header}</View>
+          ) : null
         }
         ListEmptyComponent={
-          rows ? <StateCard {...empty} /> : <NoAnswer query={query} failureText={failureText} />
+          rows ? (
+            <StateCard {...empty} />
+          ) : (
+            <QueryFallback query={query} errorText={errorText} />
+          )
         }
         ListFooterComponent={mayLoadMore ? <Loading /> : null}
       />
@@ -73,7 +88,7 @@ const QueryList = <Item extends {id: string}>({
   );
 };
 
-const sheet = ({gutter, gap}: Theme) =>
+const createStyles = ({gutter, gap}: Theme) =>
   StyleSheet.create({
     content: {padding: gutter},
     spaced: {gap},

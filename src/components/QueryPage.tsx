@@ -1,21 +1,31 @@
 import type {ReactNode} from 'react';
 import Page from './Page';
-import {NoAnswer, shownData, StaleNotice, usePullToRefresh, type Query} from './queryStates';
+import {
+  QueryFallback,
+  getVisibleData,
+  StaleDataBanner,
+  usePullToRefresh,
+  type Query,
+} from './queryStates';
 
 interface Props<Data> {
   query: Query<Data>;
-  failureText?: string;
+  errorText?: string;
   children(data: Data): ReactNode;
 }
 
 /** A page drawn from one answer, with its loading, offline, error and refresh states. */
-const QueryPage = <Data,>({query, failureText, children}: Props<Data>) => {
-  const data = shownData(query);
+const QueryPage = <Data,>({query, errorText, children}: Props<Data>) => {
+  const data = getVisibleData(query);
   return (
     <>
-      <StaleNotice query={query} />
+      <StaleDataBanner query={query} />
       <Page refreshControl={usePullToRefresh(query)}>
-        {data === undefined ? <NoAnswer query={query} failureText={failureText} /> : children(data)}
+        {data === undefined ? (
+          <QueryFallback query={query} errorText={errorText} />
+        ) : (
+          children(data)
+        )}
       </Page>
     </>
   );

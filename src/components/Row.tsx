@@ -20,8 +20,17 @@ interface Props {
 }
 
 /** One line of a list. Its children go under the caption. */
-const Row = ({title, caption, icon, tone, leading, trailing, onPress, children}: PropsWithChildren<Props>) => {
-  const styles = useStyles(sheet);
+const Row = ({
+  title,
+  caption,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: PropsWithChildren<Props>) => {
+  const styles = useStyles(createStyles);
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
@@ -45,12 +54,35 @@ const Row = ({title, caption, icon, tone, leading, trailing, onPress, children}:
   );
 };
 
-const sheet = ({touch, gap, type}: Theme) =>
+const createStyles = ({touch, gap, type}: Theme) =>
   StyleSheet.create({
-    row: {minHeight: touch, flexDirection: 'row', alignItems: 'center', gap, paddingVertical: gap},
-    middle: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8},
-    words: {flexGrow: 1, flexShrink: 1, flexBasis: type.strong.fontSize * 7.5, gap: 2},
-    trailing: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: 10},
+    row: {
+      minHeight: touch,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap,
+      paddingVertical: gap,
+    },
+    middle: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: 8,
+    },
+    words: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: type.strong.fontSize * 7.5,
+      gap: 2,
+    },
+    trailing: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      flexShrink: 1,
+      alignItems: 'center',
+      gap: 10,
+    },
   });
 
 export default Row;

@@ -9,8 +9,12 @@ interface SliceProps {
 }
 
 /** One row's share of a card, so that a virtualised list still looks like one. */
-export const RowSlice = ({first, last, children}: PropsWithChildren<SliceProps>) => {
-  const styles = useStyles(sheet);
+export const RowSlice = ({
+  first,
+  last,
+  children,
+}: PropsWithChildren<SliceProps>) => {
+  const styles = useStyles(createStyles);
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
       <View style={!first && styles.divided}>{children}</View>
@@ -22,17 +26,24 @@ export const RowSlice = ({first, last, children}: PropsWithChildren<SliceProps>)
 const Rows = ({children}: PropsWithChildren) => (
   <View>
     {(Children.toArray(children) as ReactElement[]).map((row, index, rows) => (
-      <RowSlice key={row.key} first={index === 0} last={index === rows.length - 1}>
+      <RowSlice
+        key={row.key}
+        first={index === 0}
+        last={index === rows.length - 1}>
         {row}
       </RowSlice>
     ))}
   </View>
 );
 
-const sheet = ({colors, gutter, radius, shadow}: Theme) =>
+const createStyles = ({colors, gutter, radius, shadow}: Theme) =>
   StyleSheet.create({
     slice: {backgroundColor: colors.card, paddingHorizontal: gutter},
-    first: {borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, paddingTop: 2},
+    first: {
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+      paddingTop: 2,
+    },
     last: {
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,

@@ -18,9 +18,14 @@ interface Props {
 }
 
 /** The frame of every screen but Home. Its child scrolls: a `Page`, `QueryPage` or `QueryList`. */
-const Screen = ({title, action, footer, children}: PropsWithChildren<Props>) => {
+const Screen = ({
+  title,
+  action,
+  footer,
+  children,
+}: PropsWithChildren<Props>) => {
   const {t} = useTranslation();
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const {dark, gap} = useTheme();
   const insets = useSafeAreaInsets();
   const router = useRouter();
@@ -29,10 +34,19 @@ const Screen = ({title, action, footer, children}: PropsWithChildren<Props>) => 
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      style={[styles.screen, {paddingLeft: insets.left, paddingRight: insets.right}]}>
-      {isFocused && <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />}
+      style={[
+        styles.screen,
+        {paddingLeft: insets.left, paddingRight: insets.right},
+      ]}>
+      {isFocused && (
+        <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      )}
       <View style={[styles.header, {paddingTop: insets.top + 4}]}>
-        <IconButton icon="chevron-left" label={t('common.back')} onPress={router.back} />
+        <IconButton
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={router.back}
+        />
         <AppText role="heading" kind="heading" style={styles.fill}>
           {title}
         </AppText>
@@ -40,7 +54,9 @@ const Screen = ({title, action, footer, children}: PropsWithChildren<Props>) => 
       </View>
       <View style={styles.fill}>{children}</View>
       {footer ? (
-        <View style={[styles.footer, {paddingBottom: insets.bottom + gap}]}>{footer}</View>
+        <View style={[styles.footer, {paddingBottom: insets.bottom + gap}]}>
+          {footer}
+        </View>
       ) : (
         <View style={{height: insets.bottom}} />
       )}
@@ -48,7 +64,7 @@ const Screen = ({title, action, footer, children}: PropsWithChildren<Props>) => 
   );
 };
 
-const sheet = ({colors, gutter, gap}: Theme) =>
+const createStyles = ({colors, gutter, gap}: Theme) =>
   StyleSheet.create({
     screen: {flex: 1, backgroundColor: colors.page},
     header: {
@@ -59,7 +75,12 @@ const sheet = ({colors, gutter, gap}: Theme) =>
       backgroundColor: colors.card,
     },
     fill: {flex: 1},
-    footer: {gap: 8, paddingTop: gap, paddingHorizontal: gutter, backgroundColor: colors.card},
+    footer: {
+      gap: 8,
+      paddingTop: gap,
+      paddingHorizontal: gutter,
+      backgroundColor: colors.card,
+    },
   });
 
 export default Screen;

@@ -15,7 +15,7 @@ interface Props {
 
 const SearchField = ({label, value, onChange, autoFocus}: Props) => {
   const {t} = useTranslation();
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   return (
     <Card style={styles.box}>
       <Icon name="magnify" />
@@ -33,15 +33,26 @@ const SearchField = ({label, value, onChange, autoFocus}: Props) => {
         style={styles.input}
       />
       {value ? (
-        <IconButton icon="close" color="secondary" label={t('common.clear')} onPress={() => onChange('')} />
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('common.clear')}
+          onPress={() => onChange('')}
+        />
       ) : null}
     </Card>
   );
 };
 
-const sheet = ({colors, touch, type, gap}: Theme) =>
+const createStyles = ({colors, touch, type, gap}: Theme) =>
   StyleSheet.create({
-    box: {flexDirection: 'row', alignItems: 'center', gap: 4, padding: 0, paddingLeft: gap},
+    box: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 4,
+      padding: 0,
+      paddingLeft: gap,
+    },
     input: {
       flex: 1,
       minWidth: 0,

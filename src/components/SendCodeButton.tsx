@@ -1,22 +1,31 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SECOND, secondsUntil} from '../../domain/time';
+import {SECOND, getSecondsUntil} from '../../domain/time';
 import Button from './Button';
-import {FailureBanner} from './Failure';
+import {ErrorBanner} from './errorStates';
 
 interface Props {
-  sending: {data?: {resendAfterSeconds: number}; error: unknown; isPending: boolean};
+  sending: {
+    data?: {resendAfterSeconds: number};
+    error: unknown;
+    isPending: boolean;
+  };
   onPress(): void;
 }
 
 /** Asks for a one-time code, then counts down to when another may be sent. */
-const SendCodeButton = ({sending: {data: sent, error, isPending}, onPress}: Props) => {
+const SendCodeButton = ({
+  sending: {data: sent, error, isPending},
+  onPress,
+}: Props) => {
   const {t} = useTranslation();
   const [seconds, setSeconds] = useState(0);
 
   useEffect(() => {
-    const until = new Date(Date.now() + (sent?.resendAfterSeconds ?? 0) * SECOND);
-    const count = () => setSeconds(secondsUntil(until, new Date()));
+    const until = new Date(
+      Date.now() + (sent?.resendAfterSeconds ?? 0) * SECOND,
+    );
+    const count = () => setSeconds(getSecondsUntil(until, new Date()));
     const timer = setInterval(count, SECOND);
     count();
     return () => clearInterval(timer);
@@ -26,12 +35,14 @@ const SendCodeButton = ({sending: {data: sent, error, isPending}, onPress}: Prop
     <>
       <Button
         kind="secondary"
-        label={seconds > 0 ? t('common.resendIn', {seconds}) : t('common.sendCode')}
+        label={
+          seconds > 0 ? t('common.resendIn', {seconds}) : t('common.sendCode')
+        }
         disabled={seconds > 0}
         busy={isPending}
         onPress={onPress}
       />
-      <FailureBanner error={error} onRetry={onPress} />
+      <ErrorBanner error={error} onRetry={onPress} />
     </>
   );
 };

@@ -16,7 +16,14 @@ export interface StateCardProps {
 }
 
 /** An empty list, a failure or a result: what has happened and what to do next. */
-const StateCard = ({icon, color, title, text, action, children}: PropsWithChildren<StateCardProps>) => {
+const StateCard = ({
+  icon,
+  color,
+  title,
+  text,
+  action,
+  children,
+}: PropsWithChildren<StateCardProps>) => {
   useAnnouncement(title);
   return (
     <BadgeCard icon={icon} color={color}>

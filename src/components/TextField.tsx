@@ -1,12 +1,18 @@
 import {useState} from 'react';
-import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import {compact} from '../../domain/validation';
+import {normalizeCode} from '../../domain/validation';
 import type {Theme} from '../styles/theme';
 import {useStyles, useTheme} from '../styles/ThemeProvider';
 import Field, {type FieldProps} from './Field';
 
-interface Props<Values extends FieldValues, Output> extends FieldProps, TextInputProps {
+interface Props<Values extends FieldValues, Output>
+  extends FieldProps, TextInputProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   /** A number of this length is judged as soon as it is complete. */
@@ -26,20 +32,24 @@ const TextField = <Values extends FieldValues, Output>({
   completeAt = Infinity,
   ...input
 }: Props<Values, Output>) => {
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const {colors} = useTheme();
   const {field, fieldState, formState} = useController({control, name});
-  const [focus, setFocus] = useState<{problem?: string; submits: number}>();
+  const [focus, setFocus] = useState<{
+    errorMessage?: string;
+    submits: number;
+  }>();
 
   const value = String(field.value ?? '');
-  const problem = fieldState.error?.message;
-  const wasLeft = (fieldState.isTouched && value !== '') || formState.submitCount > 0;
+  const errorMessage = fieldState.error?.message;
+  const wasLeft =
+    (fieldState.isTouched && value !== '') || formState.submitCount > 0;
   const isDue = focus
-    ? focus.problem === problem ||
+    ? focus.errorMessage === errorMessage ||
       focus.submits < formState.submitCount ||
-      compact(value).length >= completeAt
+      normalizeCode(value).length >= completeAt
     : wasLeft;
-  const error = (isDue ? problem : undefined) ?? serverError;
+  const error = (isDue ? errorMessage : undefined) ?? serverError;
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -50,12 +60,18 @@ const TextField = <Values extends FieldValues, Output>({
         aria-label={label}
         value={value}
         onChangeText={text => {
-          setFocus({problem: isDue ? problem : undefined, submits: formState.submitCount});
+          setFocus({
+            errorMessage: isDue ? errorMessage : undefined,
+            submits: formState.submitCount,
+          });
           field.onChange(text);
           input.onChangeText?.(text);
         }}
         onFocus={() =>
-          setFocus({problem: isDue ? problem : undefined, submits: formState.submitCount})
+          setFocus({
+            errorMessage: isDue ? errorMessage : undefined,
+            submits: formState.submitCount,
+          })
         }
         onBlur={() => {
           setFocus(undefined);
@@ -73,7 +89,7 @@ const TextField = <Values extends FieldValues, Output>({
   );
 };
 
-const sheet = ({colors, touch, radius, type, gap}: Theme) =>
+const createStyles = ({colors, touch, radius, type, gap}: Theme) =>
   StyleSheet.create({
     input: {
       minHeight: touch,

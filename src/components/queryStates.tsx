@@ -2,25 +2,34 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
-import {refusalOf} from '../network/apiError';
+import {getClientError} from '../network/apiError';
 import {useOnline} from '../shared/utils/useOnline';
 import {useTheme} from '../styles/ThemeProvider';
 import Banner from './Banner';
-import {FailureCard} from './Failure';
+import {ErrorCard} from './errorStates';
 import Loading from './Loading';
 import StateCard from './StateCard';
 
-export interface Query<Data> extends Pick<UseQueryResult, 'error' | 'isFetching'> {
+export interface Query<Data> extends Pick<
+  UseQueryResult,
+  'error' | 'isFetching'
+> {
   data: Data | undefined;
   refetch(): Promise<unknown>;
 }
 
 /** An earlier answer stays on show through an outage, but not once the server has refused it. */
-export const shownData = <Data,>({data, error}: Query<Data>) =>
-  refusalOf(error) ? undefined : data;
+export const getVisibleData = <Data,>({data, error}: Query<Data>) =>
+  getClientError(error) ? undefined : data;
 
 /** Stands in for an answer that is not here: loading, offline or failed. */
-export const NoAnswer = ({query, failureText}: {query: Query<unknown>; failureText?: string}) => {
+export const QueryFallback = ({
+  query,
+  errorText,
+}: {
+  query: Query<unknown>;
+  errorText?: string;
+}) => {
   const {t} = useTranslation();
   if (!useOnline()) {
     return (
@@ -33,21 +42,28 @@ export const NoAnswer = ({query, failureText}: {query: Query<unknown>; failureTe
     );
   }
   return query.error && !query.isFetching ? (
-    <FailureCard error={query.error} onRetry={query.refetch} text={failureText} />
+    <ErrorCard error={query.error} onRetry={query.refetch} text={errorText} />
   ) : (
     <Loading />
   );
 };
 
 /** Says so when the answer on show could not be renewed. */
-export const StaleNotice = ({query}: {query: Query<unknown>}) => {
+export const StaleDataBanner = ({query}: {query: Query<unknown>}) => {
   const {t} = useTranslation();
   const online = useOnline();
-  if (shownData(query) === undefined) {
+  if (getVisibleData(query) === undefined) {
     return null;
   }
   if (!online) {
-    return <Banner edgeToEdge tone="warning" icon="cloud-off-outline" text={t('common.offlineSaved')} />;
+    return (
+      <Banner
+        edgeToEdge
+        tone="warning"
+        icon="cloud-off-outline"
+        text={t('common.offlineSaved')}
+      />
+    );
   }
   return query.error && !query.isFetching ? (
     <Banner
@@ -60,7 +76,9 @@ export const StaleNotice = ({query}: {query: Query<unknown>}) => {
   ) : null;
 };
 
-export const usePullToRefresh = ({refetch}: Pick<Query<unknown>, 'refetch'>) => {
+export const usePullToRefresh = ({
+  refetch,
+}: Pick<Query<unknown>, 'refetch'>) => {
   const {colors} = useTheme();
   const online = useOnline();
   const [pulled, setPulled] = useState(false);

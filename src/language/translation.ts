@@ -1,6 +1,6 @@
 /** The same keys as the English, less the singular forms, which Chinese does not have. */
 export type Translation<English> = {
-  [Key in keyof English as Key extends `${string}_one` ? never : Key]: English[Key] extends string
-    ? string
-    : Translation<English[Key]>;
+  [
+    Key in keyof English as Key extends `${string}_one` ? never : Key
+  ]: English[Key] extends string ? string : Translation<English[Key]>;
 };

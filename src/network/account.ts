@@ -2,32 +2,33 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import type {SignInRequest} from '../../domain/account/schemas';
 import {SECOND} from '../../domain/time';
 import {selectNow} from '../shared/redux/clock';
-import {useStoreValue, useWholeStore} from '../shared/redux/hooks';
+import {useAppSelector, useAppStore} from '../shared/redux/hooks';
 import {
-  residentForgotten,
+  residentDataCleared,
   selectAccess,
   selectUser,
   signedIn,
   userRefreshed,
 } from '../shared/redux/session';
-import {itemsOf, useApi, useChange} from './hooks';
+import {getItems, useApi, useIdempotentMutation} from './hooks';
 
-export const useRequestCode = () => useChange(useApi().account.requestCode);
+export const useRequestCode = () =>
+  useIdempotentMutation(useApi().account.requestCode);
 
 export const useSignIn = () => {
   const api = useApi();
-  const store = useWholeStore();
-  const queries = useQueryClient();
+  const store = useAppStore();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (request: SignInRequest) => {
       const session = await api.account.signIn(request);
       const last = store.getState().resident.user;
       const isSomeoneElse = last !== undefined && last.id !== session.user.id;
       if (isSomeoneElse) {
-        store.dispatch(residentForgotten());
+        store.dispatch(residentDataCleared());
       }
       store.dispatch(signedIn({...session, at: +selectNow(store.getState())}));
-      void queries.invalidateQueries();
+      void queryClient.invalidateQueries();
       return {isSomeoneElse};
     },
   });
@@ -36,23 +37,23 @@ export const useSignIn = () => {
 /** Wipes the phone at once. Telling the server may fail, but the only copy of the token is gone. */
 export const useSignOut = () => {
   const api = useApi();
-  const store = useWholeStore();
+  const store = useAppStore();
   return () => {
     api.account.signOut({}).catch(() => {});
-    store.dispatch(residentForgotten());
+    store.dispatch(residentDataCleared());
   };
 };
 
 /** Also brings the user up to date when the check has changed how they stand. */
 export const useIdentityStatus = ({watch}: {watch: boolean}) => {
   const api = useApi();
-  const store = useWholeStore();
+  const store = useAppStore();
   return useQuery({
     queryKey: ['identity'],
     queryFn: async () => {
-      const identity = await api.account.checkStatus({});
+      const identity = await api.account.getIdentityStatus({});
       if (identity.status !== selectUser(store.getState())?.verification) {
-        store.dispatch(userRefreshed(await api.account.me({})));
+        store.dispatch(userRefreshed(await api.account.getCurrentUser({})));
       }
       return identity;
     },
@@ -62,11 +63,11 @@ export const useIdentityStatus = ({watch}: {watch: boolean}) => {
 };
 
 export const useOpenCheck = () => {
-  const queries = useQueryClient();
-  return useChange(useApi().account.openCheck, {
+  const queryClient = useQueryClient();
+  return useIdempotentMutation(useApi().account.openCheck, {
     onSuccess: async () => {
-      await queries.cancelQueries({queryKey: ['identity']});
-      queries.setQueryData(['identity'], {status: 'pending'});
+      await queryClient.cancelQueries({queryKey: ['identity']});
+      queryClient.setQueryData(['identity'], {status: 'pending'});
     },
   });
 };
@@ -75,16 +76,16 @@ export const useAccountMoves = () => {
   const api = useApi();
   return useQuery({
     queryKey: ['moves'],
-    queryFn: () => api.account.moves({}),
-    select: itemsOf,
-    enabled: useStoreValue(selectAccess) === 'verified',
+    queryFn: () => api.account.listAccountMoves({}),
+    select: getItems,
+    enabled: useAppSelector(selectAccess) === 'verified',
     meta: {background: true},
   });
 };
 
 export const useRefuseMove = () => {
-  const queries = useQueryClient();
-  return useChange(useApi().account.refuseMove, {
-    onSuccess: () => queries.invalidateQueries({queryKey: ['moves']}),
+  const queryClient = useQueryClient();
+  return useIdempotentMutation(useApi().account.refuseMove, {
+    onSuccess: () => queryClient.invalidateQueries({queryKey: ['moves']}),
   });
 };

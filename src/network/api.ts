@@ -1,17 +1,20 @@
 import type {z} from 'zod';
-import {accountCalls} from '../../domain/account/calls';
-import type {Call, CallGroup} from '../../domain/call';
-import {homeCalls} from '../../domain/home/calls';
-import {hospitalCalls, patientCalls} from '../../domain/hospitals/calls';
+import {accountEndpoints} from '../../domain/account/endpoints';
+import type {Endpoint, EndpointGroup} from '../../domain/endpoint';
+import {homeEndpoints} from '../../domain/home/endpoints';
+import {
+  hospitalEndpoints,
+  patientEndpoints,
+} from '../../domain/hospitals/endpoints';
 import type {Language} from '../../domain/language';
-import {paymentCalls} from '../../domain/payments/calls';
+import {paymentEndpoints} from '../../domain/payments/endpoints';
 
-export const CALLS = {
-  home: homeCalls,
-  account: accountCalls,
-  patients: patientCalls,
-  hospitals: hospitalCalls,
-  payments: paymentCalls,
+export const ENDPOINTS = {
+  home: homeEndpoints,
+  account: accountEndpoints,
+  patients: patientEndpoints,
+  hospitals: hospitalEndpoints,
+  payments: paymentEndpoints,
 };
 
 export interface LocalFile {
@@ -20,7 +23,7 @@ export interface LocalFile {
   type: string;
 }
 
-export interface CallOptions {
+export interface RequestOptions {
   token?: string;
   language?: Language;
   idempotencyKey?: string;
@@ -30,31 +33,49 @@ export interface CallOptions {
   onServerTime?(time: Date): void;
 }
 
-type Calls<Group extends CallGroup> = {
+type ApiGroup<Group extends EndpointGroup> = {
   [Name in keyof Group]: (
     input: z.input<Group[Name]['input']>,
-    options?: CallOptions,
+    options?: RequestOptions,
   ) => Promise<z.output<Group[Name]['output']>>;
 };
 
 /** The backend as the app sees it: a small group of calls for each area. They reject with `ApiError`. */
-export type Api = {[Area in keyof typeof CALLS]: Calls<(typeof CALLS)[Area]>};
+export type Api = {
+  [Area in keyof typeof ENDPOINTS]: ApiGroup<(typeof ENDPOINTS)[Area]>;
+};
 
-export type AnyCall = (input: Record<string, unknown>, options?: CallOptions) => Promise<unknown>;
+export type UntypedRequest = (
+  input: Record<string, unknown>,
+  options?: RequestOptions,
+) => Promise<unknown>;
 
 /** An `Api` with its types set aside, for code that treats every call alike. */
-export type AnyApi = Record<string, Record<string, AnyCall>>;
+export type UntypedApi = Record<string, Record<string, UntypedRequest>>;
 
-export const buildApi = (build: (call: Call, area: string, name: string) => AnyCall) =>
+export const buildApi = (
+  build: (endpoint: Endpoint, area: string, name: string) => UntypedRequest,
+) =>
   Object.fromEntries(
-    Object.entries<CallGroup>(CALLS).map(([area, calls]) => [
+    Object.entries<EndpointGroup>(ENDPOINTS).map(([area, endpoints]) => [
       area,
       Object.fromEntries(
-        Object.entries(calls).map(([name, call]) => [name, build(call, area, name)]),
+        Object.entries(endpoints).map(([name, endpoint]) => [
+          name,
+          build(endpoint, area, name),
+        ]),
       ),
     ]),
   ) as unknown as Api;
 
 /** The same `Api`, with something done around every call. */
-export const wrapApi = (api: Api, wrap: (send: AnyCall, call: Call) => AnyCall): Api =>
-  buildApi((call, area, name) => wrap((api as unknown as AnyApi)[area]?.[name] as AnyCall, call));
+export const wrapApi = (
+  api: Api,
+  wrap: (send: UntypedRequest, endpoint: Endpoint) => UntypedRequest,
+): Api =>
+  buildApi((endpoint, area, name) =>
+    wrap(
+      (api as unknown as UntypedApi)[area]?.[name] as UntypedRequest,
+      endpoint,
+    ),
+  );

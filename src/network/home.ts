@@ -1,14 +1,14 @@
 import {useQuery} from '@tanstack/react-query';
 import {HOUR} from '../../domain/time';
 import {useApi} from './hooks';
-import {SAVED} from './queryClient';
+import {PERSISTED} from './queryClient';
 
 export const useRegion = () => {
   const api = useApi();
   return useQuery({
-    ...SAVED,
+    ...PERSISTED,
     queryKey: ['region'],
-    queryFn: () => api.home.region({}),
+    queryFn: () => api.home.getRegion({}),
     staleTime: HOUR,
   });
 };

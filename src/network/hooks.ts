@@ -7,15 +7,15 @@ import {
   type UseMutationOptions,
 } from '@tanstack/react-query';
 import {useRef} from 'react';
-import type {Page} from '../../domain/call';
-import {handedContext} from '../shared/utils/handedContext';
-import type {Api, CallOptions} from './api';
+import type {Page} from '../../domain/endpoint';
+import {createRequiredContext} from '../shared/utils/createRequiredContext';
+import type {Api, RequestOptions} from './api';
 
-export const [ApiContext, useApi] = handedContext<Api>('api');
+export const [ApiContext, useApi] = createRequiredContext<Api>('api');
 
 /** A change that keeps one Idempotency-Key until it succeeds, so a retry after a lost reply happens once. */
-export const useChange = <Input, Reply>(
-  send: (input: Input, options: CallOptions) => Promise<Reply>,
+export const useIdempotentMutation = <Input, Reply>(
+  send: (input: Input, options: RequestOptions) => Promise<Reply>,
   options?: UseMutationOptions<Reply, Error, Input>,
 ) => {
   const key = useRef(nanoid());
@@ -29,12 +29,16 @@ export const useChange = <Input, Reply>(
   });
 };
 
-export const itemsOf = <Item>({items}: Page<Item>): Item[] => items;
+export const getItems = <Item>({items}: Page<Item>): Item[] => items;
 
-const allItems = <Item>({pages}: InfiniteData<Page<Item>>) => pages.flatMap(itemsOf);
+const allItems = <Item>({pages}: InfiniteData<Page<Item>>) =>
+  pages.flatMap(getItems);
 
 /** A list that the server gives a page at a time. `QueryList` asks for the next. */
-export const usePages = <Item>(queryKey: QueryKey, read: (cursor?: string) => Promise<Page<Item>>) =>
+export const usePaginatedQuery = <Item>(
+  queryKey: QueryKey,
+  read: (cursor?: string) => Promise<Page<Item>>,
+) =>
   useInfiniteQuery({
     queryKey,
     queryFn: ({pageParam}) => read(pageParam),

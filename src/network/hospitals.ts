@@ -1,6 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {MINUTE, SECOND} from '../../domain/time';
-import {itemsOf, useApi} from './hooks';
+import {getItems, useApi} from './hooks';
 
 const DIRECTORY_FRESHNESS = 10 * MINUTE;
 
@@ -8,8 +8,8 @@ export const useHospitals = () => {
   const api = useApi();
   return useQuery({
     queryKey: ['hospitals'],
-    queryFn: () => api.hospitals.hospitals({}),
-    select: itemsOf,
+    queryFn: () => api.hospitals.listHospitals({}),
+    select: getItems,
     staleTime: DIRECTORY_FRESHNESS,
   });
 };
@@ -18,8 +18,8 @@ export const useDepartments = (id: string) => {
   const api = useApi();
   return useQuery({
     queryKey: ['departments', id],
-    queryFn: () => api.hospitals.departments({id}),
-    select: itemsOf,
+    queryFn: () => api.hospitals.listDepartments({id}),
+    select: getItems,
     staleTime: DIRECTORY_FRESHNESS,
   });
 };
@@ -28,8 +28,8 @@ export const useDoctors = (id: string) => {
   const api = useApi();
   return useQuery({
     queryKey: ['doctors', id],
-    queryFn: () => api.hospitals.doctors({id}),
-    select: itemsOf,
+    queryFn: () => api.hospitals.listDoctors({id}),
+    select: getItems,
     staleTime: DIRECTORY_FRESHNESS,
   });
 };
@@ -38,7 +38,7 @@ export const useSlots = (id: string, {watch = false} = {}) => {
   const api = useApi();
   return useQuery({
     queryKey: ['slots', id],
-    queryFn: () => api.hospitals.slots({id}),
+    queryFn: () => api.hospitals.listSlots({id}),
     staleTime: 2 * SECOND,
     refetchInterval: watch && 20 * SECOND,
   });

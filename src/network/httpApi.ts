@@ -1,21 +1,27 @@
 import axios, {type AxiosRequestConfig} from 'axios';
-import type {Call} from '../../domain/call';
-import {errorReply} from '../../domain/refusal';
+import type {Endpoint} from '../../domain/endpoint';
+import {errorResponse} from '../../domain/errors';
 import {SECOND} from '../../domain/time';
-import {buildApi, type Api, type CallOptions} from './api';
+import {buildApi, type Api, type RequestOptions} from './api';
 import {ApiError, unavailable} from './apiError';
 
-const multipart = (fields: Record<string, unknown>, part: string, file: CallOptions['file']) => {
+const multipart = (
+  fields: Record<string, unknown>,
+  part: string,
+  file: RequestOptions['file'],
+) => {
   const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, String(value)));
+  Object.entries(fields).forEach(([name, value]) =>
+    form.append(name, String(value)),
+  );
   form.append(part, file as Blob);
   return form;
 };
 
 const requestFor = (
-  {method, path, filePart}: Call,
+  {method, path, filePart}: Endpoint,
   input: Record<string, unknown>,
-  {token, language, idempotencyKey, file, onProgress}: CallOptions,
+  {token, language, idempotencyKey, file, onProgress}: RequestOptions,
 ): AxiosRequestConfig => {
   const rest = {...input};
   const url = path.replace(/:(\w+)/g, (_, name: string) => {
@@ -48,15 +54,17 @@ export const createHttpApi = (baseURL: string): Api => {
 
   http.interceptors.response.use(undefined, (error: unknown) => {
     const response = axios.isAxiosError(error) ? error.response : undefined;
-    const {data: reply} = errorReply.safeParse(response?.data);
+    const {data: reply} = errorResponse.safeParse(response?.data);
     throw response && reply && response.status < 500
       ? new ApiError(response.status, reply)
       : unavailable();
   });
 
-  return buildApi(call => async (input, options = {}) => {
-    const {data, headers} = await http.request(requestFor(call, input, options));
+  return buildApi(endpoint => async (input, options = {}) => {
+    const {data, headers} = await http.request(
+      requestFor(endpoint, input, options),
+    );
     options.onServerTime?.(new Date(headers.date));
-    return call.status === 204 ? undefined : data;
+    return endpoint.status === 204 ? undefined : data;
   });
 };

@@ -1,29 +1,39 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {itemsOf, useApi, useChange} from './hooks';
+import {getItems, useApi, useIdempotentMutation} from './hooks';
 
 const useRefresh = () => {
-  const queries = useQueryClient();
-  return {onSuccess: () => queries.invalidateQueries({queryKey: ['patients']})};
+  const queryClient = useQueryClient();
+  return {
+    onSuccess: () => queryClient.invalidateQueries({queryKey: ['patients']}),
+  };
 };
 
 export const usePatients = () => {
   const api = useApi();
-  return useQuery({queryKey: ['patients'], queryFn: () => api.patients.list({}), select: itemsOf});
+  return useQuery({
+    queryKey: ['patients'],
+    queryFn: () => api.patients.listPatients({}),
+    select: getItems,
+  });
 };
 
-export const useAddPatient = () => useChange(useApi().patients.add, useRefresh());
+export const useAddPatient = () =>
+  useIdempotentMutation(useApi().patients.addPatient, useRefresh());
 
-export const useRemovePatient = () => useChange(useApi().patients.remove, useRefresh());
+export const useRemovePatient = () =>
+  useIdempotentMutation(useApi().patients.removePatient, useRefresh());
 
 export const useCarers = () => {
   const api = useApi();
   return useQuery({
     queryKey: ['patients', 'carers'],
-    queryFn: () => api.patients.carers({}),
-    select: itemsOf,
+    queryFn: () => api.patients.listCarers({}),
+    select: getItems,
   });
 };
 
-export const useBlockCarer = () => useChange(useApi().patients.blockCarer, useRefresh());
+export const useBlockCarer = () =>
+  useIdempotentMutation(useApi().patients.blockCarer, useRefresh());
 
-export const useAllowCarer = () => useChange(useApi().patients.allowCarer, useRefresh());
+export const useAllowCarer = () =>
+  useIdempotentMutation(useApi().patients.allowCarer, useRefresh());

@@ -5,7 +5,7 @@ import type {KeyValueStorage} from '../shared/services/devices';
 
 interface Meta extends Record<string, unknown> {
   /** Kept on the phone, to show at once and offline. */
-  saved?: boolean;
+  persisted?: boolean;
   /** Runs unasked, so a refusal must not send anyone to Sign-in or Verify. */
   background?: boolean;
 }
@@ -18,7 +18,7 @@ declare module '@tanstack/react-query' {
 }
 
 /** Spread into a query whose answer is kept on the phone. */
-export const SAVED = {meta: {saved: true}, gcTime: Infinity};
+export const PERSISTED = {meta: {persisted: true}, gcTime: Infinity};
 
 export const createQueryClient = (onRefused: (error: unknown) => void) =>
   new QueryClient({
@@ -45,16 +45,21 @@ export const createQueryClient = (onRefused: (error: unknown) => void) =>
     }),
   });
 
-export const savedAnswers = (
+export const createPersistOptions = (
   storage: KeyValueStorage,
 ): PersistQueryClientProviderProps['persistOptions'] => ({
-  persister: createAsyncStoragePersister({storage, key: 'linban.answers', throttleTime: 250}),
+  persister: createAsyncStoragePersister({
+    storage,
+    key: 'linban.answers',
+    throttleTime: 250,
+  }),
   // Their age is judged by the session and the server's clock, not by the phone's.
   maxAge: Infinity,
-  hydrateOptions: {defaultOptions: {queries: SAVED}},
+  hydrateOptions: {defaultOptions: {queries: PERSISTED}},
   dehydrateOptions: {
     // A failed refresh must not drop the last good answer.
-    shouldDehydrateQuery: ({meta, state}) => Boolean(meta?.saved) && state.data !== undefined,
+    shouldDehydrateQuery: ({meta, state}) =>
+      Boolean(meta?.persisted) && state.data !== undefined,
     shouldDehydrateMutation: () => false,
   },
 });

@@ -7,7 +7,7 @@ import {ApiError, unavailable} from './apiError';
 
 /** Sends the session's token and language with every call, and drops replies meant for another session. */
 export const withSession = (api: Api, store: Store): Api =>
-  wrapApi(api, (send, call) => async (input, options) => {
+  wrapApi(api, (send, endpoint) => async (input, options) => {
     const {token} = store.getState().session;
     const currentToken = () => store.getState().session.token;
     const reply = await send(input, {
@@ -24,7 +24,7 @@ export const withSession = (api: Api, store: Store): Api =>
       }
       throw error;
     });
-    if (call.access !== 'guest' && currentToken() !== token) {
+    if (endpoint.access !== 'guest' && currentToken() !== token) {
       throw unavailable();
     }
     return reply;

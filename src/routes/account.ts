@@ -1,8 +1,11 @@
-import {route, type Route} from './route';
+import {defineRoute, type Route} from './route';
 
 /** Where the user was going. Without it the screen returns to the one beneath. */
 type OnTheWay = {next?: Route} | undefined;
 
-export const SIGN_IN = route<OnTheWay>('SignIn', 'guest');
-export const VERIFY_IDENTITY = route<OnTheWay>('VerifyIdentity', 'visitor');
-export const PROFILE = route('Profile', 'guest');
+export const SIGN_IN = defineRoute<OnTheWay>('SignIn', 'guest');
+export const VERIFY_IDENTITY = defineRoute<OnTheWay>(
+  'VerifyIdentity',
+  'visitor',
+);
+export const PROFILE = defineRoute('Profile', 'guest');

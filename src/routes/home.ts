@@ -1,3 +1,3 @@
-import {route} from './route';
+import {defineRoute} from './route';
 
-export const HOME = route('Home', 'guest');
+export const HOME = defineRoute('Home', 'guest');

@@ -29,8 +29,14 @@ const Navigator = ({navigation}: Props) => {
       ref={navigation}
       onReady={useDevices().hideSplash}
       documentTitle={{formatter: () => t('common.appName')}}
-      theme={{...DefaultTheme, dark, colors: {...DefaultTheme.colors, background: colors.page}}}>
-      <Screens.Navigator initialRouteName={HOME.name} screenOptions={{headerShown: false}}>
+      theme={{
+        ...DefaultTheme,
+        dark,
+        colors: {...DefaultTheme.colors, background: colors.page},
+      }}>
+      <Screens.Navigator
+        initialRouteName={HOME.name}
+        screenOptions={{headerShown: false}}>
         {SCREENS.map(entry => (
           <Screens.Screen key={entry.name} {...entry} />
         ))}

@@ -1,28 +1,29 @@
 import type {ComponentType} from 'react';
-import type {Access} from '../../domain/call';
+import type {Access} from '../../domain/endpoint';
 
 export interface Route<Params extends object | undefined = object | undefined> {
   name: string;
   access: Access;
   /** Also opens offline with no session, on the last resident's saved data. */
-  showsSaved?: boolean;
+  availableOffline?: boolean;
   params?: Params;
 }
 
-export const route = <Params extends object | undefined = undefined>(
+export const defineRoute = <Params extends object | undefined = undefined>(
   name: string,
   access: Access,
-  options?: {showsSaved: true},
+  options?: {availableOffline: true},
 ): Route<Params> => ({name, access, ...options});
 
-export type ScreenProps<R> = R extends Route<infer Params> ? {route: {params: Params}} : never;
+export type ScreenProps<R> =
+  R extends Route<infer Params> ? {route: {params: Params}} : never;
 
 export interface ScreenEntry {
   name: string;
   component: ComponentType;
 }
 
-export const screen = <Params extends object | undefined>(
+export const defineScreen = <Params extends object | undefined>(
   {name}: Route<Params>,
   component: ComponentType<{route: {params: NoInfer<Params>}}>,
 ): ScreenEntry => ({name, component: component as ComponentType});

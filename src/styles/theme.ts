@@ -71,7 +71,11 @@ export interface ThemeChoice {
 }
 
 export const makeTheme = ({dark, elder, textScale}: ThemeChoice) => {
-  const font = (size: number, elderSize: number, fontWeight: TextStyle['fontWeight']) => {
+  const font = (
+    size: number,
+    elderSize: number,
+    fontWeight: TextStyle['fontWeight'],
+  ) => {
     const fontSize = Math.round((elder ? elderSize : size) * textScale);
     return {fontSize, fontWeight, lineHeight: Math.ceil(fontSize * 1.35)};
   };

@@ -1,4 +1,4 @@
-import {madeUpIdNumber, madeUpPhone} from '../../dev/samples/people';
+import {generateIdNumber, generatePhone} from '../../dev/samples/people';
 import {tour} from './tour';
 
 tour('signing in and failing to verify', async ({app, snap}) => {
@@ -7,12 +7,12 @@ tour('signing in and failing to verify', async ({app, snap}) => {
   await snap('home-guest');
   await app.choose(t('account.nextStep.guest'));
   await snap('account-sign-in');
-  await app.signIn(madeUpPhone());
+  await app.signIn(generatePhone());
   await app.choose(t('account.standing.none'));
   await app.field(t('account.fullName')).fill('陈静');
   await app.field(t('account.idNumber')).fill('339901198203150420');
   await snap('account-verify');
-  await app.field(t('account.idNumber')).fill(madeUpIdNumber());
+  await app.field(t('account.idNumber')).fill(generateIdNumber());
   await app.text(t('account.verify.consent')).click();
   for (const attempt of [1, 2, 3]) {
     await app.tap(t('account.verify.start'));

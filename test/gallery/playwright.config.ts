@@ -14,6 +14,9 @@ export default defineConfig({
   testMatch: '*.tour.ts',
   timeout: 300_000,
   projects: Object.entries(LOOKS).flatMap(([look, use]) =>
-    ['en-GB', 'zh-CN'].map(locale => ({name: `${locale.slice(0, 2)}-${look}`, use: {...use, locale}})),
+    ['en-GB', 'zh-CN'].map(locale => ({
+      name: `${locale.slice(0, 2)}-${look}`,
+      use: {...use, locale},
+    })),
   ),
 });

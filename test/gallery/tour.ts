@@ -16,8 +16,13 @@ export const tour = test.extend({
       // Dialogs and presses fade by script, which no browser event reports.
       await page.waitForTimeout(300);
       await page.screenshot({path: `screenshots/${project.name}/${name}.png`});
-      const {violations} = await new AxeBuilder({page}).setLegacyMode().exclude('iframe').analyze();
-      const found = violations.map(({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+      const {violations} = await new AxeBuilder({page})
+        .setLegacyMode()
+        .exclude('iframe')
+        .analyze();
+      const found = violations.map(
+        ({id, nodes}) => `${id}: ${nodes[0].html.slice(0, 200)}`,
+      );
       expect.soft(found, name).toEqual([]);
     });
   },

@@ -1,30 +1,33 @@
 import {createMemoryApi} from '../../dev/memory/api';
 import {createMemory} from '../../dev/memory/memory';
-import {sceneOn, type Scene} from './scene';
-import {startTestWorld, type TestWorld} from './world';
+import {createApiDriver, type ApiDriver} from './apiDriver';
+import {startTestStack, type TestStack} from './testStack';
 
 /** One real server for the enclosing tests, each of which starts on a new morning. */
 export const realServer = (environment?) => {
-  const world = {} as TestWorld;
+  const stack = {} as TestStack;
   beforeAll(async () => {
-    Object.assign(world, await startTestWorld(environment));
+    Object.assign(stack, await startTestStack(environment));
   });
-  beforeEach(() => world.nextMorning());
-  afterAll(() => world.stop());
-  return world;
+  beforeEach(() => stack.nextMorning());
+  afterAll(() => stack.stop());
+  return stack;
 };
 
 const inMemory = () => {
-  const scene = {} as Scene;
+  const driver = {} as ApiDriver;
   beforeEach(() => {
     const memory = createMemory();
-    return Object.assign(scene, sceneOn(createMemoryApi(memory), memory.office)).nextMorning();
+    return Object.assign(
+      driver,
+      createApiDriver(createMemoryApi(memory), memory.callBackOffice),
+    ).nextMorning();
   });
-  return scene;
+  return driver;
 };
 
 /** Runs one suite against both implementations of `Api`. */
-export const onBothApis = (suite: (scene: Scene) => void) => {
+export const onBothApis = (suite: (driver: ApiDriver) => void) => {
   describe('over HTTP', () => suite(realServer()));
   describe('in memory', () => suite(inMemory()));
 };

@@ -1,17 +1,18 @@
 import {test as base, expect, type Page} from '@playwright/test';
 import {previewConfig} from '../../dev/preview/server';
 import {createI18n} from '../../src/language/i18n';
-import {startTestWorld, type TestWorld} from './world';
+import {startTestStack, type TestStack} from './testStack';
 
-type BrowserWorld = TestWorld & {previewUrl: string};
+type BrowserStack = TestStack & {previewUrl: string};
 
 /** Drives the app as a resident would: by the words and roles on the screen. */
-export const appOn = (page: Page, world: BrowserWorld, language = 'en') => {
+export const appOn = (page: Page, stack: BrowserStack, language = 'en') => {
   const {t} = createI18n(language);
   const control = (name, role = 'button') =>
     page.getByRole(role, {name, exact: typeof name === 'string'}).last();
   const text = words => page.getByText(words).filter({visible: true}).first();
-  const field = label => page.getByLabel(label, {exact: true}).filter({visible: true});
+  const field = label =>
+    page.getByLabel(label, {exact: true}).filter({visible: true});
   const tap = (name, role?) => control(name, role).click();
   const webView = page.frameLocator('iframe');
 
@@ -19,12 +20,12 @@ export const appOn = (page: Page, world: BrowserWorld, language = 'en') => {
     await field(t('account.signIn.phone')).fill(phone);
     await tap(t('common.sendCode'));
     await expect(text(`****${phone.slice(-4)}`)).toBeVisible();
-    await field(t('account.signIn.code')).fill(await world.codeSentTo(phone));
+    await field(t('account.signIn.code')).fill(await stack.codeSentTo(phone));
     await tap(t('account.signIn.title'));
     await expect(field(t('account.signIn.code'))).toBeHidden();
   };
 
-  const open = () => page.goto(world.previewUrl);
+  const open = () => page.goto(stack.previewUrl);
 
   return {
     t,
@@ -39,7 +40,8 @@ export const appOn = (page: Page, world: BrowserWorld, language = 'en') => {
     sees: words => expect(text(words)).toBeVisible(),
 
     /** Taps the row or tile that holds these words. */
-    choose: words => page.getByRole('button').filter({hasText: words}).first().click(),
+    choose: words =>
+      page.getByRole('button').filter({hasText: words}).first().click(),
 
     async openAs({phone}) {
       await open();
@@ -54,31 +56,40 @@ export const appOn = (page: Page, world: BrowserWorld, language = 'en') => {
   };
 };
 
-export const test = base.extend<{app: ReturnType<typeof appOn>}, {world: BrowserWorld}>({
-  world: [
+export const test = base.extend<
+  {app: ReturnType<typeof appOn>},
+  {stack: BrowserStack}
+>({
+  stack: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const {preview} = await import('vite');
-      const world = await startTestWorld();
-      const server = await preview({...previewConfig('online', world), preview: {port: 0}});
-      await provide({...world, previewUrl: server.resolvedUrls.local[0]});
+      const stack = await startTestStack();
+      const server = await preview({
+        ...previewConfig('online', stack),
+        preview: {port: 0},
+      });
+      await provide({...stack, previewUrl: server.resolvedUrls.local[0]});
       await server.close();
-      await world.stop();
+      await stack.stop();
     },
     {scope: 'worker'},
   ],
 
-  app: async ({page, world, locale}, provide) => {
+  app: async ({page, stack, locale}, provide) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
       // Chromium logs every refused request itself, and refusals are part of the journeys.
-      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+      if (
+        message.type() === 'error' &&
+        !message.text().startsWith('Failed to load resource')
+      ) {
         errors.push(message.text());
       }
     });
-    await world.nextMorning();
-    await provide(appOn(page, world, locale.slice(0, 2)));
+    await stack.nextMorning();
+    await provide(appOn(page, stack, locale.slice(0, 2)));
     expect(errors).toEqual([]);
   },
 });

@@ -2,7 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createMemoryBackend} from '../../dev/memory/backend';
 import App from '../../src/App';
 import {testDevices} from './devices';
-import {sceneOn} from './scene';
+import {createApiDriver} from './apiDriver';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -10,19 +10,26 @@ afterEach(() => jest.useRealTimers());
 export const tap = async (name, role = 'button') =>
   fireEvent.press((await screen.findAllByRole(role, {name})).at(-1));
 
-export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
-export const pass = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+export const pass = milliseconds =>
+  act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
 /** The whole app on the in-memory Api. `restart` kills it and keeps only the phone's storage. */
 export const renderApp = async ({wrap = api => api, ...overrides} = {}) => {
-  const {api, office, WebView} = createMemoryBackend();
-  const scene = sceneOn(api, office);
+  const {api, callBackOffice, WebView} = createMemoryBackend();
+  const driver = createApiDriver(api, callBackOffice);
   const phone = testDevices();
-  await scene.nextMorning();
+  await driver.nextMorning();
 
   const start = async () => {
-    render(<App api={wrap(api)} devices={{...phone.devices, WebView, ...overrides}} />);
+    render(
+      <App
+        api={wrap(api)}
+        devices={{...phone.devices, WebView, ...overrides}}
+      />,
+    );
     await screen.findByText(/^(Linban|邻办)$/);
   };
   await start();
@@ -31,13 +38,13 @@ export const renderApp = async ({wrap = api => api, ...overrides} = {}) => {
     await type('Mobile number', number);
     await tap('Send code');
     await screen.findByText(/^Sent to/);
-    await type('6-digit code', await scene.codeSentTo(number));
+    await type('6-digit code', await driver.codeSentTo(number));
     await tap('Sign in');
     await pass(100);
   };
 
   return {
-    ...scene,
+    ...driver,
     phone,
     signIn,
 

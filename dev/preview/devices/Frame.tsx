@@ -16,7 +16,15 @@ const Frame = ({url, title, onLoaded, onMessage}: WebViewProps) => {
     return () => window.removeEventListener('message', relay);
   }, [onMessage]);
 
-  return <iframe ref={frame} src={url} title={title} onLoad={onLoaded} style={FILL} />;
+  return (
+    <iframe
+      ref={frame}
+      src={url}
+      title={title}
+      onLoad={onLoaded}
+      style={FILL}
+    />
+  );
 };
 
 export default Frame;

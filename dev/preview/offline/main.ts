@@ -1,6 +1,6 @@
 import {createMemoryBackend} from '../../memory/backend';
 import {showPreview} from '../showPreview';
 
-const {api, office, WebView} = createMemoryBackend();
+const {api, callBackOffice, WebView} = createMemoryBackend();
 
-showPreview(api, office, {WebView});
+showPreview(api, callBackOffice, {WebView});

@@ -1,5 +1,5 @@
 import {createHttpApi} from '../../../src/network/httpApi';
-import {officeAt} from '../../office/call';
+import {createBackOfficeClient} from '../../backOffice/endpoint';
 import {showPreview} from '../showPreview';
 
-showPreview(createHttpApi('/api'), officeAt('/back-office'));
+showPreview(createHttpApi('/api'), createBackOfficeClient('/back-office'));

@@ -2,7 +2,7 @@ import type {Knex} from 'knex';
 
 export const up = (db: Knex) =>
   db.raw(`
-    create table owed_work (
+    create table pending_jobs (
       kind text not null,
       subject_id text not null,
       due_at timestamptz not null,
@@ -12,38 +12,38 @@ export const up = (db: Knex) =>
       last_failure text,
       primary key (kind, subject_id)
     );
-    create index on owed_work (kind, due_at);
+    create index on pending_jobs (kind, due_at);
 
-    create function owe(kind text, subject_id text, due_at timestamptz default null)
+    create function enqueue_job(kind text, subject_id text, due_at timestamptz default null)
     returns void language plpgsql as $$
     begin
-      insert into owed_work as owed (kind, subject_id, due_at)
+      insert into pending_jobs as existing (kind, subject_id, due_at)
       values ($1, $2, coalesce($3, '-infinity'))
-      on conflict on constraint owed_work_pkey do update
-      set revision = owed.revision + 1, due_at = least(owed.due_at, excluded.due_at);
+      on conflict on constraint pending_jobs_pkey do update
+      set revision = existing.revision + 1, due_at = least(existing.due_at, excluded.due_at);
       if $3 is null then
         perform graphile_worker.add_job($1, to_json($2), max_attempts => 1);
       end if;
     end $$;
 
-    create table first_replies (
+    create table idempotency_keys (
       request_id uuid primary key,
       user_id uuid not null,
       claimed_at timestamptz not null,
-      reply_sealed bytea
+      response_encrypted bytea
     );
-    create index on first_replies (user_id);
-    create index on first_replies (claimed_at);
+    create index on idempotency_keys (user_id);
+    create index on idempotency_keys (claimed_at);
 
-    create table allowances (
+    create table rate_limits (
       key bytea primary key,
-      spent integer not null,
+      request_count integer not null,
       resets_at timestamptz not null
     );
   `);
 
 export const down = (db: Knex) =>
   db.raw(`
-    drop table allowances, first_replies, owed_work;
-    drop function owe;
+    drop table rate_limits, idempotency_keys, pending_jobs;
+    drop function enqueue_job;
   `);

@@ -9,11 +9,11 @@ export const up = (db: Knex) =>
       language text not null,
       real_name text,
       id_hash bytea unique,
-      id_sealed bytea,
+      id_encrypted bytea,
       verified_at timestamptz,
       signed_in_at timestamptz not null,
       created_at timestamptz not null,
-      check (num_nulls(real_name, id_hash, id_sealed, verified_at) in (0, 4))
+      check (num_nulls(real_name, id_hash, id_encrypted, verified_at) in (0, 4))
     );
 
     create table sessions (
@@ -41,7 +41,7 @@ export const up = (db: Knex) =>
       user_id uuid not null references users on delete cascade,
       full_name text not null,
       id_hash bytea not null,
-      id_sealed bytea not null,
+      id_encrypted bytea not null,
       state text not null check (state in ('open', 'passed', 'failed', 'moving', 'dropped')),
       failure text,
       opened_at timestamptz not null,

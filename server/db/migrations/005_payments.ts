@@ -12,7 +12,7 @@ export const up = (db: Knex) =>
       amount_fen bigint not null check (amount_fen > 0),
       status text not null check (status in ('created', 'paid', 'failed', 'refunded', 'closed')),
       refund_pending boolean not null default false,
-      close_wanted boolean not null default false,
+      close_requested boolean not null default false,
       title jsonb,
       detail jsonb,
       cashier_url text not null,

@@ -70,7 +70,7 @@ export const up = (db: Knex) =>
       user_id uuid not null references users on delete cascade,
       name text not null,
       id_hash bytea not null,
-      id_sealed bytea not null,
+      id_encrypted bytea not null,
       birth_date date not null,
       relation text not null,
       removed boolean not null default false,

@@ -1,5 +1,5 @@
 import type {SmsAccount} from '.';
-import {UPSTREAM_TIMEOUT} from '../outage';
+import {UPSTREAM_TIMEOUT} from '../upstreamError';
 
 export const sendByKannel = async (
   account: SmsAccount,

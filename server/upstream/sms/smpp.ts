@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 import smpp, {type Command, type Session} from 'smpp';
 import type {SmsAccount} from '.';
-import {UPSTREAM_TIMEOUT} from '../outage';
+import {UPSTREAM_TIMEOUT} from '../upstreamError';
 
 const VERSION_3_4 = 0x34;
 const UCS2 = 0x08;
@@ -61,7 +61,7 @@ export const sendBySmpp = async (
     }
   };
 
-  let deadline: NodeJS.Timeout | undefined;
+  let deadline: ReturnType<typeof setTimeout> | undefined;
   const broken = new Promise<never>((_, reject) => {
     session.on('error', reject);
     session.on('close', () => reject(new Error('The SMSC hung up')));
@@ -73,7 +73,9 @@ export const sendBySmpp = async (
   try {
     await Promise.race([converse(), broken]);
     // The message is taken, so a failed goodbye must not make it be sent again.
-    await Promise.race([request(session, 'unbind', {}), broken]).catch(() => {});
+    await Promise.race([request(session, 'unbind', {}), broken]).catch(
+      () => {},
+    );
   } finally {
     clearTimeout(deadline);
     session.destroy();

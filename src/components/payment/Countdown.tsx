@@ -1,14 +1,25 @@
 import {useTranslation} from 'react-i18next';
-import {SECOND, secondsUntil} from '../../../domain/time';
+import {SECOND, getSecondsUntil} from '../../../domain/time';
 import {useNow} from '../../shared/utils/useNow';
 import Banner from '../Banner';
 
-const Countdown = ({until, edgeToEdge}: {until: string; edgeToEdge?: boolean}) => {
+const Countdown = ({
+  until,
+  edgeToEdge,
+}: {
+  until: string;
+  edgeToEdge?: boolean;
+}) => {
   const {t} = useTranslation();
-  const seconds = secondsUntil(new Date(until), useNow(SECOND));
+  const seconds = getSecondsUntil(new Date(until), useNow(SECOND));
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
-    <Banner edgeToEdge={edgeToEdge} tone="info" icon="timer-outline" text={t('payments.timeLeft', {time})} />
+    <Banner
+      edgeToEdge={edgeToEdge}
+      tone="info"
+      icon="timer-outline"
+      text={t('payments.timeLeft', {time})}
+    />
   );
 };
 

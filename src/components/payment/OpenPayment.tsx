@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RESULT_PATIENCE} from '../../../domain/payments/rules';
+import {RESULT_TIMEOUT} from '../../../domain/payments/rules';
 import type {Payment} from '../../../domain/payments/schemas';
 import {useClosePayment, usePayment} from '../../network/payments';
 import {HOME} from '../../routes/home';
@@ -24,8 +24,12 @@ interface Props {
 const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
   const {t} = useTranslation();
   const router = useRouter();
-  const [step, setStep] = useState<'sheet' | 'closing' | 'waiting' | 'unknown'>('sheet');
-  const {data: payment = opened, refetch} = usePayment(opened.id, {watch: step !== 'unknown'});
+  const [step, setStep] = useState<'sheet' | 'closing' | 'waiting' | 'unknown'>(
+    'sheet',
+  );
+  const {data: payment = opened, refetch} = usePayment(opened.id, {
+    watch: step !== 'unknown',
+  });
   const close = useClosePayment();
 
   const reportPaid = useEffectEvent(() => onPaid(payment));
@@ -37,7 +41,7 @@ const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
 
   useEffect(() => {
     if (step === 'waiting') {
-      const timer = setTimeout(() => setStep('unknown'), RESULT_PATIENCE);
+      const timer = setTimeout(() => setStep('unknown'), RESULT_TIMEOUT);
       return () => clearTimeout(timer);
     }
   }, [step]);
@@ -53,12 +57,24 @@ const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
         title={t('payments.title')}
         footer={
           <ButtonRow>
-            <Button kind="plain" label={t('payments.close')} onPress={() => setStep('closing')} />
-            <Button kind="secondary" label={t('payments.havePaid')} onPress={awaitResult} />
+            <Button
+              kind="plain"
+              label={t('payments.close')}
+              onPress={() => setStep('closing')}
+            />
+            <Button
+              kind="secondary"
+              label={t('payments.havePaid')}
+              onPress={awaitResult}
+            />
           </ButtonRow>
         }>
         <Countdown edgeToEdge until={payment.expiresAt} />
-        <PartnerPage url={payment.sheetUrl} title={t('payments.sheet')} onFinished={awaitResult} />
+        <PartnerPage
+          url={payment.sheetUrl}
+          title={t('payments.sheet')}
+          onFinished={awaitResult}
+        />
         {step === 'closing' && (
           <ConfirmDialog
             title={t('payments.closeQuestion')}
@@ -90,14 +106,21 @@ const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
         icon="timer-sand"
         title={t('payments.processing')}
         text={t('payments.processingHelp')}
-        action={{label: t('common.backHome'), onPress: () => router.finishAt(HOME)}}
+        action={{
+          label: t('common.backHome'),
+          onPress: () => router.finishAt(HOME),
+        }}
       />
     ) : (
       <StateCard
         icon="bank-outline"
         title={t('payments.waiting')}
         text={t('payments.waitingHelp')}
-        action={{kind: 'plain', label: t('payments.backToSheet'), onPress: () => setStep('sheet')}}>
+        action={{
+          kind: 'plain',
+          label: t('payments.backToSheet'),
+          onPress: () => setStep('sheet'),
+        }}>
         <Loading />
       </StateCard>
     );

@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Payment, PaymentRequest} from '../../../domain/payments/schemas';
-import {refusalOf} from '../../network/apiError';
+import {getClientError} from '../../network/apiError';
 import {useOpenPayment} from '../../network/payments';
 import {useRouter} from '../../routes/useRouter';
-import {FailureCard} from '../Failure';
+import {ErrorCard} from '../errorStates';
 import Loading from '../Loading';
 import Page from '../Page';
 import Screen from '../Screen';
@@ -25,23 +25,34 @@ const PaymentFlow = ({purpose, refId, amountFen, onPaid}: Props) => {
   useEffect(open, [mutate, purpose, refId, amountFen]);
 
   if (payment) {
-    return <OpenPayment key={payment.id} opened={payment} onPaid={onPaid} onStartAgain={open} />;
+    return (
+      <OpenPayment
+        key={payment.id}
+        opened={payment}
+        onPaid={onPaid}
+        onStartAgain={open}
+      />
+    );
   }
-  const refusal = refusalOf(error);
+  const clientError = getClientError(error);
   return (
     <Screen title={t('payments.title')}>
       <Page>
         {!error && <Loading />}
         {error &&
-          (refusal && refusal.code !== 'sign_in_required' ? (
+          (clientError && clientError.code !== 'sign_in_required' ? (
             <StateCard
               icon="alert-circle-outline"
               color="warning"
-              title={refusal.reason}
+              title={clientError.reason}
               action={{label: t('common.goBack'), onPress: router.back}}
             />
           ) : (
-            <FailureCard error={error} onRetry={open} text={t('payments.notCharged')} />
+            <ErrorCard
+              error={error}
+              onRetry={open}
+              text={t('payments.notCharged')}
+            />
           ))}
       </Page>
     </Screen>

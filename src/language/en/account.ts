@@ -46,7 +46,8 @@ export const account = {
       'Take your ID card and this phone to {{counter}}, and the staff will finish the check for you. Questions: call {{hotline}}.',
   },
   move: {
-    warning: 'Your account will move to {{phone}} on {{time}}. If you didn’t ask for this, refuse it now.',
+    warning:
+      'Your account will move to {{phone}} on {{time}}. If you didn’t ask for this, refuse it now.',
     refuse: 'It isn’t me. Refuse',
     refused: 'Refused. Your account stays on this number.',
   },

@@ -1,4 +1,4 @@
-import {UNAVAILABLE} from '../../../domain/refusal';
+import {UNAVAILABLE} from '../../../domain/errors';
 
 export const common = {
   appName: 'Linban',
@@ -23,9 +23,11 @@ export const common = {
   resendIn: 'Send again in {{seconds}} s',
   unavailable: UNAVAILABLE.en,
   unavailableHelp: 'We couldn’t get an answer just now. Please try again.',
-  notSentYet: 'That hasn’t been sent yet. Your input is still here, so try again.',
+  notSentYet:
+    'That hasn’t been sent yet. Your input is still here, so try again.',
   offline: 'You’re offline',
-  offlineEmpty: 'Nothing is saved for this page yet. It will load when you reconnect.',
+  offlineEmpty:
+    'Nothing is saved for this page yet. It will load when you reconnect.',
   offlineSaved: 'You’re offline. Showing saved records.',
   noWallet: 'That wallet app isn’t on this phone. Choose another way to pay.',
   crashed: 'Something went wrong',

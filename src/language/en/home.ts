@@ -1,5 +1,9 @@
 export const home = {
-  greeting: {morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening'},
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
   greetingByName: '{{greeting}}, {{name}}',
   tiles: {
     matters: 'Services',

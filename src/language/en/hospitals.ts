@@ -9,10 +9,27 @@ export const hospitals = {
   agesFrom: 'Ages {{min}} and over',
   agesBetween: 'Ages {{min}} to {{max}}',
   patientAndRelation: '{{name}} ({{relation}})',
-  relation: {parent: 'Parent', child: 'Child', spouse: 'Spouse', other: 'Other'},
+  relation: {
+    parent: 'Parent',
+    child: 'Child',
+    spouse: 'Spouse',
+    other: 'Other',
+  },
   relatives: {
-    male: {self: 'me', parent: 'father', child: 'son', spouse: 'husband', other: 'other'},
-    female: {self: 'me', parent: 'mother', child: 'daughter', spouse: 'wife', other: 'other'},
+    male: {
+      self: 'me',
+      parent: 'father',
+      child: 'son',
+      spouse: 'husband',
+      other: 'other',
+    },
+    female: {
+      self: 'me',
+      parent: 'mother',
+      child: 'daughter',
+      spouse: 'wife',
+      other: 'other',
+    },
   },
   status: {
     pending_payment: 'Awaiting payment',
@@ -22,7 +39,11 @@ export const hospitals = {
     missed: 'Missed',
     expired: 'Expired',
   },
-  list: {title: 'Hospital', choose: 'Choose a hospital', empty: 'No hospitals are listed yet'},
+  list: {
+    title: 'Hospital',
+    choose: 'Choose a hospital',
+    empty: 'No hospitals are listed yet',
+  },
   departments: {
     title: 'Departments',
     choose: 'Choose a department',
@@ -94,12 +115,15 @@ export const hospitals = {
     add: 'Add a patient',
     help: 'Save up to 8 people to book for them without typing their details again.',
     relation: 'They are my',
-    checked: 'We check the name and ID number with the identity provider. They don’t need a face check.',
+    checked:
+      'We check the name and ID number with the identity provider. They don’t need a face check.',
     guardian: 'I am this child’s guardian, and I consent',
     guardianDetail:
       'Linban keeps this child’s name and ID number, and sends them to a hospital when I book.',
-    guardianNeeded: 'A child under 14 needs a guardian’s consent. Tick the box to give it.',
-    removeEffect: 'Their appointments stay booked, and nothing is charged or refunded.',
+    guardianNeeded:
+      'A child under 14 needs a guardian’s consent. Tick the box to give it.',
+    removeEffect:
+      'Their appointments stay booked, and nothing is charged or refunded.',
   },
   carers: {
     title: 'Who has saved you as a patient',

@@ -32,7 +32,8 @@ export const account: Translation<typeof en.account> = {
     title: '实名认证',
     intro: '请按身份证填写，只需认证一次。',
     consent: '我同意进行人脸核验',
-    consentDetail: '认证机构将获得我的姓名和身份证号，并将人脸与证件照比对。邻办不会获取人脸图像。',
+    consentDetail:
+      '认证机构将获得我的姓名和身份证号，并将人脸与证件照比对。邻办不会获取人脸图像。',
     consentNeeded: '请先勾选“我同意进行人脸核验”。',
     start: '开始人脸核验',
     faceCheck: '人脸核验',
@@ -41,12 +42,15 @@ export const account: Translation<typeof en.account> = {
     locked: '实名认证已锁定',
     lockedHelp: '一天内已失败 3 次，{{time}} 后可以重试。',
     moving: '账号正在换绑到这个手机号',
-    movingHelp: '您的身份证号已有账号，我们已通知原手机号。如对方未拒绝，账号将于 {{time}} 换绑到本号码。',
+    movingHelp:
+      '您的身份证号已有账号，我们已通知原手机号。如对方未拒绝，账号将于 {{time}} 换绑到本号码。',
     counter: '无法完成人脸核验？',
-    counterHelp: '请带上身份证和这部手机，到{{counter}}，由工作人员为您完成认证。如有疑问请拨打 {{hotline}}。',
+    counterHelp:
+      '请带上身份证和这部手机，到{{counter}}，由工作人员为您完成认证。如有疑问请拨打 {{hotline}}。',
   },
   move: {
-    warning: '您的账号将于 {{time}} 换绑至 {{phone}}。如非本人操作，请立即拒绝。',
+    warning:
+      '您的账号将于 {{time}} 换绑至 {{phone}}。如非本人操作，请立即拒绝。',
     refuse: '不是我，拒绝换绑',
     refused: '已拒绝，账号仍绑定在本号码。',
   },

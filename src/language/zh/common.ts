@@ -1,4 +1,4 @@
-import {UNAVAILABLE} from '../../../domain/refusal';
+import {UNAVAILABLE} from '../../../domain/errors';
 import type * as en from '../en';
 import type {Translation} from '../translation';
 

@@ -11,6 +11,9 @@ export const home: Translation<typeof en.home> = {
     bills: '生活缴费',
     buses: '公交到站',
   },
-  tileCaptions: {matters: '在线申请，随时查进度', hospitals: '三甲医院，在线挂号'},
+  tileCaptions: {
+    matters: '在线申请，随时查进度',
+    hospitals: '三甲医院，在线挂号',
+  },
   upNext: '接下来',
 };

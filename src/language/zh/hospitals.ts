@@ -14,8 +14,20 @@ export const hospitals: Translation<typeof en.hospitals> = {
   patientAndRelation: '{{name}}（{{relation}}）',
   relation: {parent: '父母', child: '子女', spouse: '配偶', other: '其他'},
   relatives: {
-    male: {self: '本人', parent: '父亲', child: '儿子', spouse: '丈夫', other: '亲友'},
-    female: {self: '本人', parent: '母亲', child: '女儿', spouse: '妻子', other: '亲友'},
+    male: {
+      self: '本人',
+      parent: '父亲',
+      child: '儿子',
+      spouse: '丈夫',
+      other: '亲友',
+    },
+    female: {
+      self: '本人',
+      parent: '母亲',
+      child: '女儿',
+      spouse: '妻子',
+      other: '亲友',
+    },
   },
   status: {
     pending_payment: '待支付',
@@ -26,7 +38,11 @@ export const hospitals: Translation<typeof en.hospitals> = {
     expired: '已超时',
   },
   list: {title: '预约挂号', choose: '选择医院', empty: '暂时没有可预约的医院'},
-  departments: {title: '科室', choose: '选择科室', empty: '暂时没有可预约的科室'},
+  departments: {
+    title: '科室',
+    choose: '选择科室',
+    empty: '暂时没有可预约的科室',
+  },
   doctors: {
     title: '医生',
     choose: '选择医生',
@@ -54,7 +70,10 @@ export const hospitals: Translation<typeof en.hospitals> = {
     andPay: '确认并支付 {{fee}}',
     cannotCancel: '已过就诊前一天 18:00，预约成功后不能取消，也不能退款。',
   },
-  lapsed: {title: '已超过 15 分钟', help: '号源已释放。如果银行已扣款，将原路退回。'},
+  lapsed: {
+    title: '已超过 15 分钟',
+    help: '号源已释放。如果银行已扣款，将原路退回。',
+  },
   visit: {
     title: '预约详情',
     qrCode: '签到二维码',
@@ -99,7 +118,8 @@ export const hospitals: Translation<typeof en.hospitals> = {
     title: '把我添加为就诊人的账号',
     leave: '移除我',
     leaveQuestion: '从对方账号中移除自己？',
-    leaveEffect: '在您重新允许之前，对方不能再为您挂号。已有的预约仍然有效，不会退款。',
+    leaveEffect:
+      '在您重新允许之前，对方不能再为您挂号。已有的预约仍然有效，不会退款。',
     allow: '重新允许',
   },
 };

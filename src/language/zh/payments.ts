@@ -19,5 +19,8 @@ export const payments: Translation<typeof en.payments> = {
   ended: {failed: '支付未成功', closed: '这笔支付已关闭'},
   notCharged: '您没有被扣款。',
   again: '重新支付',
-  refund: {pending: '{{amount}} 正在原路退回。', refunded: '{{amount}} 已原路退回。'},
+  refund: {
+    pending: '{{amount}} 正在原路退回。',
+    refunded: '{{amount}} 已原路退回。',
+  },
 };

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Banner from '../../components/Banner';
-import {FailureBanner} from '../../components/Failure';
+import {ErrorBanner} from '../../components/errorStates';
 import {useDateFormat} from '../../language/useLanguage';
 import {useAccountMoves, useRefuseMove} from '../../network/account';
 
@@ -11,7 +11,9 @@ const MoveWarning = () => {
   const [move] = useAccountMoves().data ?? [];
   const refusing = useRefuseMove();
   if (!move) {
-    return refusing.isSuccess ? <Banner tone="good" text={t('account.move.refused')} /> : null;
+    return refusing.isSuccess ? (
+      <Banner tone="good" text={t('account.move.refused')} />
+    ) : null;
   }
   const refuse = () => refusing.mutate({id: move.id});
   return (
@@ -22,9 +24,14 @@ const MoveWarning = () => {
           phone: move.newPhoneMasked,
           time: format(move.movesAt, 'dayAndTime'),
         })}
-        action={{kind: 'danger', label: t('account.move.refuse'), busy: refusing.isPending, onPress: refuse}}
+        action={{
+          kind: 'danger',
+          label: t('account.move.refuse'),
+          busy: refusing.isPending,
+          onPress: refuse,
+        }}
       />
-      <FailureBanner error={refusing.error} onRetry={refuse} />
+      <ErrorBanner error={refusing.error} onRetry={refuse} />
     </>
   );
 };

@@ -17,10 +17,10 @@ import {SIGN_IN, VERIFY_IDENTITY} from '../../routes/account';
 import {HOME} from '../../routes/home';
 import {MY_APPOINTMENTS, PATIENTS} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
-import {useStoreValue} from '../../shared/redux/hooks';
+import {useAppSelector} from '../../shared/redux/hooks';
 import {preferencesChanged} from '../../shared/redux/preferences';
 import {selectUser} from '../../shared/redux/session';
-import {dotted} from '../../shared/utils/dotted';
+import {joinCaption} from '../../shared/utils/joinCaption';
 import MoveWarning from './MoveWarning';
 import {STANDING_LOOKS} from './standing';
 
@@ -39,7 +39,7 @@ const ProfileScreen = () => {
   const {t} = useTranslation();
   const router = useRouter();
   const dispatch = useDispatch();
-  const user = useStoreValue(selectUser);
+  const user = useAppSelector(selectUser);
   const signOut = useSignOut();
   const [signingOut, setSigningOut] = useState(false);
   const standing = user?.verification ?? 'guest';
@@ -53,9 +53,19 @@ const ProfileScreen = () => {
             <Row
               {...looks}
               title={user.realName ?? maskMobile(user.phone)}
-              caption={user.realName && dotted(maskMobile(user.phone), user.idNumberMasked)}
-              onPress={standing === 'verified' ? undefined : () => router.open(VERIFY_IDENTITY)}>
-              <Chip tone={looks.tone} label={t(`account.standing.${standing}`)} />
+              caption={
+                user.realName &&
+                joinCaption(maskMobile(user.phone), user.idNumberMasked)
+              }
+              onPress={
+                standing === 'verified'
+                  ? undefined
+                  : () => router.open(VERIFY_IDENTITY)
+              }>
+              <Chip
+                tone={looks.tone}
+                label={t(`account.standing.${standing}`)}
+              />
             </Row>
           ) : (
             <Row
@@ -70,7 +80,12 @@ const ProfileScreen = () => {
         {user && (
           <Rows>
             {LINKS.map(({name, to, icon}) => (
-              <Row key={name} icon={icon} title={t(`account.profile.${name}`)} onPress={() => router.open(to)} />
+              <Row
+                key={name}
+                icon={icon}
+                title={t(`account.profile.${name}`)}
+                onPress={() => router.open(to)}
+              />
             ))}
           </Rows>
         )}
@@ -81,7 +96,13 @@ const ProfileScreen = () => {
           value={useLanguage()}
           onChange={language => dispatch(preferencesChanged({language}))}
         />
-        {user && <Button kind="danger" label={t('account.profile.signOut')} onPress={() => setSigningOut(true)} />}
+        {user && (
+          <Button
+            kind="danger"
+            label={t('account.profile.signOut')}
+            onPress={() => setSigningOut(true)}
+          />
+        )}
       </Page>
       {signingOut && (
         <ConfirmDialog

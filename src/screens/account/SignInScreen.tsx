@@ -7,35 +7,38 @@ import AppText from '../../components/AppText';
 import BadgeCard from '../../components/BadgeCard';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import {FailureBanner} from '../../components/Failure';
+import {ErrorBanner} from '../../components/errorStates';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import SendCodeButton from '../../components/SendCodeButton';
 import TextField from '../../components/TextField';
 import {useRequestCode, useSignIn} from '../../network/account';
-import {refusalOf} from '../../network/apiError';
+import {getClientError} from '../../network/apiError';
 import type {SIGN_IN} from '../../routes/account';
 import {HOME} from '../../routes/home';
 import type {ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
-import {useStoreValue} from '../../shared/redux/hooks';
-import {residentForgotten} from '../../shared/redux/session';
+import {useAppSelector} from '../../shared/redux/hooks';
+import {residentDataCleared} from '../../shared/redux/session';
 import {useSchemaForm} from '../../shared/utils/useSchemaForm';
 
 const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
   const {t} = useTranslation();
   const router = useRouter();
   const dispatch = useDispatch();
-  const lastUser = useStoreValue(state => state.resident.user);
-  const form = useSchemaForm(signInRequest, {phone: lastUser?.phone ?? '', code: ''});
+  const lastUser = useAppSelector(state => state.resident.user);
+  const form = useSchemaForm(signInRequest, {
+    phone: lastUser?.phone ?? '',
+    code: '',
+  });
   const requestCode = useRequestCode();
   const signIn = useSignIn();
   const [removing, setRemoving] = useState(false);
   const next = route.params?.next;
 
   const sendCode = async () => {
-    const typed = form.getValues('phone');
-    const {data: phone} = mobileField.safeParse(typed);
+    const rawText = form.getValues('phone');
+    const {data: phone} = mobileField.safeParse(rawText);
     if (phone) {
       signIn.reset();
       requestCode.mutate({phone}, {onSuccess: () => form.setFocus('code')});
@@ -60,14 +63,20 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
     }),
   );
 
-  const codeProblem = refusalOf(signIn.error)?.fields?.code;
+  const codeProblem = getClientError(signIn.error)?.fields?.code;
   return (
     <Screen
       title={t('account.signIn.title')}
       footer={
         <>
-          {!codeProblem && <FailureBanner error={signIn.error} onRetry={submit} />}
-          <Button label={t('account.signIn.title')} busy={signIn.isPending} onPress={submit} />
+          {!codeProblem && (
+            <ErrorBanner error={signIn.error} onRetry={submit} />
+          )}
+          <Button
+            label={t('account.signIn.title')}
+            busy={signIn.isPending}
+            onPress={submit}
+          />
         </>
       }>
       <Page>
@@ -91,7 +100,9 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
             label={t('account.signIn.code')}
             hint={
               requestCode.data &&
-              t('account.signIn.sentTo', {phone: maskMobile(requestCode.variables.phone)})
+              t('account.signIn.sentTo', {
+                phone: maskMobile(requestCode.variables.phone),
+              })
             }
             error={codeProblem}
             inputMode="numeric"
@@ -101,7 +112,11 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
           />
         </BadgeCard>
         {lastUser && (
-          <Button kind="plain" label={t('account.signIn.removeSaved')} onPress={() => setRemoving(true)} />
+          <Button
+            kind="plain"
+            label={t('account.signIn.removeSaved')}
+            onPress={() => setRemoving(true)}
+          />
         )}
       </Page>
       {removing && (
@@ -110,7 +125,7 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
           text={t('account.wipeEffect')}
           confirmLabel={t('common.remove')}
           onConfirm={() => {
-            dispatch(residentForgotten());
+            dispatch(residentDataCleared());
             router.finishAt(HOME);
           }}
           onClose={() => setRemoving(false)}

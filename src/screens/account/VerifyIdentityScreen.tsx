@@ -2,21 +2,21 @@ import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {identityClaim} from '../../../domain/account/schemas';
-import {regionalDate} from '../../../domain/time';
+import {toRegionalDate} from '../../../domain/time';
 import AppText from '../../components/AppText';
 import BadgeCard from '../../components/BadgeCard';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import {FailureBanner} from '../../components/Failure';
+import {ErrorBanner} from '../../components/errorStates';
 import Page from '../../components/Page';
 import PartnerPage from '../../components/PartnerPage';
 import Screen from '../../components/Screen';
 import StateCard from '../../components/StateCard';
 import TextField from '../../components/TextField';
-import Tick from '../../components/Tick';
+import ToggleRow from '../../components/ToggleRow';
 import {useDateFormat} from '../../language/useLanguage';
 import {useIdentityStatus, useOpenCheck} from '../../network/account';
-import {refusalOf} from '../../network/apiError';
+import {getClientError} from '../../network/apiError';
 import type {VERIFY_IDENTITY} from '../../routes/account';
 import type {ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
@@ -28,16 +28,29 @@ const VerifyIdentityScreen = ({route}: ScreenProps<typeof VERIFY_IDENTITY>) => {
   const {t} = useTranslation();
   const format = useDateFormat();
   const router = useRouter();
-  const form = useSchemaForm(identityClaim(regionalDate(useNow())), {fullName: '', idNumber: ''});
-  const [consent, setConsent] = useState<'unasked' | 'missing' | 'given'>('unasked');
-  const {mutate: openCheck, data: page, error, isPending, reset: closePage} = useOpenCheck();
+  const form = useSchemaForm(identityClaim(toRegionalDate(useNow())), {
+    fullName: '',
+    idNumber: '',
+  });
+  const [consent, setConsent] = useState<'unasked' | 'missing' | 'given'>(
+    'unasked',
+  );
+  const {
+    mutate: openCheck,
+    data: page,
+    error,
+    isPending,
+    reset: closePage,
+  } = useOpenCheck();
   const status = useIdentityStatus({watch: Boolean(page)});
 
   const title = t('account.verify.title');
   const next = route.params?.next;
   const identity = status.data;
-  const unlockAt = refusalOf(status.error)?.unlockAt ?? refusalOf(error)?.unlockAt;
-  const isChecking = identity?.status === 'pending' && !identity.movesAt && !unlockAt;
+  const unlockAt =
+    getClientError(status.error)?.unlockAt ?? getClientError(error)?.unlockAt;
+  const isChecking =
+    identity?.status === 'pending' && !identity.movesAt && !unlockAt;
 
   usePreventRemove(Boolean(page) && isChecking, closePage);
   useEffect(() => {
@@ -55,7 +68,11 @@ const VerifyIdentityScreen = ({route}: ScreenProps<typeof VERIFY_IDENTITY>) => {
   if (page && isChecking) {
     return (
       <Screen title={title}>
-        <PartnerPage url={page.url} title={t('account.verify.faceCheck')} onFinished={status.refetch} />
+        <PartnerPage
+          url={page.url}
+          title={t('account.verify.faceCheck')}
+          onFinished={status.refetch}
+        />
       </Screen>
     );
   }
@@ -63,7 +80,9 @@ const VerifyIdentityScreen = ({route}: ScreenProps<typeof VERIFY_IDENTITY>) => {
   if (identity?.status === 'verified') {
     const goOn = () => (next ? router.replace(next) : router.back());
     return (
-      <Screen title={title} footer={<Button label={t('common.continue')} onPress={goOn} />}>
+      <Screen
+        title={title}
+        footer={<Button label={t('common.continue')} onPress={goOn} />}>
         <Page>
           <StateCard
             icon="shield-check"
@@ -86,7 +105,9 @@ const VerifyIdentityScreen = ({route}: ScreenProps<typeof VERIFY_IDENTITY>) => {
             icon="lock-clock"
             color="warning"
             title={t(`account.verify.${wait}`)}
-            text={t(`account.verify.${wait}Help`, {time: format(waitUntil, 'dayAndTime')})}
+            text={t(`account.verify.${wait}Help`, {
+              time: format(waitUntil, 'dayAndTime'),
+            })}
           />
           {unlockAt && <CounterHelp />}
         </Page>
@@ -100,18 +121,34 @@ const VerifyIdentityScreen = ({route}: ScreenProps<typeof VERIFY_IDENTITY>) => {
       title={title}
       footer={
         <>
-          {consent === 'missing' && <Banner tone="bad" text={t('account.verify.consentNeeded')} />}
-          <FailureBanner error={error} onRetry={submit} />
-          <Button label={t('account.verify.start')} busy={isPending} onPress={submit} />
+          {consent === 'missing' && (
+            <Banner tone="bad" text={t('account.verify.consentNeeded')} />
+          )}
+          <ErrorBanner error={error} onRetry={submit} />
+          <Button
+            label={t('account.verify.start')}
+            busy={isPending}
+            onPress={submit}
+          />
         </>
       }>
       <Page>
-        {hasFailed && <Banner tone="bad" text={t('account.verify.failed', {reason: identity.reason})} />}
+        {hasFailed && (
+          <Banner
+            tone="bad"
+            text={t('account.verify.failed', {reason: identity.reason})}
+          />
+        )}
         <BadgeCard icon="card-account-details-outline">
           <AppText color="secondary" align="center">
             {t('account.verify.intro')}
           </AppText>
-          <TextField control={form.control} name="fullName" label={t('account.fullName')} autoComplete="name" />
+          <TextField
+            control={form.control}
+            name="fullName"
+            label={t('account.fullName')}
+            autoComplete="name"
+          />
           <TextField
             control={form.control}
             name="idNumber"
@@ -119,7 +156,7 @@ const VerifyIdentityScreen = ({route}: ScreenProps<typeof VERIFY_IDENTITY>) => {
             autoCapitalize="characters"
             completeAt={18}
           />
-          <Tick
+          <ToggleRow
             role="checkbox"
             label={t('account.verify.consent')}
             caption={t('account.verify.consentDetail')}

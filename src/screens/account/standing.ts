@@ -2,7 +2,10 @@ import type {Verification} from '../../../domain/account/schemas';
 import type {IconName} from '../../components/Icon';
 import type {Tone} from '../../styles/theme';
 
-export const STANDING_LOOKS: Record<Verification | 'guest', {icon: IconName; tone: Tone}> = {
+export const STANDING_LOOKS: Record<
+  Verification | 'guest',
+  {icon: IconName; tone: Tone}
+> = {
   guest: {icon: 'login-variant', tone: 'action'},
   none: {icon: 'shield-account-outline', tone: 'warning'},
   pending: {icon: 'shield-sync-outline', tone: 'info'},

@@ -7,7 +7,7 @@ import IconButton from '../../components/IconButton';
 import {useDateFormat} from '../../language/useLanguage';
 import {PROFILE} from '../../routes/account';
 import {useRouter} from '../../routes/useRouter';
-import {useStoreValue} from '../../shared/redux/hooks';
+import {useAppSelector} from '../../shared/redux/hooks';
 import {selectUser} from '../../shared/redux/session';
 import {useNow} from '../../shared/utils/useNow';
 import type {Theme} from '../../styles/theme';
@@ -20,7 +20,7 @@ import VerificationBanner from './VerificationBanner';
 const useGreeting = () => {
   const {t} = useTranslation();
   const time = useDateFormat()(useNow(), 'time');
-  const name = useStoreValue(selectUser)?.realName;
+  const name = useAppSelector(selectUser)?.realName;
   const greeting = t(
     `home.greeting.${time < '12:00' ? 'morning' : time < '18:00' ? 'afternoon' : 'evening'}`,
   );
@@ -29,7 +29,7 @@ const useGreeting = () => {
 
 const HomeScreen = () => {
   const {t} = useTranslation();
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const isFocused = useIsFocused();
@@ -37,7 +37,9 @@ const HomeScreen = () => {
   return (
     <View role="main" style={[styles.screen, {paddingTop: insets.top}]}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <ScrollView style={styles.page} contentContainerStyle={{paddingBottom: insets.bottom}}>
+      <ScrollView
+        style={styles.page}
+        contentContainerStyle={{paddingBottom: insets.bottom}}>
         <View style={styles.header}>
           <View style={styles.welcome}>
             <AppText role="heading" kind="title" color="onHeader">
@@ -65,7 +67,7 @@ const HomeScreen = () => {
 
 const OVERLAP = 24;
 
-const sheet = ({colors, gutter, gap}: Theme) =>
+const createStyles = ({colors, gutter, gap}: Theme) =>
   StyleSheet.create({
     screen: {flex: 1, backgroundColor: colors.header},
     page: {backgroundColor: colors.page},

@@ -10,12 +10,18 @@ import type {Theme} from '../../styles/theme';
 import {useStyles} from '../../styles/ThemeProvider';
 
 const TILES = [
-  {area: 'hospitals', to: HOSPITALS, icon: 'hospital-building', tone: 'bad', wide: true},
+  {
+    area: 'hospitals',
+    to: HOSPITALS,
+    icon: 'hospital-building',
+    tone: 'bad',
+    wide: true,
+  },
 ] as const;
 
 const Tiles = () => {
   const {t} = useTranslation();
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const router = useRouter();
   return (
     <View style={styles.grid}>
@@ -28,7 +34,11 @@ const Tiles = () => {
             <IconBadge icon={tile.icon} tone={tile.tone} />
             <View>
               <AppText kind="strong">{t(`home.tiles.${tile.area}`)}</AppText>
-              {tile.wide && <AppText kind="caption">{t(`home.tileCaptions.${tile.area}`)}</AppText>}
+              {tile.wide && (
+                <AppText kind="caption">
+                  {t(`home.tileCaptions.${tile.area}`)}
+                </AppText>
+              )}
             </View>
           </Card>
         </Touchable>
@@ -37,11 +47,15 @@ const Tiles = () => {
   );
 };
 
-const sheet = ({gap, type}: Theme) =>
+const createStyles = ({gap, type}: Theme) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap},
     wide: {flexGrow: 1, flexBasis: '40%', minWidth: type.strong.fontSize * 7},
-    narrow: {flexGrow: 1, flexBasis: '25%', minWidth: type.strong.fontSize * 6.5},
+    narrow: {
+      flexGrow: 1,
+      flexBasis: '25%',
+      minWidth: type.strong.fontSize * 6.5,
+    },
     card: {flexGrow: 1, gap: 8, padding: 14, paddingRight: 8},
   });
 

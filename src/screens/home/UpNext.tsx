@@ -3,16 +3,16 @@ import {isActive} from '../../../domain/hospitals/rules';
 import Rows from '../../components/Rows';
 import SectionTitle from '../../components/SectionTitle';
 import {useUpcomingAppointments} from '../../network/appointments';
-import {useMayShowOwnData} from '../../shared/utils/useMayShowOwnData';
+import {useCanShowPersonalData} from '../../shared/utils/useCanShowPersonalData';
 import {useNow} from '../../shared/utils/useNow';
 import AppointmentRow from '../hospitals/AppointmentRow';
 
 const UpNext = () => {
   const {t} = useTranslation();
   const now = useNow();
-  const mayShow = useMayShowOwnData();
-  const visits = useUpcomingAppointments({background: true}).data?.filter(({status, slot}) =>
-    isActive(status, slot.date, now),
+  const mayShow = useCanShowPersonalData();
+  const visits = useUpcomingAppointments({background: true}).data?.filter(
+    ({status, slot}) => isActive(status, slot.date, now),
   );
   if (!mayShow || !visits?.length) {
     return null;

@@ -4,14 +4,14 @@ import Rows from '../../components/Rows';
 import {PROFILE, SIGN_IN, VERIFY_IDENTITY} from '../../routes/account';
 import type {Route} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
-import {useStoreValue} from '../../shared/redux/hooks';
+import {useAppSelector} from '../../shared/redux/hooks';
 import {selectUser} from '../../shared/redux/session';
 import {STANDING_LOOKS} from '../account/standing';
 
 const VerificationBanner = () => {
   const {t} = useTranslation();
   const router = useRouter();
-  const user = useStoreValue(selectUser);
+  const user = useAppSelector(selectUser);
   const standing = user?.verification ?? 'guest';
   const nextStep: Route = user ? VERIFY_IDENTITY : SIGN_IN;
   return (
@@ -19,8 +19,14 @@ const VerificationBanner = () => {
       <Row
         {...STANDING_LOOKS[standing]}
         title={t(`account.standing.${standing}`)}
-        caption={standing === 'verified' ? user?.idNumberMasked : t(`account.nextStep.${standing}`)}
-        onPress={() => router.open(standing === 'verified' ? PROFILE : nextStep)}
+        caption={
+          standing === 'verified'
+            ? user?.idNumberMasked
+            : t(`account.nextStep.${standing}`)
+        }
+        onPress={() =>
+          router.open(standing === 'verified' ? PROFILE : nextStep)
+        }
       />
     </Rows>
   );

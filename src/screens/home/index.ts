@@ -1,5 +1,5 @@
 import {HOME} from '../../routes/home';
-import {screen} from '../../routes/route';
+import {defineScreen} from '../../routes/route';
 import HomeScreen from './HomeScreen';
 
-export const homeScreens = [screen(HOME, HomeScreen)];
+export const homeScreens = [defineScreen(HOME, HomeScreen)];

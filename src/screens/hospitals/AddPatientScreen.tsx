@@ -1,21 +1,21 @@
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {readIdNumber} from '../../../domain/account/idNumber';
+import {parseIdNumber} from '../../../domain/account/idNumber';
 import {needsGuardian} from '../../../domain/hospitals/patients';
 import {newPatient} from '../../../domain/hospitals/schemas';
-import {regionalDate} from '../../../domain/time';
+import {toRegionalDate} from '../../../domain/time';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Choices from '../../components/Choices';
-import {FailureBanner} from '../../components/Failure';
+import {ErrorBanner} from '../../components/errorStates';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
-import Tick from '../../components/Tick';
+import ToggleRow from '../../components/ToggleRow';
 import {useAddPatient} from '../../network/patients';
 import {useRouter} from '../../routes/useRouter';
 import {useNow} from '../../shared/utils/useNow';
@@ -24,12 +24,18 @@ import {useSchemaForm} from '../../shared/utils/useSchemaForm';
 const AddPatientScreen = () => {
   const {t} = useTranslation();
   const router = useRouter();
-  const today = regionalDate(useNow());
+  const today = toRegionalDate(useNow());
   const schema = newPatient(today);
-  const {control, handleSubmit} = useSchemaForm(schema, {name: '', idNumber: '', relation: 'parent'});
+  const {control, handleSubmit} = useSchemaForm(schema, {
+    name: '',
+    idNumber: '',
+    relation: 'parent',
+  });
   const relation = useController({control, name: 'relation'}).field;
-  const idNumber = readIdNumber(useWatch({control, name: 'idNumber'}), today);
-  const [consent, setConsent] = useState<'unasked' | 'missing' | 'given'>('unasked');
+  const idNumber = parseIdNumber(useWatch({control, name: 'idNumber'}), today);
+  const [consent, setConsent] = useState<'unasked' | 'missing' | 'given'>(
+    'unasked',
+  );
   const add = useAddPatient();
 
   const isChild = 'value' in idNumber && needsGuardian(idNumber.value, today);
@@ -44,14 +50,24 @@ const AddPatientScreen = () => {
       title={t('hospitals.patients.add')}
       footer={
         <>
-          {isChild && consent === 'missing' && <Banner tone="bad" text={t('hospitals.patients.guardianNeeded')} />}
-          <FailureBanner error={add.error} onRetry={save} />
-          <Button label={t('common.save')} busy={add.isPending} onPress={save} />
+          {isChild && consent === 'missing' && (
+            <Banner tone="bad" text={t('hospitals.patients.guardianNeeded')} />
+          )}
+          <ErrorBanner error={add.error} onRetry={save} />
+          <Button
+            label={t('common.save')}
+            busy={add.isPending}
+            onPress={save}
+          />
         </>
       }>
       <Page>
         <Card>
-          <TextField control={control} name="name" label={t('account.fullName')} />
+          <TextField
+            control={control}
+            name="name"
+            label={t('account.fullName')}
+          />
           <TextField
             control={control}
             name="idNumber"
@@ -71,7 +87,7 @@ const AddPatientScreen = () => {
             />
           </Field>
           {isChild && (
-            <Tick
+            <ToggleRow
               role="checkbox"
               label={t('hospitals.patients.guardian')}
               caption={t('hospitals.patients.guardianDetail')}

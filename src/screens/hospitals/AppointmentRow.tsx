@@ -15,11 +15,17 @@ const AppointmentRow = ({appointment}: {appointment: Appointment}) => {
   return (
     <Row
       icon={status === 'booked' ? 'qrcode' : 'calendar-clock-outline'}
-      title={t('hospitals.visitFor', {department: slot.department, name: patient.name})}
+      title={t('hospitals.visitFor', {
+        department: slot.department,
+        name: patient.name,
+      })}
       caption={words.when(slot)}
       onPress={() => router.open(APPOINTMENT, {id})}>
       <AppText kind="caption">{hospital.name}</AppText>
-      <Chip tone={STATUS_TONES[status]} label={t(`hospitals.status.${status}`)} />
+      <Chip
+        tone={STATUS_TONES[status]}
+        label={t(`hospitals.status.${status}`)}
+      />
     </Row>
   );
 };

@@ -4,10 +4,10 @@ import type {Appointment} from '../../../domain/hospitals/schemas';
 import BadgeCard from '../../components/BadgeCard';
 import Banner from '../../components/Banner';
 import Chip from '../../components/Chip';
-import Fact from '../../components/Fact';
+import LabeledValue from '../../components/LabeledValue';
 import Countdown from '../../components/payment/Countdown';
 import QueryPage from '../../components/QueryPage';
-import {shownData} from '../../components/queryStates';
+import {getVisibleData} from '../../components/queryStates';
 import Screen from '../../components/Screen';
 import {useDateFormat} from '../../language/useLanguage';
 import {useAppointment} from '../../network/appointments';
@@ -30,26 +30,54 @@ const AppointmentCard = ({appointment}: {appointment: Appointment}) => {
   const fee = words.fee(feeFen);
   return (
     <BadgeCard icon={isBooked ? 'calendar-check' : 'calendar-clock-outline'}>
-      <Chip centered tone={STATUS_TONES[status]} label={t(`hospitals.status.${status}`)} />
+      <Chip
+        centered
+        tone={STATUS_TONES[status]}
+        label={t(`hospitals.status.${status}`)}
+      />
       <VisitSummary slot={slot} hospital={hospital} />
       {isBooked && <CheckInCode code={appointment.checkInCode} />}
-      {status === 'pending_payment' && <Countdown until={appointment.holdExpiresAt} />}
+      {status === 'pending_payment' && (
+        <Countdown until={appointment.holdExpiresAt} />
+      )}
       {status === 'pending_payment' && !canStillCancel && (
         <Banner tone="warning" text={t('hospitals.confirm.cannotCancel')} />
       )}
       {refund && (
-        <Banner tone={refund === 'refunded' ? 'good' : 'info'} text={t(`payments.refund.${refund}`, {amount: fee})} />
+        <Banner
+          tone={refund === 'refunded' ? 'good' : 'info'}
+          text={t(`payments.refund.${refund}`, {amount: fee})}
+        />
       )}
-      <Fact label={t('hospitals.visit.patient')} value={words.patient(appointment.patient)} />
-      <Fact label={t('hospitals.visit.location')} value={appointment.location} />
-      <Fact label={t(isBooked && feeFen > 0 ? 'hospitals.visit.feePaid' : 'hospitals.visit.fee')} value={fee} />
+      <LabeledValue
+        label={t('hospitals.visit.patient')}
+        value={words.patient(appointment.patient)}
+      />
+      <LabeledValue
+        label={t('hospitals.visit.location')}
+        value={appointment.location}
+      />
+      <LabeledValue
+        label={t(
+          isBooked && feeFen > 0
+            ? 'hospitals.visit.feePaid'
+            : 'hospitals.visit.fee',
+        )}
+        value={fee}
+      />
       {isBooked && (
-        <Fact
-          label={t(canStillCancel ? 'hospitals.visit.cancelUntil' : 'hospitals.visit.cancelClosed')}
+        <LabeledValue
+          label={t(
+            canStillCancel
+              ? 'hospitals.visit.cancelUntil'
+              : 'hospitals.visit.cancelClosed',
+          )}
           value={format(deadline, 'dayAndTime')}
         />
       )}
-      {appointment.bookedByOther && <Banner tone="info" text={t('hospitals.visit.bookedByOther')} />}
+      {appointment.bookedByOther && (
+        <Banner tone="info" text={t('hospitals.visit.bookedByOther')} />
+      )}
     </BadgeCard>
   );
 };
@@ -58,8 +86,12 @@ const AppointmentScreen = ({route}: ScreenProps<typeof APPOINTMENT>) => {
   const {t} = useTranslation();
   const query = useAppointment(route.params.id);
   return (
-    <Screen title={t('hospitals.visit.title')} footer={useAppointmentActions(shownData(query))}>
-      <QueryPage query={query}>{appointment => <AppointmentCard appointment={appointment} />}</QueryPage>
+    <Screen
+      title={t('hospitals.visit.title')}
+      footer={useAppointmentActions(getVisibleData(query))}>
+      <QueryPage query={query}>
+        {appointment => <AppointmentCard appointment={appointment} />}
+      </QueryPage>
     </Screen>
   );
 };

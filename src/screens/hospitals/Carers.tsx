@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Carer} from '../../../domain/hospitals/schemas';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
-import {FailureBanner} from '../../components/Failure';
+import {ErrorBanner} from '../../components/errorStates';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import SectionTitle from '../../components/SectionTitle';
@@ -25,15 +25,28 @@ const Carers = ({carers}: {carers: Carer[]}) => {
             caption={carer.phoneMasked}
             trailing={
               carer.blocked ? (
-                <Button kind="secondary" label={t('hospitals.carers.allow')} onPress={() => allow.mutate({id: carer.id})} />
+                <Button
+                  kind="secondary"
+                  label={t('hospitals.carers.allow')}
+                  onPress={() => allow.mutate({id: carer.id})}
+                />
               ) : (
-                <Button kind="danger" label={t('hospitals.carers.leave')} onPress={() => setLeaving(carer)} />
+                <Button
+                  kind="danger"
+                  label={t('hospitals.carers.leave')}
+                  onPress={() => setLeaving(carer)}
+                />
               )
             }
           />
         ))}
       </Rows>
-      {allow.isError && <FailureBanner error={allow.error} onRetry={() => allow.mutate(allow.variables)} />}
+      {allow.isError && (
+        <ErrorBanner
+          error={allow.error}
+          onRetry={() => allow.mutate(allow.variables)}
+        />
+      )}
       {leaving && (
         <ConfirmDialog
           title={t('hospitals.carers.leaveQuestion')}

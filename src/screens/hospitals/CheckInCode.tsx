@@ -9,7 +9,13 @@ const CheckInCode = ({code}: {code: string}) => {
   return (
     <View style={styles.centre}>
       <View accessible role="img" aria-label={t('hospitals.visit.qrCode')}>
-        <QRCode value={code} size={208} quietZone={40} color="black" backgroundColor="white" />
+        <QRCode
+          value={code}
+          size={208}
+          quietZone={40}
+          color="black"
+          backgroundColor="white"
+        />
       </View>
       <AppText selectable kind="heading" align="center" style={styles.code}>
         {`${code.slice(0, 4)} ${code.slice(4)}`}

@@ -3,8 +3,8 @@ import {cancelDeadline} from '../../../domain/hospitals/rules';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Fact from '../../components/Fact';
-import {FailureBanner} from '../../components/Failure';
+import LabeledValue from '../../components/LabeledValue';
+import {ErrorBanner} from '../../components/errorStates';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import {useDateFormat} from '../../language/useLanguage';
@@ -33,9 +33,15 @@ const ConfirmBookingScreen = ({route}: ScreenProps<typeof CONFIRM_BOOKING>) => {
       title={t('hospitals.confirm.title')}
       footer={
         <>
-          {variables?.patientId === patientId && <FailureBanner error={error} onRetry={confirm} />}
+          {variables?.patientId === patientId && (
+            <ErrorBanner error={error} onRetry={confirm} />
+          )}
           <Button
-            label={slot.feeFen > 0 ? t('hospitals.confirm.andPay', {fee}) : t('hospitals.confirm.title')}
+            label={
+              slot.feeFen > 0
+                ? t('hospitals.confirm.andPay', {fee})
+                : t('hospitals.confirm.title')
+            }
             disabled={!patientId}
             busy={isPending}
             onPress={confirm}
@@ -45,9 +51,12 @@ const ConfirmBookingScreen = ({route}: ScreenProps<typeof CONFIRM_BOOKING>) => {
       <Page>
         <Card>
           <VisitSummary slot={slot} hospital={hospital} />
-          <Fact label={t('hospitals.visit.fee')} value={fee} />
+          <LabeledValue label={t('hospitals.visit.fee')} value={fee} />
           {canCancelLater ? (
-            <Fact label={t('hospitals.visit.cancelUntil')} value={format(deadline, 'dayAndTime')} />
+            <LabeledValue
+              label={t('hospitals.visit.cancelUntil')}
+              value={format(deadline, 'dayAndTime')}
+            />
           ) : (
             <Banner tone="warning" text={t('hospitals.confirm.cannotCancel')} />
           )}

@@ -23,7 +23,7 @@ const daysFrom = (first: LocalDate, last: LocalDate): LocalDate[] =>
 const DayStrip = ({firstDate, lastDate, slots, value, onChange}: Props) => {
   const {t} = useTranslation();
   const format = useDateFormat();
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
 
   const availability = (date: LocalDate) => {
@@ -32,7 +32,9 @@ const DayStrip = ({firstDate, lastDate, slots, value, onChange}: Props) => {
     if (count > 0) {
       return t('hospitals.slots.left', {count});
     }
-    return t(clinics.length > 0 ? 'hospitals.slots.full' : 'hospitals.slots.closed');
+    return t(
+      clinics.length > 0 ? 'hospitals.slots.full' : 'hospitals.slots.closed',
+    );
   };
 
   return (
@@ -54,7 +56,11 @@ const DayStrip = ({firstDate, lastDate, slots, value, onChange}: Props) => {
             aria-label={`${format(date, 'day')}, ${availability(date)}`}
             onPress={() => onChange(date)}
             onLayout={({nativeEvent: {layout}}) =>
-              chosen && strip.current?.scrollTo({x: layout.x - layout.width * 2, animated: false})
+              chosen &&
+              strip.current?.scrollTo({
+                x: layout.x - layout.width * 2,
+                animated: false,
+              })
             }
             style={[styles.day, chosen && styles.chosen]}>
             <AppText kind="caption" color={color}>
@@ -73,7 +79,7 @@ const DayStrip = ({firstDate, lastDate, slots, value, onChange}: Props) => {
   );
 };
 
-const sheet = ({colors, gutter, radius}: Theme) =>
+const createStyles = ({colors, gutter, radius}: Theme) =>
   StyleSheet.create({
     strip: {gap: 6, paddingHorizontal: gutter},
     day: {

@@ -7,7 +7,7 @@ import {useDepartments, useHospitals} from '../../network/hospitals';
 import {DOCTORS, type DEPARTMENTS} from '../../routes/hospitals';
 import type {ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
-import {dotted} from '../../shared/utils/dotted';
+import {joinCaption} from '../../shared/utils/joinCaption';
 import {useVisitWords} from './useVisitWords';
 
 const DepartmentsScreen = ({route}: ScreenProps<typeof DEPARTMENTS>) => {
@@ -22,12 +22,16 @@ const DepartmentsScreen = ({route}: ScreenProps<typeof DEPARTMENTS>) => {
       <QueryList
         query={departments}
         items={departments.data}
-        empty={{icon: 'stethoscope', title: t('hospitals.departments.empty'), text: t('hospitals.comeBack')}}
+        empty={{
+          icon: 'stethoscope',
+          title: t('hospitals.departments.empty'),
+          text: t('hospitals.comeBack'),
+        }}
         header={<SectionTitle title={t('hospitals.departments.choose')} />}>
         {department => (
           <Row
             title={department.name}
-            caption={dotted(department.location, words.ages(department))}
+            caption={joinCaption(department.location, words.ages(department))}
             onPress={() => router.open(DOCTORS, {departmentId: department.id})}
           />
         )}

@@ -10,17 +10,21 @@ const initialsOf = (name: string) =>
     .join('');
 
 const DoctorInitials = ({name}: {name: string}) => {
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   return (
     <View aria-hidden style={styles.circle}>
-      <AppText kind="strong" color="action" allowFontScaling={false} style={styles.letters}>
+      <AppText
+        kind="strong"
+        color="action"
+        allowFontScaling={false}
+        style={styles.letters}>
         {initialsOf(name)}
       </AppText>
     </View>
   );
 };
 
-const sheet = ({colors}: Theme) =>
+const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     circle: {
       width: 44,

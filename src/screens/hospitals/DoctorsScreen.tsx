@@ -9,7 +9,7 @@ import {useDoctors, useSlots} from '../../network/hospitals';
 import {SLOT_PICKER, type DOCTORS} from '../../routes/hospitals';
 import type {ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
-import {dotted} from '../../shared/utils/dotted';
+import {joinCaption} from '../../shared/utils/joinCaption';
 import DoctorInitials from './DoctorInitials';
 import {useVisitWords} from './useVisitWords';
 
@@ -24,25 +24,43 @@ const DoctorsScreen = ({route}: ScreenProps<typeof DOCTORS>) => {
     <Screen
       title={week?.department.name ?? t('hospitals.doctors.title')}
       footer={
-        <Button label={t('hospitals.doctors.any')} onPress={() => router.open(SLOT_PICKER, {departmentId})} />
+        <Button
+          label={t('hospitals.doctors.any')}
+          onPress={() => router.open(SLOT_PICKER, {departmentId})}
+        />
       }>
       <QueryList
         query={doctors}
         items={doctors.data}
-        empty={{icon: 'doctor', title: t('hospitals.doctors.empty'), text: t('hospitals.comeBack')}}
-        header={<SectionTitle title={t('hospitals.doctors.choose')} note={week?.hospital.name} />}>
+        empty={{
+          icon: 'doctor',
+          title: t('hospitals.doctors.empty'),
+          text: t('hospitals.comeBack'),
+        }}
+        header={
+          <SectionTitle
+            title={t('hospitals.doctors.choose')}
+            note={week?.hospital.name}
+          />
+        }>
         {doctor => {
-          const soonest = week?.items.find(slot => slot.doctorId === doctor.id && slot.remaining > 0);
+          const soonest = week?.items.find(
+            slot => slot.doctorId === doctor.id && slot.remaining > 0,
+          );
           return (
             <Row
               leading={<DoctorInitials name={doctor.name} />}
               title={doctor.name}
-              caption={dotted(doctor.title, doctor.specialty)}
-              onPress={() => router.open(SLOT_PICKER, {departmentId, doctorId: doctor.id})}>
+              caption={joinCaption(doctor.title, doctor.specialty)}
+              onPress={() =>
+                router.open(SLOT_PICKER, {departmentId, doctorId: doctor.id})
+              }>
               {week && (
                 <AppText kind="label" color={soonest ? 'good' : 'secondary'}>
                   {soonest
-                    ? t('hospitals.doctors.soonest', {when: words.when(soonest)})
+                    ? t('hospitals.doctors.soonest', {
+                        when: words.when(soonest),
+                      })
                     : t('hospitals.doctors.noneFree')}
                 </AppText>
               )}

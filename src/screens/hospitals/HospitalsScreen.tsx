@@ -18,7 +18,11 @@ const HospitalsScreen = () => {
       <QueryList
         query={hospitals}
         items={hospitals.data}
-        empty={{icon: 'hospital-building', title: t('hospitals.list.empty'), text: t('hospitals.comeBack')}}
+        empty={{
+          icon: 'hospital-building',
+          title: t('hospitals.list.empty'),
+          text: t('hospitals.comeBack'),
+        }}
         header={
           <>
             <Rows>
@@ -38,7 +42,9 @@ const HospitalsScreen = () => {
             tone="bad"
             title={name}
             caption={district}
-            trailing={<Chip label={t('hospitals.grade', {grade, context: grade})} />}
+            trailing={
+              <Chip label={t('hospitals.grade', {grade, context: grade})} />
+            }
             onPress={() => router.open(DEPARTMENTS, {hospitalId: id})}
           />
         )}

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {NoAnswer} from '../../components/queryStates';
+import {QueryFallback} from '../../components/queryStates';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import SectionTitle from '../../components/SectionTitle';
-import Tick from '../../components/Tick';
+import ToggleRow from '../../components/ToggleRow';
 import {usePatients} from '../../network/patients';
 import {ADD_PATIENT} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
@@ -17,16 +17,23 @@ export const usePatientChoice = () => {
   const [known, setKnown] = useState(patients.data);
   if (known !== patients.data) {
     setKnown(patients.data);
-    const added = known && patients.data?.find(({id}) => !known.some(each => each.id === id));
+    const added =
+      known &&
+      patients.data?.find(({id}) => !known.some(each => each.id === id));
     if (added) {
       choose(added.id);
     }
   }
-  const chosen = patients.data?.find(({id}) => id === chosenId) ?? patients.data?.[0];
+  const chosen =
+    patients.data?.find(({id}) => id === chosenId) ?? patients.data?.[0];
   return {patients, patientId: chosen?.id, choose};
 };
 
-const PatientChoice = ({patients, patientId, choose}: ReturnType<typeof usePatientChoice>) => {
+const PatientChoice = ({
+  patients,
+  patientId,
+  choose,
+}: ReturnType<typeof usePatientChoice>) => {
   const {t} = useTranslation();
   const words = useVisitWords();
   const router = useRouter();
@@ -36,7 +43,7 @@ const PatientChoice = ({patients, patientId, choose}: ReturnType<typeof usePatie
       {patients.data ? (
         <Rows>
           {patients.data.map(patient => (
-            <Tick
+            <ToggleRow
               key={patient.id}
               role="radio"
               label={words.patient(patient)}
@@ -52,7 +59,7 @@ const PatientChoice = ({patients, patientId, choose}: ReturnType<typeof usePatie
           />
         </Rows>
       ) : (
-        <NoAnswer query={patients} />
+        <QueryFallback query={patients} />
       )}
     </>
   );

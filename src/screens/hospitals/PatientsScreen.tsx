@@ -25,7 +25,12 @@ const PatientsScreen = () => {
   return (
     <Screen
       title={t('hospitals.patients.title')}
-      footer={<Button label={t('hospitals.patients.add')} onPress={() => router.open(ADD_PATIENT)} />}>
+      footer={
+        <Button
+          label={t('hospitals.patients.add')}
+          onPress={() => router.open(ADD_PATIENT)}
+        />
+      }>
       <QueryPage query={usePatients()}>
         {patients => (
           <>

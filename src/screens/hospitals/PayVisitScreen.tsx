@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import {FailureBanner} from '../../components/Failure';
+import {ErrorBanner} from '../../components/errorStates';
 import Page from '../../components/Page';
 import PaymentFlow from '../../components/payment/PaymentFlow';
 import Screen from '../../components/Screen';
@@ -23,7 +23,9 @@ const PayVisitScreen = ({route}: ScreenProps<typeof PAY_VISIT>) => {
       await refetch();
       router.finishAt(APPOINTMENT, {id});
     };
-    return <PaymentFlow purpose="appointment" refId={id} onPaid={showBooking} />;
+    return (
+      <PaymentFlow purpose="appointment" refId={id} onPaid={showBooking} />
+    );
   }
 
   const bookAgain = () => book(appointment.slot, appointment.patientId);
@@ -32,8 +34,12 @@ const PayVisitScreen = ({route}: ScreenProps<typeof PAY_VISIT>) => {
       title={t('payments.title')}
       footer={
         <>
-          <FailureBanner error={error} onRetry={bookAgain} />
-          <Button label={t('hospitals.visit.bookAgain')} busy={isPending} onPress={bookAgain} />
+          <ErrorBanner error={error} onRetry={bookAgain} />
+          <Button
+            label={t('hospitals.visit.bookAgain')}
+            busy={isPending}
+            onPress={bookAgain}
+          />
         </>
       }>
       <Page>

@@ -19,20 +19,33 @@ const SlotPickerScreen = ({route}: ScreenProps<typeof SLOT_PICKER>) => {
   const slots = useSlots(departmentId, {watch: useIsFocused()});
   return (
     <Screen title={slots.data?.department.name ?? t('hospitals.slots.title')}>
-      {slotTaken && <Banner edgeToEdge tone="bad" text={t('hospitals.slots.taken')} />}
+      {slotTaken && (
+        <Banner edgeToEdge tone="bad" text={t('hospitals.slots.taken')} />
+      )}
       <QueryPage query={slots}>
         {week => (
           <SlotWeekView
             week={week}
-            slots={week.items.filter(slot => !doctorId || slot.doctorId === doctorId)}
+            slots={week.items.filter(
+              slot => !doctorId || slot.doctorId === doctorId,
+            )}
             actionFor={slot =>
               slot.remaining > 0 && (
                 <Button
                   label={t('hospitals.slots.book')}
-                  spokenLabel={t('hospitals.slots.bookWith', {doctor: slot.doctor, when: words.when(slot)})}
+                  accessibilityLabel={t('hospitals.slots.bookWith', {
+                    doctor: slot.doctor,
+                    when: words.when(slot),
+                  })}
                   onPress={() => {
-                    router.backTo(SLOT_PICKER, {departmentId, slotTaken: false});
-                    router.open(CONFIRM_BOOKING, {slot, hospital: week.hospital});
+                    router.backTo(SLOT_PICKER, {
+                      departmentId,
+                      slotTaken: false,
+                    });
+                    router.open(CONFIRM_BOOKING, {
+                      slot,
+                      hospital: week.hospital,
+                    });
                   }}
                 />
               )

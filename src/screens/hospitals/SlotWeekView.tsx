@@ -1,7 +1,11 @@
 import {Fragment, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {period as periods, type Slot, type SlotWeek} from '../../../domain/hospitals/schemas';
+import {
+  period as periods,
+  type Slot,
+  type SlotWeek,
+} from '../../../domain/hospitals/schemas';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Chip from '../../components/Chip';
@@ -11,7 +15,7 @@ import SectionTitle from '../../components/SectionTitle';
 import StateCard from '../../components/StateCard';
 import {useDateFormat} from '../../language/useLanguage';
 import {addDays} from '../../../domain/time';
-import {dotted} from '../../shared/utils/dotted';
+import {joinCaption} from '../../shared/utils/joinCaption';
 import type {Theme} from '../../styles/theme';
 import {useStyles} from '../../styles/ThemeProvider';
 import DayStrip from './DayStrip';
@@ -31,9 +35,11 @@ const SlotWeekView = ({week, slots, actionFor}: Props) => {
   const {t} = useTranslation();
   const format = useDateFormat();
   const words = useVisitWords();
-  const styles = useStyles(sheet);
+  const styles = useStyles(createStyles);
   const [date, setDate] = useState(
-    () => (slots.find(slot => slot.remaining > 0) ?? slots[0])?.date ?? week.firstDate,
+    () =>
+      (slots.find(slot => slot.remaining > 0) ?? slots[0])?.date ??
+      week.firstDate,
   );
   const {name, grade} = week.hospital;
   const thatDay = slots.filter(slot => slot.date === date);
@@ -43,7 +49,10 @@ const SlotWeekView = ({week, slots, actionFor}: Props) => {
       <View style={styles.top}>
         <View style={styles.hospital}>
           <AppText kind="caption">{name}</AppText>
-          <Chip centered label={t('hospitals.grade', {grade, context: grade})} />
+          <Chip
+            centered
+            label={t('hospitals.grade', {grade, context: grade})}
+          />
         </View>
         <DayStrip {...week} slots={slots} value={date} onChange={setDate} />
       </View>
@@ -59,20 +68,27 @@ const SlotWeekView = ({week, slots, actionFor}: Props) => {
         const usualHours = clinics[0] && words.hours(clinics[0]);
         return usualHours ? (
           <Fragment key={period}>
-            <SectionTitle title={t(`hospitals.period.${period}`)} note={usualHours} />
+            <SectionTitle
+              title={t(`hospitals.period.${period}`)}
+              note={usualHours}
+            />
             <Rows>
               {clinics.map(slot => (
                 <Row
                   key={slot.id}
                   leading={<DoctorInitials name={slot.doctor} />}
                   title={slot.doctor}
-                  caption={dotted(
+                  caption={joinCaption(
                     slot.doctorTitle,
                     words.fee(slot.feeFen),
                     words.hours(slot) !== usualHours && words.hours(slot),
                   )}
                   trailing={actionFor(slot)}>
-                  <AppText kind="caption" color={slot.remaining > NEARLY_FULL ? 'secondary' : 'warning'}>
+                  <AppText
+                    kind="caption"
+                    color={
+                      slot.remaining > NEARLY_FULL ? 'secondary' : 'warning'
+                    }>
                     {slot.remaining > 0
                       ? t('hospitals.slots.left', {count: slot.remaining})
                       : t('hospitals.slots.full')}
@@ -95,9 +111,15 @@ const SlotWeekView = ({week, slots, actionFor}: Props) => {
   );
 };
 
-const sheet = ({colors, gutter, gap}: Theme) =>
+const createStyles = ({colors, gutter, gap}: Theme) =>
   StyleSheet.create({
-    top: {margin: -gutter, marginBottom: 0, paddingBottom: gap, gap, backgroundColor: colors.card},
+    top: {
+      margin: -gutter,
+      marginBottom: 0,
+      paddingBottom: gap,
+      gap,
+      backgroundColor: colors.card,
+    },
     hospital: {
       flexDirection: 'row',
       flexWrap: 'wrap',

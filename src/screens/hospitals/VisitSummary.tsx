@@ -14,7 +14,10 @@ const VisitSummary = ({slot, hospital}: {slot: Slot; hospital: Hospital}) => {
     <>
       <View>
         <AppText kind="heading" align="center">
-          {t('hospitals.clinic', {department: slot.department, doctor: slot.doctor})}
+          {t('hospitals.clinic', {
+            department: slot.department,
+            doctor: slot.doctor,
+          })}
         </AppText>
         <AppText kind="caption" align="center">
           {hospital.name}

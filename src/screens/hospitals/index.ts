@@ -1,5 +1,5 @@
 import * as routes from '../../routes/hospitals';
-import {screen} from '../../routes/route';
+import {defineScreen} from '../../routes/route';
 import AddPatientScreen from './AddPatientScreen';
 import AppointmentScreen from './AppointmentScreen';
 import ConfirmBookingScreen from './ConfirmBookingScreen';
@@ -12,14 +12,14 @@ import PayVisitScreen from './PayVisitScreen';
 import SlotPickerScreen from './SlotPickerScreen';
 
 export const hospitalScreens = [
-  screen(routes.HOSPITALS, HospitalsScreen),
-  screen(routes.DEPARTMENTS, DepartmentsScreen),
-  screen(routes.DOCTORS, DoctorsScreen),
-  screen(routes.SLOT_PICKER, SlotPickerScreen),
-  screen(routes.CONFIRM_BOOKING, ConfirmBookingScreen),
-  screen(routes.PAY_VISIT, PayVisitScreen),
-  screen(routes.APPOINTMENT, AppointmentScreen),
-  screen(routes.MY_APPOINTMENTS, MyAppointmentsScreen),
-  screen(routes.PATIENTS, PatientsScreen),
-  screen(routes.ADD_PATIENT, AddPatientScreen),
+  defineScreen(routes.HOSPITALS, HospitalsScreen),
+  defineScreen(routes.DEPARTMENTS, DepartmentsScreen),
+  defineScreen(routes.DOCTORS, DoctorsScreen),
+  defineScreen(routes.SLOT_PICKER, SlotPickerScreen),
+  defineScreen(routes.CONFIRM_BOOKING, ConfirmBookingScreen),
+  defineScreen(routes.PAY_VISIT, PayVisitScreen),
+  defineScreen(routes.APPOINTMENT, AppointmentScreen),
+  defineScreen(routes.MY_APPOINTMENTS, MyAppointmentsScreen),
+  defineScreen(routes.PATIENTS, PatientsScreen),
+  defineScreen(routes.ADD_PATIENT, AddPatientScreen),
 ];

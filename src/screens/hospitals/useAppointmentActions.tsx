@@ -38,7 +38,11 @@ export const useAppointmentActions = (appointment: Appointment | undefined) => {
     canCancel(status, slot.date, now) && (
       <>
         <ButtonRow>
-          <Button kind="danger" label={t('hospitals.cancel.action')} onPress={() => setAsking(true)} />
+          <Button
+            kind="danger"
+            label={t('hospitals.cancel.action')}
+            onPress={() => setAsking(true)}
+          />
           {isHold && !bookedByOther && (
             <Button
               label={t('payments.pay', {amount: formatMoney(feeFen)})}

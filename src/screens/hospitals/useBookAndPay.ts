@@ -1,5 +1,5 @@
 import type {Slot} from '../../../domain/hospitals/schemas';
-import {refusalOf} from '../../network/apiError';
+import {getClientError} from '../../network/apiError';
 import {useBook} from '../../network/appointments';
 import {APPOINTMENT, PAY_VISIT, SLOT_PICKER} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
@@ -18,8 +18,11 @@ export const useBookAndPay = () => {
             ? router.replace(PAY_VISIT, {id})
             : router.finishAt(APPOINTMENT, {id}),
         onError: error => {
-          if (refusalOf(error)?.code === 'slot_taken') {
-            router.backTo(SLOT_PICKER, {departmentId: slot.departmentId, slotTaken: true});
+          if (getClientError(error)?.code === 'slot_taken') {
+            router.backTo(SLOT_PICKER, {
+              departmentId: slot.departmentId,
+              slotTaken: true,
+            });
           }
         },
       },

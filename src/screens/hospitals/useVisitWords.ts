@@ -1,5 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import type {Appointment, AppointmentStatus, Department, Slot} from '../../../domain/hospitals/schemas';
+import type {
+  Appointment,
+  AppointmentStatus,
+  Department,
+  Slot,
+} from '../../../domain/hospitals/schemas';
 import {formatMoney} from '../../../domain/money';
 import {useDateFormat} from '../../language/useLanguage';
 import type {Tone} from '../../styles/theme';
@@ -18,7 +23,8 @@ export const useVisitWords = () => {
   const {t} = useTranslation();
   const format = useDateFormat();
 
-  const hours = ({startsAt, endsAt}: Slot) => `${format(startsAt, 'time')}–${format(endsAt, 'time')}`;
+  const hours = ({startsAt, endsAt}: Slot) =>
+    `${format(startsAt, 'time')}–${format(endsAt, 'time')}`;
 
   // An ID number's last digit before the check digit is odd for men.
   const relation = (patient: Appointment['patient']) =>
@@ -29,10 +35,15 @@ export const useVisitWords = () => {
   return {
     hours,
     relation,
-    fee: (feeFen: number) => (feeFen > 0 ? formatMoney(feeFen) : t('common.free')),
-    when: (slot: Slot) => `${format(slot.date, 'day')} · ${t(`hospitals.period.${slot.period}`)}`,
+    fee: (feeFen: number) =>
+      feeFen > 0 ? formatMoney(feeFen) : t('common.free'),
+    when: (slot: Slot) =>
+      `${format(slot.date, 'day')} · ${t(`hospitals.period.${slot.period}`)}`,
     patient: (patient: Appointment['patient']) =>
-      t('hospitals.patientAndRelation', {name: patient.name, relation: relation(patient)}),
+      t('hospitals.patientAndRelation', {
+        name: patient.name,
+        relation: relation(patient),
+      }),
     ages: ({minAge, maxAge}: Department) => {
       if (maxAge !== undefined) {
         return t('hospitals.agesBetween', {min: minAge ?? 0, max: maxAge});

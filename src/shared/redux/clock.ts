@@ -19,4 +19,5 @@ export const clock = createSlice({
 export const {offsetMeasured} = clock.actions;
 
 /** For event handlers. A component reads `useNow()`. */
-export const selectNow = (state: StoreState): Date => new Date(Date.now() + state.clock.offset);
+export const selectNow = (state: StoreState): Date =>
+  new Date(Date.now() + state.clock.offset);

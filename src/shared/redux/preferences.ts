@@ -22,7 +22,10 @@ export const preferences = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesChanged: (state, {payload}: PayloadAction<Partial<Preferences>>) => ({
+    preferencesChanged: (
+      state,
+      {payload}: PayloadAction<Partial<Preferences>>,
+    ) => ({
       ...state,
       ...payload,
     }),
@@ -31,7 +34,9 @@ export const preferences = createSlice({
 
 export const {preferencesChanged} = preferences.actions;
 
-const phoneLanguage: Language = Intl.DateTimeFormat().resolvedOptions().locale.startsWith('zh')
+const phoneLanguage: Language = Intl.DateTimeFormat()
+  .resolvedOptions()
+  .locale.startsWith('zh')
   ? 'zh'
   : 'en';
 

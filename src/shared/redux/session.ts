@@ -1,14 +1,14 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {SESSION_LIFETIME} from '../../../domain/account/rules';
 import type {NewSession, User} from '../../../domain/account/schemas';
-import {accessOf, type Access} from '../../../domain/call';
+import {getAccessLevel, type Access} from '../../../domain/endpoint';
 import {selectNow} from './clock';
 import type {StoreState} from './store';
 
 export const signedIn = createAction<NewSession & {at: number}>('signedIn');
 
 /** Whatever the phone keeps about a resident must go when this is dispatched. */
-export const residentForgotten = createAction('residentForgotten');
+export const residentDataCleared = createAction('residentForgotten');
 
 /** The token, which is never saved. */
 export const session = createSlice({
@@ -18,7 +18,7 @@ export const session = createSlice({
   extraReducers: cases =>
     cases
       .addCase(signedIn, (_, {payload}) => ({token: payload.token}))
-      .addCase(residentForgotten, () => ({})),
+      .addCase(residentDataCleared, () => ({})),
 });
 
 /** Who last signed in, saved so that their records still open offline. */
@@ -32,8 +32,11 @@ export const resident = createSlice({
   },
   extraReducers: cases =>
     cases
-      .addCase(signedIn, (_, {payload}) => ({user: payload.user, signedInAt: payload.at}))
-      .addCase(residentForgotten, () => ({signedInAt: 0})),
+      .addCase(signedIn, (_, {payload}) => ({
+        user: payload.user,
+        signedInAt: payload.at,
+      }))
+      .addCase(residentDataCleared, () => ({signedInAt: 0})),
 });
 
 export const {sessionEnded} = session.actions;
@@ -43,9 +46,10 @@ export const {userRefreshed} = resident.actions;
 export const selectUser = (state: StoreState): User | undefined =>
   state.session.token ? state.resident.user : undefined;
 
-export const selectAccess = (state: StoreState): Access => accessOf(selectUser(state));
+export const selectAccess = (state: StoreState): Access =>
+  getAccessLevel(selectUser(state));
 
 /** Saved records outlive a cold start, but not the session that fetched them. */
-export const selectMayShowSaved = (state: StoreState): boolean =>
+export const selectCanShowCache = (state: StoreState): boolean =>
   state.resident.user?.verification === 'verified' &&
   +selectNow(state) < state.resident.signedInAt + SESSION_LIFETIME;

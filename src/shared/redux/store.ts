@@ -6,9 +6,9 @@ import {clock} from './clock';
 import {preferences} from './preferences';
 import {resident, session} from './session';
 
-const SAVED_SLICES = [resident, preferences, clock] as const;
+const PERSISTED_SLICES = [resident, preferences, clock] as const;
 
-const reducer = combineSlices(session, ...SAVED_SLICES);
+const reducer = combineSlices(session, ...PERSISTED_SLICES);
 
 export type StoreState = ReturnType<typeof reducer>;
 
@@ -19,7 +19,7 @@ export const createStore = (storage: KeyValueStorage, listener: Middleware) =>
         key: 'linban',
         version: 1,
         storage,
-        whitelist: SAVED_SLICES.map(slice => slice.name),
+        whitelist: PERSISTED_SLICES.map(slice => slice.name),
         // A field that an update adds keeps its default.
         stateReconciler: autoMergeLevel2,
         // After a timeout the defaults would be saved over what a slow phone had yet to read.
@@ -27,7 +27,8 @@ export const createStore = (storage: KeyValueStorage, listener: Middleware) =>
       },
       reducer,
     ),
-    middleware: defaults => defaults({serializableCheck: false}).prepend(listener),
+    middleware: defaults =>
+      defaults({serializableCheck: false}).prepend(listener),
     devTools: false,
   });
 

@@ -1,6 +1,6 @@
 import type {ComponentType} from 'react';
 import type {Metrics} from 'react-native-safe-area-context';
-import {handedContext} from '../utils/handedContext';
+import {createRequiredContext} from '../utils/createRequiredContext';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -36,4 +36,5 @@ export interface Devices {
   WebView: ComponentType<WebViewProps>;
 }
 
-export const [DevicesContext, useDevices] = handedContext<Devices>('devices');
+export const [DevicesContext, useDevices] =
+  createRequiredContext<Devices>('devices');

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, type DefaultValues, type FieldValues} from 'react-hook-form';
 import type {z} from 'zod';
-import {problemOf} from '../../../domain/validation';
+import {getIssueMessage} from '../../../domain/validation';
 import {useLanguage} from '../../language/useLanguage';
 
 /** A form checked as it is typed, by the same schema as the server's. */
@@ -13,6 +13,8 @@ export const useSchemaForm = <Input extends FieldValues, Output>(
   return useForm<Input, unknown, Output>({
     defaultValues,
     mode: 'all',
-    resolver: zodResolver(schema, {error: issue => problemOf(issue)[language]}),
+    resolver: zodResolver(schema, {
+      error: issue => getIssueMessage(issue)[language],
+    }),
   });
 };

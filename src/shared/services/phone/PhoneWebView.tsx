@@ -1,7 +1,14 @@
 import {WebView} from 'react-native-webview';
 import type {WebViewProps} from '../devices';
 
-const PhoneWebView = ({url, title, mayLoad, onLoaded, onFailed, onMessage}: WebViewProps) => (
+const PhoneWebView = ({
+  url,
+  title,
+  mayLoad,
+  onLoaded,
+  onFailed,
+  onMessage,
+}: WebViewProps) => (
   <WebView
     source={{uri: url}}
     accessibilityLabel={title}

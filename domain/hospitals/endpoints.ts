@@ -1,0 +1,143 @@
+import {z} from 'zod';
+import {
+  byId,
+  createListSchema,
+  noContent,
+  noInput,
+  pageRequest,
+  type EndpointGroup,
+} from '../endpoint';
+import {
+  appointment,
+  bookingRequest,
+  carer,
+  department,
+  doctor,
+  hospital,
+  hospitalId,
+  newPatient,
+  patient,
+  slotWeek,
+} from './schemas';
+
+export const hospitalEndpoints = {
+  listHospitals: {
+    summary: 'The region’s hospitals',
+    method: 'get',
+    path: '/hospitals',
+    access: 'visitor',
+    input: noInput,
+    output: createListSchema(hospital),
+  },
+  listDepartments: {
+    summary: 'A hospital’s departments',
+    method: 'get',
+    path: '/hospitals/:id/departments',
+    access: 'visitor',
+    input: z.object({id: hospitalId}),
+    output: createListSchema(department),
+  },
+  listDoctors: {
+    summary: 'A department’s doctors',
+    method: 'get',
+    path: '/departments/:id/doctors',
+    access: 'visitor',
+    input: byId,
+    output: createListSchema(doctor),
+  },
+  listSlots: {
+    summary: 'A department’s open slots, full ones included',
+    method: 'get',
+    path: '/departments/:id/slots',
+    access: 'visitor',
+    input: byId,
+    output: slotWeek,
+  },
+  createAppointment: {
+    summary: 'Hold a place for 15 minutes, or book it outright if it is free',
+    method: 'post',
+    path: '/appointments',
+    access: 'verified',
+    input: bookingRequest,
+    output: appointment,
+    status: 201,
+  },
+  listAppointments: {
+    summary: 'Appointments made by the resident or in their name, newest first',
+    method: 'get',
+    path: '/appointments',
+    access: 'verified',
+    input: pageRequest.extend({when: z.enum(['upcoming', 'past']).optional()}),
+    output: createListSchema(appointment),
+  },
+  getAppointment: {
+    summary: 'One appointment',
+    method: 'get',
+    path: '/appointments/:id',
+    access: 'verified',
+    input: byId,
+    output: appointment,
+  },
+  cancelAppointment: {
+    summary: 'Release a hold, or cancel a booking and refund it',
+    method: 'post',
+    path: '/appointments/:id/cancel',
+    access: 'verified',
+    input: byId,
+    output: appointment,
+  },
+} as const satisfies EndpointGroup;
+
+export const patientEndpoints = {
+  listPatients: {
+    summary: 'The resident, then their saved patients',
+    method: 'get',
+    path: '/patients',
+    access: 'verified',
+    input: noInput,
+    output: createListSchema(patient),
+  },
+  addPatient: {
+    summary:
+      'Save a patient. For a child under 14 this gives the guardian’s consent',
+    method: 'post',
+    path: '/patients',
+    access: 'verified',
+    input: newPatient(),
+    output: patient,
+    status: 201,
+  },
+  removePatient: {
+    summary: 'Remove a saved patient. Their bookings stay',
+    method: 'delete',
+    path: '/patients/:id',
+    access: 'verified',
+    input: byId,
+    ...noContent,
+  },
+  listCarers: {
+    summary: 'Other accounts that have saved the resident as a patient',
+    method: 'get',
+    path: '/carers',
+    access: 'verified',
+    input: noInput,
+    output: createListSchema(carer),
+  },
+  blockCarer: {
+    summary:
+      'Leave another account’s patients, and keep it from saving the resident again',
+    method: 'post',
+    path: '/carers/:id/block',
+    access: 'verified',
+    input: byId,
+    ...noContent,
+  },
+  allowCarer: {
+    summary: 'Let a blocked account save the resident again',
+    method: 'post',
+    path: '/carers/:id/allow',
+    access: 'verified',
+    input: byId,
+    ...noContent,
+  },
+} as const satisfies EndpointGroup;

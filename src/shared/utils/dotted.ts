@@ -1,3 +1,0 @@
-/** Joins the parts of a caption, leaving out those that are missing. */
-export const dotted = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
