@@ -17,7 +17,7 @@ const onReactNative = name => ({
 
 module.exports = {
   testTimeout: 60_000,
-  maxWorkers: '100%',
+  maxWorkers: '75%',
   projects: [
     ...['rules', 'server', 'contract'].map(onNode),
     ...['screens', 'adapters'].map(onReactNative),

@@ -9,6 +9,7 @@ import {connectUpstream} from '../server/upstream';
 import {serveResidents} from './account/residents';
 import {listenOnLoopback} from './fakeServer/listen';
 import {startFakePartners} from './fakePartners';
+import {busSettings} from '../server/settings/buses';
 
 export interface StackOptions {
   databaseUrl: string;
@@ -43,22 +44,32 @@ export const startStack = async (options: StackOptions) => {
     port: backOfficePort,
   });
 
-  const {settings, partners} = readSettings(
-    {settings: serverSettings, partners: partnerSettings},
+  const {settings, partners, busFeeds} = readSettings(
+    {
+      settings: serverSettings,
+      partners: partnerSettings,
+      busFeeds: busSettings,
+    },
     {...fakePartners.environment, LOG_LEVEL: 'error', ...environment},
   );
   const server = await startServer({
     settings,
+    busFeeds,
     log: createLog(settings.logLevel, logTo),
     clock: fakePartners.clock,
     upstream: connectUpstream(partners),
     sms: {send: fakePartners.deliver},
+    mail: {
+      send: (address, subject, text) =>
+        fakePartners.deliver(address, `${subject}\n${text}`),
+    },
   });
   app = server.app;
 
   const residents = serveResidents(fakePartners, server.account);
   await fakePartners.publish();
   await residents.seed();
+  await server.waitForBusTimetable();
   isSeeded = true;
 
   return {

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {createUnauthenticatedError, createUnverifiedError} from './errors';
+import type {ConsentKind} from './privacy/schemas';
 
 /** Guests have no session; visitors have one but are not verified. */
 export type Access = 'guest' | 'visitor' | 'verified';
@@ -10,6 +11,8 @@ export interface Endpoint {
   method: 'get' | 'post' | 'put' | 'delete';
   path: string;
   access: Access;
+  /** The request is rejected after the user has withdrawn this consent. */
+  consent?: ConsentKind;
   /** Path parameters together with the query (GET, DELETE) or the body. */
   input: z.ZodObject;
   output: z.ZodType;

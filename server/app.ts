@@ -20,6 +20,13 @@ import {createNotifier} from './notifications/notifier';
 import {mountPayments} from './payments';
 import {createPrivacy} from './privacy/privacy';
 import {createVault} from './vault';
+import {mountMatters} from './matters';
+import {mountRecords} from './records';
+import {mountBills} from './bills';
+import {mountBuses} from './buses';
+import {mountNotifications} from './notifications';
+import {mountPrivacy} from './privacy';
+import {mountMail} from './mail';
 
 const mountAreas = (core: CoreServices) => {
   const sessions = createSessions(core);
@@ -38,8 +45,15 @@ const mountAreas = (core: CoreServices) => {
   const account = mountAccount(services, sessions);
   const payments = mountPayments(services);
   mountHospitals(services, account, payments);
+  mountMatters(services, payments);
+  mountRecords(services);
+  mountBills(services, payments);
+  const buses = mountBuses(services);
+  mountNotifications(services);
+  mountPrivacy(services);
+  mountMail(services, account, payments);
 
-  return {api: services.api, account};
+  return {api: services.api, account, buses};
 };
 
 /** Builds the server from what it is handed, migrates its database and starts its jobs. */
@@ -50,7 +64,7 @@ export const startServer = async (dependencies: ServerDependencies) => {
   const db = connectDatabase(settings.databaseUrl, settings.poolSize);
   const jobs = createJobs({db, clock, log});
   const vault = createVault(settings.encryptionKeys, settings.hashKey);
-  const {api, account} = mountAreas({...dependencies, db, jobs, vault});
+  const {api, account, buses} = mountAreas({...dependencies, db, jobs, vault});
 
   const app = express()
     .set('trust proxy', settings.trustedProxies)
@@ -76,8 +90,9 @@ export const startServer = async (dependencies: ServerDependencies) => {
     db,
     account,
     endpoints: api.endpoints,
+    waitForBusTimetable: buses.waitForFirstLoad,
     async stop() {
-      await stopJobs();
+      await Promise.all([stopJobs(), buses.stop()]);
       await db.destroy();
     },
   };

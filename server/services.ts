@@ -11,14 +11,18 @@ import type {Settings} from './settings/server';
 import type {Upstream} from './upstream';
 import type {SmsSender} from './upstream/sms';
 import type {Vault} from './vault';
+import type {BusSettings} from './settings/buses';
+import type {MailSender} from './upstream/mail';
 
 /** What an entry point hands to the server. */
 export interface ServerDependencies {
   settings: Settings;
+  busFeeds: BusSettings;
   clock: Clock;
   log: Log;
   upstream: Upstream;
   sms: SmsSender;
+  mail: MailSender;
 }
 
 export interface CoreServices extends ServerDependencies {

@@ -14,7 +14,7 @@ export const serveResidents = (fakeServer: FakeServer, account: Account) => {
   }: IdentityClaim & {phone: string}) => {
     const {token, userId: id} = await account.signIn(phone, 'zh');
     await account.identity.open(
-      {access: 'visitor', id, phone},
+      {access: 'visitor', id, phone, withdrawnConsents: []},
       {fullName, idNumber},
       'zh',
     );

@@ -22,7 +22,9 @@ import {listenOnLoopback} from './listen';
 import {servePage} from './pages';
 import {loadPersistentMaps} from './persistentMaps';
 
-export type FakeServerOptions = Omit<Addresses, 'fakeServerUrl'> & {port: number};
+export type FakeServerOptions = Omit<Addresses, 'fakeServerUrl'> & {
+  port: number;
+};
 
 /** The server on which every outside system is played, and which takes the back office's calls. */
 export const startFakeServer = async ({

@@ -9,6 +9,13 @@ import {createMemoryHospitals} from '../hospitals/memory';
 import {createMemoryPatients} from '../hospitals/patientsMemory';
 import {createMemoryPayments} from '../payments/memory';
 import type {Handlers, Memory} from './memory';
+import {createMemoryMatters} from '../matters/memory';
+import {createMemoryRecords} from '../records/memory';
+import {createMemoryBills} from '../bills/memory';
+import {createMemoryBuses} from '../buses/memory';
+import {createMemoryNotifications} from '../notifications/memory';
+import {createMemoryPrivacy} from '../privacy/memory';
+import {createMemoryMail} from '../mail/memory';
 
 type Areas = {
   [Area in keyof typeof ENDPOINTS]: Handlers<(typeof ENDPOINTS)[Area]>;
@@ -23,6 +30,13 @@ const areasIn = (memory: Memory): Areas => {
     payments: payments.handlers,
     patients: patients.handlers,
     hospitals: createMemoryHospitals(memory, patients, payments),
+    matters: createMemoryMatters(memory, payments),
+    records: createMemoryRecords(memory),
+    bills: createMemoryBills(memory, payments),
+    buses: createMemoryBuses(memory),
+    notifications: createMemoryNotifications(memory),
+    privacy: createMemoryPrivacy(memory),
+    mail: createMemoryMail(memory),
   };
 };
 

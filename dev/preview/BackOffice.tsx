@@ -12,6 +12,13 @@ import {
   LoginsPanel,
 } from './controlPanels';
 import {BackOfficeContext} from './backOfficeHooks';
+import AccountPanel from '../account/AccountPanel';
+import PortalPanel from '../matters/PortalPanel';
+import HospitalsPanel from '../hospitals/HospitalsPanel';
+import RecordsPanel from '../records/RecordsPanel';
+import BillsPanel from '../bills/BillsPanel';
+import BusesPanel from '../buses/BusesPanel';
+import NotificationsPanel from '../notifications/NotificationsPanel';
 
 const queries = new QueryClient({defaultOptions: {queries: {retry: false}}});
 
@@ -33,6 +40,13 @@ const BackOffice = ({callBackOffice}: {callBackOffice: BackOfficeClient}) =>
             <InboxPanel />
             <ClockPanel />
             <FaultsPanel />
+            <AccountPanel />
+            <PortalPanel />
+            <HospitalsPanel />
+            <RecordsPanel />
+            <BillsPanel />
+            <BusesPanel />
+            <NotificationsPanel />
           </div>
         </aside>
       </QueryClientProvider>

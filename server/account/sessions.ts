@@ -5,11 +5,13 @@ import {addMilliseconds, HOUR} from '../../domain/time';
 import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
 import {prepareStatement} from '../db/statements';
+import type {ConsentKind} from '../../domain/privacy/schemas';
 
 interface Visitor {
   access: 'visitor';
   id: string;
   phone: string;
+  withdrawnConsents: ConsentKind[];
 }
 
 export interface VerifiedResident extends Omit<Visitor, 'access'> {
@@ -26,7 +28,8 @@ const selectSessionResident = prepareStatement<
   Resident,
   {tokenHash: Buffer; now: Date}
 >(`
-  select users.id, phone, real_name as "realName", id_hash as "idHash", id_encrypted as "idEncrypted",
+  select users.id, phone, withdrawn_consents as "withdrawnConsents",
+    real_name as "realName", id_hash as "idHash", id_encrypted as "idEncrypted",
     case when verified_at is null then 'visitor' else 'verified' end as access
   from sessions join users on users.id = user_id
   where token_hash = :tokenHash and expires_at > :now`);

@@ -7,6 +7,10 @@ import * as privacy from './migrations/003_privacy';
 import * as notifications from './migrations/004_notifications';
 import * as payments from './migrations/005_payments';
 import * as hospitals from './migrations/006_hospitals';
+import * as matters from './migrations/007_matters';
+import * as records from './migrations/008_records';
+import * as bills from './migrations/009_bills';
+import * as mail from './migrations/010_mail';
 
 // Listed by hand so that the names are the same from source and from a bundle.
 const MIGRATIONS: Record<string, Knex.Migration> = {
@@ -16,6 +20,10 @@ const MIGRATIONS: Record<string, Knex.Migration> = {
   '004_notifications': notifications,
   '005_payments': payments,
   '006_hospitals': hospitals,
+  '007_matters': matters,
+  '008_records': records,
+  '009_bills': bills,
+  '010_mail': mail,
 };
 
 const migrationSource: Knex.MigrationSource<[string, Knex.Migration]> = {

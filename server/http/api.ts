@@ -13,6 +13,7 @@ import {parseInput} from '../../domain/validation';
 import type {Resident, Sessions, VerifiedResident} from '../account/sessions';
 import {deriveUuid} from '../db/statements';
 import type {IdempotencyStore} from './idempotency';
+import {requireConsent} from '../../domain/privacy/rules';
 
 interface ResidentAt {
   guest: Resident | undefined;
@@ -98,6 +99,7 @@ export const createApi = (
           ? await sessions.findResident(req)
           : undefined;
         requireAccess(resident?.access ?? 'guest', endpoint.access);
+        requireConsent(endpoint.consent, resident?.withdrawnConsents);
         if (hasBody) {
           await read(req, res);
           req.body ??= {};

@@ -3,6 +3,9 @@ import {connectBank} from './bank';
 import {connectHospitals} from './hospitals';
 import {connectIdentityProvider} from './identityProvider';
 import {createWebhookRouter} from './webhooks';
+import {connectPortal} from './portal';
+import {connectRecordHolders} from './recordHolders';
+import {connectUtilities} from './utilities';
 
 /** The real adapter for each outside system, and the inbox for what they send. */
 export const connectUpstream = (partners: Partners) => ({
@@ -11,6 +14,9 @@ export const connectUpstream = (partners: Partners) => ({
   identity: connectIdentityProvider(partners),
   bank: connectBank(partners),
   hospitals: connectHospitals(partners),
+  portal: connectPortal(partners),
+  records: connectRecordHolders(partners),
+  utilities: connectUtilities(partners),
 });
 
 export type Upstream = ReturnType<typeof connectUpstream>;

@@ -8,6 +8,13 @@ import {
 } from '../../domain/hospitals/endpoints';
 import type {Language} from '../../domain/language';
 import {paymentEndpoints} from '../../domain/payments/endpoints';
+import {matterEndpoints} from '../../domain/matters/endpoints';
+import {recordEndpoints} from '../../domain/records/endpoints';
+import {billEndpoints} from '../../domain/bills/endpoints';
+import {busEndpoints} from '../../domain/buses/endpoints';
+import {notificationEndpoints} from '../../domain/notifications/endpoints';
+import {privacyEndpoints} from '../../domain/privacy/endpoints';
+import {mailEndpoints} from '../../domain/mail/endpoints';
 
 export const ENDPOINTS = {
   home: homeEndpoints,
@@ -15,6 +22,13 @@ export const ENDPOINTS = {
   patients: patientEndpoints,
   hospitals: hospitalEndpoints,
   payments: paymentEndpoints,
+  matters: matterEndpoints,
+  records: recordEndpoints,
+  bills: billEndpoints,
+  buses: busEndpoints,
+  notifications: notificationEndpoints,
+  privacy: privacyEndpoints,
+  mail: mailEndpoints,
 };
 
 export interface LocalFile {

@@ -1,3 +1,4 @@
 import {defineRoute} from './route';
 
 export const HOME = defineRoute('Home', 'guest');
+export const DISPLAY_SETTINGS = defineRoute('DisplaySettings', 'guest');

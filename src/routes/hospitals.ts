@@ -30,3 +30,4 @@ export const MY_APPOINTMENTS = defineRoute('MyAppointments', 'verified', {
 });
 export const PATIENTS = defineRoute('Patients', 'verified');
 export const ADD_PATIENT = defineRoute('AddPatient', 'verified');
+export const WAITLIST = defineRoute('Waitlist', 'verified');

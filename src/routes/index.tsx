@@ -12,8 +12,30 @@ import {hospitalScreens} from '../screens/hospitals';
 import {useDevices} from '../shared/services/devices';
 import {useTheme} from '../styles/ThemeProvider';
 import {HOME} from './home';
+import {matterScreens} from '../screens/matters';
+import {recordScreens} from '../screens/records';
+import {billScreens} from '../screens/bills';
+import {busScreens} from '../screens/buses';
+import {notificationScreens} from '../screens/notifications';
+import {privacyScreens} from '../screens/privacy';
+import {mailScreens} from '../screens/mail';
+import {paymentScreens} from '../screens/payments';
+import NotificationSync from '../screens/notifications/NotificationSync';
+import VisitReminders from '../screens/hospitals/VisitReminders';
 
-const SCREENS = [...homeScreens, ...accountScreens, ...hospitalScreens];
+const SCREENS = [
+  ...homeScreens,
+  ...accountScreens,
+  ...hospitalScreens,
+  ...matterScreens,
+  ...recordScreens,
+  ...billScreens,
+  ...busScreens,
+  ...notificationScreens,
+  ...privacyScreens,
+  ...mailScreens,
+  ...paymentScreens,
+];
 
 const Screens = createNativeStackNavigator();
 
@@ -41,6 +63,8 @@ const Navigator = ({navigation}: Props) => {
           <Screens.Screen key={entry.name} {...entry} />
         ))}
       </Screens.Navigator>
+      <NotificationSync />
+      <VisitReminders />
     </NavigationContainer>
   );
 };

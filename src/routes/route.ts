@@ -1,18 +1,21 @@
 import type {ComponentType} from 'react';
 import type {Access} from '../../domain/endpoint';
+import type {ConsentKind} from '../../domain/privacy/schemas';
 
 export interface Route<Params extends object | undefined = object | undefined> {
   name: string;
   access: Access;
   /** Also opens offline with no session, on the last resident's saved data. */
   availableOffline?: boolean;
+  /** Consent that the user must give before the screen renders. */
+  consent?: ConsentKind;
   params?: Params;
 }
 
 export const defineRoute = <Params extends object | undefined = undefined>(
   name: string,
   access: Access,
-  options?: {availableOffline: true},
+  options?: Pick<Route, 'availableOffline' | 'consent'>,
 ): Route<Params> => ({name, access, ...options});
 
 export type ScreenProps<R> =

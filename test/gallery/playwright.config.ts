@@ -1,22 +1,24 @@
 import {defineConfig} from '@playwright/test';
-import journeys from '../../playwright.config';
+import baseConfig from '../../playwright.config';
 
-const LOOKS = {
+const THEME_OPTIONS = {
   light: {},
   dark: {colorScheme: 'dark'},
-  elder: {preferences: {elder: true}},
-  large: {preferences: {textScale: 2}, viewport: {width: 320, height: 568}},
+  elder: {persistedState: {preferences: {elder: true}}},
+  large: {
+    persistedState: {preferences: {textScale: 2}},
+    viewport: {width: 320, height: 568},
+  },
 };
 
 export default defineConfig({
-  ...journeys,
+  ...baseConfig,
   testDir: '.',
-  testMatch: '*.tour.ts',
   timeout: 300_000,
-  projects: Object.entries(LOOKS).flatMap(([look, use]) =>
+  projects: Object.entries(THEME_OPTIONS).flatMap(([theme, options]) =>
     ['en-GB', 'zh-CN'].map(locale => ({
-      name: `${locale.slice(0, 2)}-${look}`,
-      use: {...use, locale},
+      name: `${locale.slice(0, 2)}-${theme}`,
+      use: {...options, locale},
     })),
   ),
 });

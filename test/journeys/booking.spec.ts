@@ -5,19 +5,22 @@ import {DAY, MINUTE} from '../../domain/time';
 import {expect, test} from '../support/browser';
 
 const openPicker = async (app, department = 'General Practice') => {
-  await app.choose('First People’s Hospital');
-  await app.choose(department);
-  await app.tap('See all doctors’ times');
+  await app.tapRow('First People’s Hospital');
+  await app.tapRow(department);
+  await app.tapControl('See all doctors’ times');
 };
 
 /** A fee that no sample clinic charges marks the slot's row. */
 const confirmOwnSlot = async ({app, page, stack}, feeFen, daysAhead = 3) => {
-  const resident = await stack.resident();
-  const slot = await stack.slot({feeFen, daysAhead});
-  await app.openAs(resident);
-  await app.choose('Book a doctor');
+  const resident = await stack.createResident();
+  const slot = await stack.createSlot({feeFen, daysAhead});
+  await app.openSignedIn(resident);
+  await app.tapRow('Book a doctor');
   await openPicker(app);
-  await app.tap(new RegExp(`^${formatDate(slot.date, 'day', 'en')}`), 'radio');
+  await app.tapControl(
+    new RegExp(`^${formatDate(slot.date, 'day', 'en')}`),
+    'radio',
+  );
   const book = page.getByRole('button', {name: /^Book /});
   await page
     .locator('div', {hasText: `¥${feeFen / 100}.00`, has: book})
@@ -33,35 +36,37 @@ test('a newcomer signs in, verifies, books for her mother, pays, shows the code,
   stack,
 }) => {
   const phone = generatePhone();
-  await app.open();
-  await app.choose('Book a doctor');
+  await app.openApp();
+  await app.tapRow('Book a doctor');
   await app.signIn(phone);
   await openPicker(app, 'Cardiology');
-  await app.tap(/left$/, 'radio');
-  await app.tap(/^Book /);
+  await app.tapControl(/left$/, 'radio');
+  await app.tapControl(/^Book /);
 
-  await app.field('Full name').fill('Chen Jing');
-  await app.field('ID number').fill(generateIdNumber());
-  await app.tap(/I agree to a face check/, 'checkbox');
-  await app.tap('Start face check');
+  await app.getField('Full name').fill('Chen Jing');
+  await app.getField('ID number').fill(generateIdNumber());
+  await app.tapControl(/I agree to a face check/, 'checkbox');
+  await app.tapControl('Start face check');
   await app.webView.getByRole('button', {name: 'Face matches'}).click();
-  await app.tap('Continue');
+  await app.tapControl('Continue');
 
-  await app.choose('Add a patient');
-  await app.field('Full name').fill('Chen Guifang');
-  await app.field('ID number').fill(generateIdNumber('1948-09-02', '126'));
-  await app.tap('Save');
-  await expect(app.control(/Chen Guifang \(mother\)/, 'radio')).toBeChecked();
-  await app.tap('Confirm and pay ¥15.00');
-  await app.sees(/1[45]:\d\d left to pay/);
+  await app.tapRow('Add a patient');
+  await app.getField('Full name').fill('Chen Guifang');
+  await app.getField('ID number').fill(generateIdNumber('1948-09-02', '126'));
+  await app.tapControl('Save');
+  await expect(
+    app.getControl(/Chen Guifang \(mother\)/, 'radio'),
+  ).toBeChecked();
+  await app.tapControl('Confirm and pay ¥15.00');
+  await app.expectText(/1[45]:\d\d left to pay/);
   await app.payAtBank();
 
   await expect(page.getByRole('img', {name: 'Check-in QR code'})).toBeVisible();
-  await app.sees('Chen Guifang (mother)');
-  await app.tap('Cancel');
-  await app.sees('¥15.00 is refunded');
-  await app.tap('Yes, cancel');
-  await app.sees('¥15.00 has been refunded.');
+  await app.expectText('Chen Guifang (mother)');
+  await app.tapControl('Cancel');
+  await app.expectText('¥15.00 is refunded');
+  await app.tapControl('Yes, cancel');
+  await app.expectText('¥15.00 has been refunded.');
 
   const payment = await stack
     .db('payments')
@@ -80,14 +85,14 @@ test('acceptance check 2: an ID number whose check digit is wrong is rejected in
   app,
 }) => {
   const right = generateIdNumber();
-  await app.openAs({phone: generatePhone()});
-  await app.choose('Identity not verified');
+  await app.openSignedIn({phone: generatePhone()});
+  await app.tapRow('Identity not verified');
   await app
-    .field('ID number')
+    .getField('ID number')
     .fill(right.slice(0, 17) + (right.endsWith('1') ? '2' : '1'));
-  await app.sees('The check digit doesn’t match');
-  await app.field('ID number').fill(right);
-  await expect(app.text('The check digit doesn’t match')).toBeHidden();
+  await app.expectText('The check digit doesn’t match');
+  await app.getField('ID number').fill(right);
+  await expect(app.getText('The check digit doesn’t match')).toBeHidden();
 });
 
 test('losing the last place returns to the picker with "slot taken"', async ({
@@ -96,10 +101,10 @@ test('losing the last place returns to the picker with "slot taken"', async ({
   stack,
 }) => {
   const {slot} = await confirmOwnSlot({app, page, stack}, 7100);
-  await stack.hold(await stack.resident(), slot);
-  await app.tap(/^Confirm and pay/);
-  await app.sees('slot taken');
-  await expect(app.control('Day', 'radiogroup')).toBeVisible();
+  await stack.createHold(await stack.createResident(), slot);
+  await app.tapControl(/^Confirm and pay/);
+  await app.expectText('slot taken');
+  await expect(app.getControl('Day', 'radiogroup')).toBeVisible();
 });
 
 test('a hold that lapses on Pay is booked again in one tap', async ({
@@ -108,12 +113,12 @@ test('a hold that lapses on Pay is booked again in one tap', async ({
   stack,
 }) => {
   const {resident} = await confirmOwnSlot({app, page, stack}, 7200);
-  await app.tap(/^Confirm and pay/);
-  await app.sees('left to pay');
-  await stack.advance(15 * MINUTE);
-  await app.tap('Book again');
+  await app.tapControl(/^Confirm and pay/);
+  await app.expectText('left to pay');
+  await stack.advanceClock(15 * MINUTE);
+  await app.tapControl('Book again');
   await app.payAtBank();
-  await app.sees('Show this at check-in');
+  await app.expectText('Show this at check-in');
   const {items} = await resident.api.hospitals.listAppointments({});
   expect(items.map(({status}) => status)).toEqual(['booked', 'expired']);
 });
@@ -125,10 +130,10 @@ test('retrying after a lost reply books once', async ({app, page, stack}) => {
     route => route.fetch().then(() => route.abort()),
     {times: 1},
   );
-  await app.tap(/^Confirm and pay/);
-  await app.sees('Service temporarily unavailable');
-  await app.tap('Retry');
-  await app.sees('left to pay');
+  await app.tapControl(/^Confirm and pay/);
+  await app.expectText('Service temporarily unavailable');
+  await app.tapControl('Retry');
+  await app.expectText('left to pay');
   expect(
     (await resident.api.hospitals.listAppointments({})).items,
   ).toHaveLength(1);
@@ -140,28 +145,28 @@ test('a visit that can no longer be cancelled says so first, and then has no Can
   stack,
 }) => {
   await confirmOwnSlot({app, page, stack}, 7400, 0);
-  await app.sees('can’t be cancelled or refunded');
-  await app.tap(/^Confirm and pay/);
+  await app.expectText('can’t be cancelled or refunded');
+  await app.tapControl(/^Confirm and pay/);
   await app.payAtBank();
-  await app.sees('Cancellation closed');
-  await expect(app.control('Cancel')).toBeHidden();
+  await app.expectText('Cancellation closed');
+  await expect(app.getControl('Cancel')).toBeHidden();
 });
 
 test('a session that ends in mid-form leads to Sign-in and back to the same input', async ({
   app,
   stack,
 }) => {
-  const resident = await stack.resident();
-  await app.openAs(resident);
-  await app.tap('Profile');
-  await app.choose('Saved patients');
-  await app.tap('Add a patient');
-  await app.field('Full name').fill('刘䶮');
-  await app.field('ID number').fill(generateIdNumber());
-  await stack.advance(7 * DAY);
-  await app.tap('Save');
+  const resident = await stack.createResident();
+  await app.openSignedIn(resident);
+  await app.tapControl('Profile');
+  await app.tapRow('Saved patients');
+  await app.tapControl('Add a patient');
+  await app.getField('Full name').fill('刘䶮');
+  await app.getField('ID number').fill(generateIdNumber());
+  await stack.advanceClock(7 * DAY);
+  await app.tapControl('Save');
   await app.signIn(resident.phone);
-  await expect(app.field('Full name')).toHaveValue('刘䶮');
-  await app.tap('Save');
-  await app.sees(/刘䶮 \(/);
+  await expect(app.getField('Full name')).toHaveValue('刘䶮');
+  await app.tapControl('Save');
+  await app.expectText(/刘䶮 \(/);
 });

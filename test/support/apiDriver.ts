@@ -1,52 +1,47 @@
 import {accountBackOffice} from '../../dev/account/backOffice';
-import {hospitalBackOffice} from '../../dev/hospitals/backOffice';
-import type {BackOfficeClient} from '../../dev/backOffice/endpoint';
 import {controlEndpoints, SYSTEMS} from '../../dev/backOffice/controls';
+import type {BackOfficeClient} from '../../dev/backOffice/endpoint';
+import {hospitalBackOffice} from '../../dev/hospitals/backOffice';
 import {bankBackOffice} from '../../dev/payments/backOffice';
 import {generatePhone} from '../../dev/samples/people';
 import {addDays, parseRegionalTime, toRegionalDate} from '../../domain/time';
 import {wrapApi, type Api} from '../../src/network/api';
 
-/** Retries a check until work in the background has made it true. */
-export const eventually = async check => {
-  for (let tries = 0; ; tries++) {
-    try {
-      return await check();
-    } catch (error) {
-      if (tries > 200) {
-        throw error;
-      }
-      await new Promise(resolve => setTimeout(resolve, 75));
-    }
-  }
-};
+/** The shape of an `ApiError`, for `rejects.toMatchObject`. */
+export const matchApiError = (status, code) => ({status, reply: {code}});
 
-export const refusal = (status, code) => ({status, reply: {code}});
-
-/** The steps that tests share, on the real server or the in-memory Api alike. */
+/** Setup steps that work on both the HTTP `Api` and the in-memory `Api`. */
 export const createApiDriver = (api: Api, callBackOffice: BackOfficeClient) => {
-  const as = (token?, language = 'en') =>
+  const createClient = (token?, language = 'en') =>
     wrapApi(
       api,
       send => (input, options) => send(input, {token, language, ...options}),
     );
-  const today = async () =>
-    toRegionalDate(
-      new Date((await callBackOffice(controlEndpoints.clock, {})).now),
-    );
-  const messagesTo = async to =>
-    (await callBackOffice(controlEndpoints.messages, {to})).items.map(
-      ({text}) => text,
-    );
-  const codeSentTo = async to => (await messagesTo(to))[0]?.match(/\d{6}/)?.[0];
+
+  const getToday = async () => {
+    const {now} = await callBackOffice(controlEndpoints.clock, {});
+    return toRegionalDate(new Date(now));
+  };
+
+  /** Texts of the SMS and mail sent to `to`, newest first. */
+  const getMessages = async to => {
+    const {items} = await callBackOffice(controlEndpoints.messages, {to});
+    return items.map(({text}) => text);
+  };
+
+  const getLatestCode = async to =>
+    (await getMessages(to))[0]?.match(/\d{6}/)?.[0];
+
   const setClock = (date, time) =>
     callBackOffice(controlEndpoints.setClock, {
       now: parseRegionalTime(date, time).toISOString(),
     });
+
   const setFault = (system, mode, slowSeconds?) =>
     callBackOffice(controlEndpoints.setFault, {system, mode, slowSeconds});
 
-  const pay = async (resident, purpose, refId, amountFen?) => {
+  /** Creates a payment, completes it at the fake bank and returns its id. */
+  const completePayment = async (resident, purpose, refId, amountFen?) => {
     const {id} = await resident.api.payments.createPayment({
       purpose,
       refId,
@@ -59,65 +54,64 @@ export const createApiDriver = (api: Api, callBackOffice: BackOfficeClient) => {
     return id;
   };
 
-  const hold = (resident, slot, patientId = resident.patientId) =>
+  const createHold = (resident, slot, patientId = resident.patientId) =>
     resident.api.hospitals.createAppointment({slotId: slot.id, patientId});
 
   return {
     callBackOffice,
-    as,
-    guest: as(),
-    today,
-    messagesTo,
-    codeSentTo,
+    createClient,
+    guestApi: createClient(),
+    getToday,
+    getMessages,
+    getLatestCode,
     setClock,
     setFault,
-    pay,
-    hold,
-    advance: milliseconds =>
+    completePayment,
+    createHold,
+
+    advanceClock: milliseconds =>
       callBackOffice(controlEndpoints.setClock, {
         advanceSeconds: milliseconds / 1000,
       }),
 
-    /** Mends every fault and moves on to 09:00 the next day, so that no test depends on the hour. */
-    async nextMorning() {
+    /** Clears all faults and sets the clock to 09:00 on the next day, so no test depends on the time of day. */
+    async resetToNextMorning() {
       await Promise.all(SYSTEMS.map(system => setFault(system, 'ok')));
-      await setClock(addDays(await today(), 1), '09:00');
+      await setClock(addDays(await getToday(), 1), '09:00');
     },
 
-    async visitor(phone = generatePhone()) {
-      await as().account.requestCode({phone});
-      const session = await as().account.signIn({
-        phone,
-        code: await codeSentTo(phone),
-      });
-      return {...session, phone, api: as(session.token)};
+    async createVisitor(phone = generatePhone()) {
+      await createClient().account.requestCode({phone});
+      const code = await getLatestCode(phone);
+      const session = await createClient().account.signIn({phone, code});
+      return {...session, phone, api: createClient(session.token)};
     },
 
-    async resident(person = {}) {
+    async createResident(person = {}) {
       const resident = await callBackOffice(
         accountBackOffice.makeResident,
         person,
       );
-      return {...resident, api: as(resident.token)};
+      return {...resident, api: createClient(resident.token)};
     },
 
-    async slot({daysAhead = 3, ...slot} = {}) {
-      const date = addDays(await today(), daysAhead);
+    async createSlot({daysAhead = 3, ...overrides} = {}) {
+      const date = addDays(await getToday(), daysAhead);
       return callBackOffice(hospitalBackOffice.addSlot, {
         date,
         period: 'am',
         remaining: 1,
-        ...slot,
+        ...overrides,
       });
     },
 
-    async booking(resident, slot, patientId?) {
-      const {id} = await hold(resident, slot, patientId);
-      await pay(resident, 'appointment', id);
+    async createPaidBooking(resident, slot, patientId?) {
+      const {id} = await createHold(resident, slot, patientId);
+      await completePayment(resident, 'appointment', id);
       return resident.api.hospitals.getAppointment({id});
     },
 
-    async remaining(resident, slot) {
+    async getRemainingCount(resident, slot) {
       const {items} = await resident.api.hospitals.listSlots({
         id: slot.departmentId,
       });

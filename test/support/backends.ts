@@ -3,31 +3,32 @@ import {createMemory} from '../../dev/memory/memory';
 import {createApiDriver, type ApiDriver} from './apiDriver';
 import {startTestStack, type TestStack} from './testStack';
 
-/** One real server for the enclosing tests, each of which starts on a new morning. */
-export const realServer = (environment?) => {
+/** Starts one server and database for the enclosing tests. The returned object is filled in `beforeAll`. */
+export const setUpServer = (environment?) => {
   const stack = {} as TestStack;
   beforeAll(async () => {
     Object.assign(stack, await startTestStack(environment));
   });
-  beforeEach(() => stack.nextMorning());
+  beforeEach(() => stack.resetToNextMorning());
   afterAll(() => stack.stop());
   return stack;
 };
 
-const inMemory = () => {
+const setUpMemoryApi = () => {
   const driver = {} as ApiDriver;
-  beforeEach(() => {
+  beforeEach(async () => {
     const memory = createMemory();
-    return Object.assign(
+    Object.assign(
       driver,
       createApiDriver(createMemoryApi(memory), memory.callBackOffice),
-    ).nextMorning();
+    );
+    await driver.resetToNextMorning();
   });
   return driver;
 };
 
-/** Runs one suite against both implementations of `Api`. */
-export const onBothApis = (suite: (driver: ApiDriver) => void) => {
-  describe('over HTTP', () => suite(realServer()));
-  describe('in memory', () => suite(inMemory()));
+/** Runs `defineTests` against both implementations of `Api`. */
+export const describeBothApis = (defineTests: (driver: ApiDriver) => void) => {
+  describe('HTTP Api', () => defineTests(setUpServer()));
+  describe('in-memory Api', () => defineTests(setUpMemoryApi()));
 };

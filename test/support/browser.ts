@@ -1,51 +1,68 @@
 import {test as base, expect, type Page} from '@playwright/test';
 import {previewConfig} from '../../dev/preview/server';
 import {createI18n} from '../../src/language/i18n';
+import {
+  INITIAL_PERSISTED_STATE,
+  serializePersistedState,
+} from './persistedState';
 import {startTestStack, type TestStack} from './testStack';
 
 type BrowserStack = TestStack & {previewUrl: string};
 
-/** Drives the app as a resident would: by the words and roles on the screen. */
-export const appOn = (page: Page, stack: BrowserStack, language = 'en') => {
+const IGNORED_CONSOLE_ERRORS = [
+  // Chromium logs every 4xx and 5xx response, and the journeys provoke those on purpose.
+  'Failed to load resource',
+  // react-native-modal subscribes to Android's back button, which react-native-web lacks.
+  'BackHandler is not supported on web',
+];
+
+/** Drives the app through visible text and accessibility roles. */
+export const createAppDriver = (
+  page: Page,
+  stack: BrowserStack,
+  language = 'en',
+) => {
   const {t} = createI18n(language);
-  const control = (name, role = 'button') =>
+  const getControl = (name, role = 'button') =>
     page.getByRole(role, {name, exact: typeof name === 'string'}).last();
-  const text = words => page.getByText(words).filter({visible: true}).first();
-  const field = label =>
+  const getText = text => page.getByText(text).filter({visible: true}).first();
+  const getField = label =>
     page.getByLabel(label, {exact: true}).filter({visible: true});
-  const tap = (name, role?) => control(name, role).click();
+  const tapControl = (name, role?) => getControl(name, role).click();
+  const expectText = text => expect(getText(text)).toBeVisible();
+  const openApp = () => page.goto(stack.previewUrl);
   const webView = page.frameLocator('iframe');
 
   const signIn = async phone => {
-    await field(t('account.signIn.phone')).fill(phone);
-    await tap(t('common.sendCode'));
-    await expect(text(`****${phone.slice(-4)}`)).toBeVisible();
-    await field(t('account.signIn.code')).fill(await stack.codeSentTo(phone));
-    await tap(t('account.signIn.title'));
-    await expect(field(t('account.signIn.code'))).toBeHidden();
+    await getField(t('account.signIn.phone')).fill(phone);
+    await tapControl(t('common.sendCode'));
+    await expectText(`****${phone.slice(-4)}`);
+    await getField(t('account.signIn.code')).fill(
+      await stack.getLatestCode(phone),
+    );
+    await tapControl(t('account.signIn.title'));
+    await expect(getField(t('account.signIn.code'))).toBeHidden();
   };
-
-  const open = () => page.goto(stack.previewUrl);
 
   return {
     t,
     language,
-    control,
-    text,
-    field,
-    tap,
     webView,
-    open,
+    getControl,
+    getText,
+    getField,
+    tapControl,
+    expectText,
+    openApp,
     signIn,
-    sees: words => expect(text(words)).toBeVisible(),
 
-    /** Taps the row or tile that holds these words. */
-    choose: words =>
-      page.getByRole('button').filter({hasText: words}).first().click(),
+    /** Taps the first row or tile that contains `text`. */
+    tapRow: text =>
+      page.getByRole('button').filter({hasText: text}).first().click(),
 
-    async openAs({phone}) {
-      await open();
-      await text(t('account.nextStep.guest')).click();
+    async openSignedIn({phone}) {
+      await openApp();
+      await getText(t('account.nextStep.guest')).click();
       await signIn(phone);
     },
 
@@ -57,11 +74,13 @@ export const appOn = (page: Page, stack: BrowserStack, language = 'en') => {
 };
 
 export const test = base.extend<
-  {app: ReturnType<typeof appOn>},
+  {app: ReturnType<typeof createAppDriver>; persistedState: object},
   {stack: BrowserStack}
 >({
+  /** Redux slices that are in storage before the app first starts. */
+  persistedState: [{}, {option: true}],
+
   stack: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const {preview} = await import('vite');
       const stack = await startTestStack();
@@ -76,20 +95,25 @@ export const test = base.extend<
     {scope: 'worker'},
   ],
 
-  app: async ({page, stack, locale}, provide) => {
+  app: async ({page, stack, locale, persistedState}, provide) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
-      // Chromium logs every refused request itself, and refusals are part of the journeys.
-      if (
-        message.type() === 'error' &&
-        !message.text().startsWith('Failed to load resource')
-      ) {
+      const isIgnored = IGNORED_CONSOLE_ERRORS.some(prefix =>
+        message.text().startsWith(prefix),
+      );
+      if (message.type() === 'error' && !isIgnored) {
         errors.push(message.text());
       }
     });
-    await stack.nextMorning();
-    await provide(appOn(page, stack, locale.slice(0, 2)));
+    await page.addInitScript(
+      serializedState => {
+        localStorage['persist:linban'] ??= serializedState;
+      },
+      serializePersistedState({...INITIAL_PERSISTED_STATE, ...persistedState}),
+    );
+    await stack.resetToNextMorning();
+    await provide(createAppDriver(page, stack, locale.slice(0, 2)));
     expect(errors).toEqual([]);
   },
 });

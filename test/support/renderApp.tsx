@@ -1,46 +1,63 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import {createMemoryBackend} from '../../dev/memory/backend';
 import App from '../../src/App';
-import {testDevices} from './devices';
 import {createApiDriver} from './apiDriver';
+import {createFakePhone} from './devices';
+import {
+  INITIAL_PERSISTED_STATE,
+  serializePersistedState,
+} from './persistedState';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-export const tap = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, {name})).at(-1));
+export const tapControl = async (name, role = 'button') =>
+  fireEventAsync.press((await screen.findAllByRole(role, {name})).at(-1));
 
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const typeText = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
-export const pass = milliseconds =>
+export const advanceTimers = milliseconds =>
   act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
-/** The whole app on the in-memory Api. `restart` kills it and keeps only the phone's storage. */
-export const renderApp = async ({wrap = api => api, ...overrides} = {}) => {
+/** Renders the whole app on the in-memory `Api`. `decorateApi` can intercept its requests. */
+export const renderApp = async ({
+  decorateApi = api => api,
+  persistedState = {},
+  devices = {},
+} = {}) => {
   const {api, callBackOffice, WebView} = createMemoryBackend();
   const driver = createApiDriver(api, callBackOffice);
-  const phone = testDevices();
-  await driver.nextMorning();
+  const phone = createFakePhone();
+  phone.storedItems.set(
+    'persist:linban',
+    serializePersistedState({...INITIAL_PERSISTED_STATE, ...persistedState}),
+  );
+  await driver.resetToNextMorning();
 
-  const start = async () => {
-    render(
+  const mountApp = async () => {
+    await renderAsync(
       <App
-        api={wrap(api)}
-        devices={{...phone.devices, WebView, ...overrides}}
+        api={decorateApi(api)}
+        devices={{...phone.devices, WebView, ...devices}}
       />,
     );
-    await screen.findByText(/^(Linban|邻办)$/);
+    await screen.findAllByText(/Linban|邻办/);
   };
-  await start();
+  await mountApp();
 
-  const signIn = async number => {
-    await type('Mobile number', number);
-    await tap('Send code');
+  const signIn = async phoneNumber => {
+    await typeText('Mobile number', phoneNumber);
+    await tapControl('Send code');
     await screen.findByText(/^Sent to/);
-    await type('6-digit code', await driver.codeSentTo(number));
-    await tap('Sign in');
-    await pass(100);
+    await typeText('6-digit code', await driver.getLatestCode(phoneNumber));
+    await tapControl('Sign in');
+    await advanceTimers(100);
   };
 
   return {
@@ -48,15 +65,16 @@ export const renderApp = async ({wrap = api => api, ...overrides} = {}) => {
     phone,
     signIn,
 
-    async signInFromHome(number) {
-      await tap(/^Sign in/);
-      await signIn(number);
+    async signInFromHome(phoneNumber) {
+      await tapControl(/^Sign in/);
+      await signIn(phoneNumber);
     },
 
-    async restart() {
-      await pass(1000);
-      screen.unmount();
-      await start();
+    /** Simulates a cold start: only the phone's storage survives. */
+    async restartApp() {
+      await advanceTimers(1000);
+      await screen.unmountAsync();
+      await mountApp();
     },
   };
 };

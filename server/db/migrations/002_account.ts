@@ -7,6 +7,7 @@ export const up = (db: Knex) =>
       phone text unique,
       dormant_phone_hash bytea,
       language text not null,
+      withdrawn_consents text[] not null default '{}',
       real_name text,
       id_hash bytea unique,
       id_encrypted bytea,

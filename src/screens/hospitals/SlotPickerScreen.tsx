@@ -29,7 +29,7 @@ const SlotPickerScreen = ({route}: ScreenProps<typeof SLOT_PICKER>) => {
             slots={week.items.filter(
               slot => !doctorId || slot.doctorId === doctorId,
             )}
-            actionFor={slot =>
+            renderAction={slot =>
               slot.remaining > 0 && (
                 <Button
                   label={t('hospitals.slots.book')}

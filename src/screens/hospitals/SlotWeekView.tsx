@@ -27,11 +27,11 @@ const NEARLY_FULL = 3;
 interface Props {
   week: SlotWeek;
   slots: Slot[];
-  actionFor(slot: Slot): ReactNode;
+  renderAction(slot: Slot): ReactNode;
 }
 
 /** A department's days, and the chosen day's clinics by period. It starts on the first day with a free place. */
-const SlotWeekView = ({week, slots, actionFor}: Props) => {
+const SlotWeekView = ({week, slots, renderAction}: Props) => {
   const {t} = useTranslation();
   const format = useDateFormat();
   const words = useVisitWords();
@@ -83,7 +83,7 @@ const SlotWeekView = ({week, slots, actionFor}: Props) => {
                     words.fee(slot.feeFen),
                     words.hours(slot) !== usualHours && words.hours(slot),
                   )}
-                  trailing={actionFor(slot)}>
+                  trailing={renderAction(slot)}>
                   <AppText
                     kind="caption"
                     color={

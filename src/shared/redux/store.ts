@@ -5,8 +5,20 @@ import type {KeyValueStorage} from '../services/devices';
 import {clock} from './clock';
 import {preferences} from './preferences';
 import {resident, session} from './session';
+import {drafts} from './drafts';
+import {favouriteStops} from './favouriteStops';
+import {notifications} from './notifications';
+import {privacy} from './privacy';
 
-const PERSISTED_SLICES = [resident, preferences, clock] as const;
+const PERSISTED_SLICES = [
+  resident,
+  preferences,
+  clock,
+  drafts,
+  favouriteStops,
+  notifications,
+  privacy,
+] as const;
 
 const reducer = combineSlices(session, ...PERSISTED_SLICES);
 

@@ -1,6 +1,10 @@
 import type {ComponentType} from 'react';
 import type {Metrics} from 'react-native-safe-area-context';
 import {createRequiredContext} from '../utils/createRequiredContext';
+import type {LocalNotifications} from './localNotifications';
+import type {PhotoPicker} from './photoPicker';
+import type {Geolocation} from './geolocation';
+import type {Maps} from './maps';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -32,6 +36,10 @@ export interface Devices {
   hideSplash(): void;
   /** Opens the system's share sheet. */
   shareText(text: string): Promise<void>;
+  localNotifications: LocalNotifications;
+  photoPicker: PhotoPicker;
+  geolocation: Geolocation;
+  maps: Maps;
   Spinner: ComponentType<SpinnerProps>;
   WebView: ComponentType<WebViewProps>;
 }

@@ -1,33 +1,47 @@
 import {act} from '@testing-library/react-native';
+import {createFakeGeolocation} from './geolocation';
+import {createFakeLocalNotifications} from './localNotifications';
+import {createFakeMaps} from './maps';
+import {createFakePhotoPicker} from './photoPicker';
 
-/** A phone for screen tests, and the handles that a test needs on it. */
-export const testDevices = () => {
-  const stored = new Map();
-  const shared = [];
-  let online = true;
-  let report;
+/** Fake `Devices` for screen tests, with handles to inspect and control them. */
+export const createFakePhone = () => {
+  const storedItems = new Map();
+  const sharedTexts = [];
+  let isOnline = true;
+  let connectionListener;
 
   return {
-    stored,
-    shared,
-    setOnline: isOnline => act(async () => report((online = isOnline))),
+    storedItems,
+    sharedTexts,
+
+    setOnline: online =>
+      act(async () => {
+        isOnline = online;
+        connectionListener(online);
+      }),
+
     devices: {
       storage: {
-        getItem: async key => stored.get(key) ?? null,
-        setItem: async (key, value) => stored.set(key, value),
-        removeItem: async key => stored.delete(key),
+        getItem: async key => storedItems.get(key) ?? null,
+        setItem: async (key, value) => storedItems.set(key, value),
+        removeItem: async key => storedItems.delete(key),
       },
       safeArea: {
         frame: {x: 0, y: 0, width: 390, height: 844},
         insets: {top: 47, right: 0, bottom: 34, left: 0},
       },
       watchConnection: listener => {
-        report = listener;
-        report(online);
+        connectionListener = listener;
+        listener(isOnline);
         return () => {};
       },
       hideSplash: () => {},
-      shareText: async text => shared.push(text),
+      shareText: async text => sharedTexts.push(text),
+      localNotifications: createFakeLocalNotifications(),
+      photoPicker: createFakePhotoPicker(),
+      geolocation: createFakeGeolocation(),
+      maps: createFakeMaps(),
       Spinner: () => null,
     },
   };

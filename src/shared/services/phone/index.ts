@@ -6,6 +6,10 @@ import type {Devices} from '../devices';
 import {watchConnection} from './connection';
 import PhoneSpinner from './PhoneSpinner';
 import PhoneWebView from './PhoneWebView';
+import {localNotifications} from './localNotifications';
+import {photoPicker} from './photoPicker';
+import {geolocation} from './geolocation';
+import {maps} from './maps';
 
 export const phoneDevices: Devices = {
   storage: AsyncStorage,
@@ -15,6 +19,10 @@ export const phoneDevices: Devices = {
   shareText: async message => {
     await Share.share({message});
   },
+  localNotifications,
+  photoPicker,
+  geolocation,
+  maps,
   Spinner: PhoneSpinner,
   WebView: PhoneWebView,
 };

@@ -1,0 +1,3 @@
+const AccountPanel = () => null;
+
+export default AccountPanel;

@@ -1,0 +1,3 @@
+const BillsPanel = () => null;
+
+export default BillsPanel;

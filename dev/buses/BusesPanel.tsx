@@ -1,0 +1,3 @@
+const BusesPanel = () => null;
+
+export default BusesPanel;

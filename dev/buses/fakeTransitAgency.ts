@@ -1,0 +1,5 @@
+import type {FakeServer} from '../fakeServer/fakeServer';
+
+export const mountFakeTransitAgency = (_fakeServer: FakeServer) => ({
+  environment: {},
+});

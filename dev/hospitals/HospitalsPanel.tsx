@@ -1,0 +1,3 @@
+const HospitalsPanel = () => null;
+
+export default HospitalsPanel;

@@ -1,0 +1,3 @@
+const PortalPanel = () => null;
+
+export default PortalPanel;

@@ -1,0 +1,5 @@
+import type {FakeServer} from '../fakeServer/fakeServer';
+
+export const mountFakePortal = (_fakeServer: FakeServer) => ({
+  async publish() {},
+});

@@ -1,0 +1,3 @@
+const NotificationsPanel = () => null;
+
+export default NotificationsPanel;

@@ -1,0 +1,3 @@
+import type {Geolocation} from '../../../src/shared/services/geolocation';
+
+export const geolocation: Geolocation = {};

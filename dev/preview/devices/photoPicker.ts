@@ -1,0 +1,3 @@
+import type {PhotoPicker} from '../../../src/shared/services/photoPicker';
+
+export const photoPicker: PhotoPicker = {};

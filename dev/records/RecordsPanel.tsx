@@ -1,0 +1,3 @@
+const RecordsPanel = () => null;
+
+export default RecordsPanel;

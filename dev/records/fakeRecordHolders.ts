@@ -1,0 +1,3 @@
+import type {FakeServer} from '../fakeServer/fakeServer';
+
+export const mountFakeRecordHolders = (_fakeServer: FakeServer) => {};

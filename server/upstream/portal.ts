@@ -1,0 +1,3 @@
+import type {Partners} from '../settings/partners';
+
+export const connectPortal = (_partners: Partners) => ({});

@@ -1,0 +1,3 @@
+import type {Partners} from '../settings/partners';
+
+export const connectRecordHolders = (_partners: Partners) => ({});

@@ -1,0 +1,3 @@
+import type {Partners} from '../settings/partners';
+
+export const connectUtilities = (_partners: Partners) => ({});

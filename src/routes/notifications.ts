@@ -1,0 +1,3 @@
+import {defineRoute} from './route';
+
+export const NOTIFICATIONS = defineRoute('Notifications', 'visitor');

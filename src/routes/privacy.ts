@@ -1,0 +1,4 @@
+import {defineRoute} from './route';
+
+export const PRIVACY = defineRoute('Privacy', 'visitor');
+export const ABOUT = defineRoute('About', 'guest');

@@ -1,0 +1,3 @@
+const ElderModeSettings = () => null;
+
+export default ElderModeSettings;

@@ -1,0 +1,3 @@
+const VisitReminders = () => null;
+
+export default VisitReminders;

@@ -1,0 +1,3 @@
+import type {UpNextItem} from '../home/upNextItem';
+
+export const useHospitalUpNext = (): UpNextItem[] => [];

@@ -1,0 +1,3 @@
+const NotificationSync = () => null;
+
+export default NotificationSync;

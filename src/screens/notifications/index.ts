@@ -1,0 +1,3 @@
+import type {ScreenEntry} from '../../routes/route';
+
+export const notificationScreens: ScreenEntry[] = [];

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const notifications = createSlice({
+  name: 'notifications',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const privacy = createSlice({
+  name: 'privacy',
+  initialState: {},
+  reducers: {},
+});

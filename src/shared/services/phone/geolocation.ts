@@ -1,0 +1,3 @@
+import type {Geolocation} from '../geolocation';
+
+export const geolocation: Geolocation = {};

@@ -1,0 +1,6 @@
+export const createFakeLocalNotifications = () => ({
+  scheduled: [],
+  async replaceScheduled(notifications) {
+    this.scheduled = notifications;
+  },
+});
