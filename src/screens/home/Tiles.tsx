@@ -4,12 +4,23 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconBadge from '../../components/IconBadge';
 import Touchable from '../../components/Touchable';
+import {BILLS} from '../../routes/bills';
+import {BUSES} from '../../routes/buses';
 import {HOSPITALS} from '../../routes/hospitals';
+import {SERVICE_CATALOGUE} from '../../routes/matters';
+import {RECORDS} from '../../routes/records';
 import {useRouter} from '../../routes/useRouter';
 import type {Theme} from '../../styles/theme';
 import {useStyles} from '../../styles/ThemeProvider';
 
 const TILES = [
+  {
+    area: 'matters',
+    to: SERVICE_CATALOGUE,
+    icon: 'storefront-outline',
+    tone: 'action',
+    wide: true,
+  },
   {
     area: 'hospitals',
     to: HOSPITALS,
@@ -17,6 +28,21 @@ const TILES = [
     tone: 'bad',
     wide: true,
   },
+  {
+    area: 'records',
+    to: RECORDS,
+    icon: 'folder-account-outline',
+    tone: 'info',
+    wide: false,
+  },
+  {
+    area: 'bills',
+    to: BILLS,
+    icon: 'water-outline',
+    tone: 'warning',
+    wide: false,
+  },
+  {area: 'buses', to: BUSES, icon: 'bus', tone: 'good', wide: false},
 ] as const;
 
 const Tiles = () => {
