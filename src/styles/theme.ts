@@ -1,8 +1,10 @@
 import type {TextStyle} from 'react-native';
 
+export const BRAND_COLOR = '#0A9F9D';
+
 const LIGHT = {
   /** For icons and charts only: it is too pale for text. */
-  brand: '#0A9F9D',
+  brand: BRAND_COLOR,
   action: '#07726F',
   onAction: '#FFFFFF',
   header: '#07726F',

@@ -34,7 +34,7 @@ export const preferences = createSlice({
 
 export const {preferencesChanged} = preferences.actions;
 
-const phoneLanguage: Language = Intl.DateTimeFormat()
+export const phoneLanguage: Language = Intl.DateTimeFormat()
   .resolvedOptions()
   .locale.startsWith('zh')
   ? 'zh'

@@ -14,7 +14,19 @@ export interface ScheduledNotification extends LocalNotification {
   triggerAt: number;
 }
 
+export type NotificationPress = Pick<LocalNotification, 'id' | 'subject'>;
+
 export interface LocalNotifications {
-  /** Replaces every scheduled notification with `notifications`. */
+  hasPermission(): Promise<boolean>;
+  /** Shows the system prompt if the system still allows it. Resolves to whether permission is granted. */
+  requestPermission(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+  displayNotification(notification: LocalNotification): Promise<void>;
+  /** Replaces every scheduled notification with `notifications`. Those with a past `triggerAt` are skipped. */
   replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  cancelDisplayed(ids: string[]): Promise<void>;
+  /** Cancels every displayed and scheduled notification. */
+  cancelAll(): Promise<void>;
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
+  subscribeToPresses(listener: (press: NotificationPress) => void): () => void;
 }

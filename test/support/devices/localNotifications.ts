@@ -1,6 +1,1 @@
-export const createFakeLocalNotifications = () => ({
-  scheduled: [],
-  async replaceScheduled(notifications) {
-    this.scheduled = notifications;
-  },
-});
+export {createFakeLocalNotifications} from '../../../dev/preview/devices/localNotifications';
