@@ -94,6 +94,7 @@ export const hospitals = {
     bookedByOther: 'Someone else booked this for you. Any refund goes to them.',
     bookAgain: 'Book again',
   },
+  upNext: {showCode: 'Show check-in code', pay: 'Pay now'},
   cancel: {
     action: 'Cancel',
     question: 'Cancel this appointment?',

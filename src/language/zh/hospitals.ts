@@ -87,6 +87,7 @@ export const hospitals: Translation<typeof en.hospitals> = {
     bookedByOther: '这是他人为您预约的，退款将退给对方。',
     bookAgain: '再次预约',
   },
+  upNext: {showCode: '出示签到码', pay: '去支付'},
   cancel: {
     action: '取消预约',
     question: '取消这个预约？',
