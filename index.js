@@ -3,9 +3,9 @@ import {name} from './app.json';
 import App from './src/App';
 import {createHttpApi} from './src/network/httpApi';
 import {phoneDevices} from './src/shared/services/phone';
-import {apiUrl} from './src/shared/services/phone/settings';
+import {getApiUrl} from './src/shared/services/phone/settings';
 
-const api = createHttpApi(apiUrl());
+const api = createHttpApi(getApiUrl());
 
 const Linban = () => <App api={api} devices={phoneDevices} />;
 

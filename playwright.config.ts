@@ -6,7 +6,7 @@ export default defineConfig({
   globalSetup: require.resolve('./test/support/buildPreview.ts'),
   timeout: 90_000,
   expect: {timeout: 15_000},
-  workers: 2,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
@@ -17,6 +17,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
+      args: ['--disable-quic'],
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     },
   },

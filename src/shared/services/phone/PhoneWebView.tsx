@@ -12,9 +12,15 @@ const PhoneWebView = ({
   <WebView
     source={{uri: url}}
     accessibilityLabel={title}
-    // The library hands whatever is off this list to the system, so `mayLoad` must see everything.
+    // The library passes URLs outside `originWhitelist` to the OS, bypassing `mayLoad`.
     originWhitelist={['*']}
     onShouldStartLoadWithRequest={request => mayLoad(request.url)}
+    // Android skips that check for POST requests, and allows the load if the check times out.
+    onLoadStart={({nativeEvent}) => {
+      if (nativeEvent.url.startsWith('http') && !mayLoad(nativeEvent.url)) {
+        onFailed();
+      }
+    }}
     setSupportMultipleWindows={false}
     incognito
     allowsInlineMediaPlayback
