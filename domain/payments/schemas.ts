@@ -29,6 +29,13 @@ export const historyRequest = pageRequest.extend({
 });
 export type HistoryRequest = z.output<typeof historyRequest>;
 
+/** Whether the payee has posted a paid amount to the customer's account. */
+export const paymentCredit = z.object({
+  status: z.enum(['pending', 'credited', 'rejected']),
+  creditedAt: instant.optional(),
+});
+export type PaymentCredit = z.infer<typeof paymentCredit>;
+
 export const payment = z.object({
   id: rowId,
   userId: rowId,
@@ -43,6 +50,8 @@ export const payment = z.object({
   amountFen: fen,
   status: paymentStatus,
   refundPending: z.boolean(),
+  /** Present on bill payments from the moment the charge is accepted. */
+  credit: paymentCredit.optional(),
   sheetUrl: z.url().optional(),
   createdAt: instant,
   expiresAt: instant,

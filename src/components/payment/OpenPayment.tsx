@@ -1,36 +1,37 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RESULT_TIMEOUT} from '../../../domain/payments/rules';
 import type {Payment} from '../../../domain/payments/schemas';
-import {useClosePayment, usePayment} from '../../network/payments';
-import {HOME} from '../../routes/home';
+import {usePayment} from '../../network/payments';
+import {PAYMENT_HISTORY} from '../../routes/payments';
 import {useRouter} from '../../routes/useRouter';
-import Button from '../Button';
-import ButtonRow from '../ButtonRow';
-import ConfirmDialog from '../ConfirmDialog';
 import Loading from '../Loading';
 import Page from '../Page';
-import PartnerPage from '../PartnerPage';
 import Screen from '../Screen';
 import StateCard from '../StateCard';
-import Countdown from './Countdown';
+import PaymentSheet from './PaymentSheet';
+import {useResultTimeout} from './useResultTimeout';
 
 interface Props {
-  opened: Payment;
+  initialPayment: Payment;
   onPaid(payment: Payment): void;
-  onStartAgain(): void;
+  onRetry(): void;
 }
 
-const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
+/** Shows the sheet of an existing payment, then its result. */
+const OpenPayment = ({initialPayment, onPaid, onRetry}: Props) => {
   const {t} = useTranslation();
   const router = useRouter();
-  const [step, setStep] = useState<'sheet' | 'closing' | 'waiting' | 'unknown'>(
-    'sheet',
+  const [isSheetFinished, setIsSheetFinished] = useState(false);
+  const hasTimedOut = useResultTimeout(isSheetFinished);
+  const {data: payment = initialPayment, refetch} = usePayment(
+    initialPayment.id,
+    {watch: !hasTimedOut},
   );
-  const {data: payment = opened, refetch} = usePayment(opened.id, {
-    watch: step !== 'unknown',
-  });
-  const close = useClosePayment();
+
+  // The sheet can expire while the bank is unreachable, which also starts the timeout.
+  if (!payment.sheetUrl && !isSheetFinished) {
+    setIsSheetFinished(true);
+  }
 
   const reportPaid = useEffectEvent(() => onPaid(payment));
   useEffect(() => {
@@ -39,57 +40,21 @@ const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
     }
   }, [payment.paidAt]);
 
-  useEffect(() => {
-    if (step === 'waiting') {
-      const timer = setTimeout(() => setStep('unknown'), RESULT_TIMEOUT);
-      return () => clearTimeout(timer);
-    }
-  }, [step]);
-
-  const awaitResult = () => {
-    setStep('waiting');
-    void refetch();
-  };
-
-  if (payment.sheetUrl && (step === 'sheet' || step === 'closing')) {
+  if (payment.sheetUrl && !isSheetFinished) {
     return (
-      <Screen
-        title={t('payments.title')}
-        footer={
-          <ButtonRow>
-            <Button
-              kind="plain"
-              label={t('payments.close')}
-              onPress={() => setStep('closing')}
-            />
-            <Button
-              kind="secondary"
-              label={t('payments.havePaid')}
-              onPress={awaitResult}
-            />
-          </ButtonRow>
-        }>
-        <Countdown edgeToEdge until={payment.expiresAt} />
-        <PartnerPage
-          url={payment.sheetUrl}
-          title={t('payments.sheet')}
-          onFinished={awaitResult}
-        />
-        {step === 'closing' && (
-          <ConfirmDialog
-            title={t('payments.closeQuestion')}
-            text={t('payments.closeEffect')}
-            keepLabel={t('payments.keepPaying')}
-            confirmLabel={t('payments.close')}
-            onConfirm={() => close.mutateAsync({id: payment.id})}
-            onClose={() => setStep('sheet')}
-          />
-        )}
-      </Screen>
+      <PaymentSheet
+        paymentId={payment.id}
+        url={payment.sheetUrl}
+        expiresAt={payment.expiresAt}
+        onFinished={() => {
+          setIsSheetFinished(true);
+          void refetch();
+        }}
+      />
     );
   }
 
-  const result = () => {
+  const renderResult = () => {
     if (payment.status === 'failed' || payment.status === 'closed') {
       return (
         <StateCard
@@ -97,30 +62,37 @@ const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
           color="warning"
           title={t(`payments.ended.${payment.status}`)}
           text={t('payments.notCharged')}
-          action={{label: t('payments.again'), onPress: onStartAgain}}
+          action={{label: t('payments.again'), onPress: onRetry}}
         />
       );
     }
-    return step === 'unknown' ? (
-      <StateCard
-        icon="timer-sand"
-        title={t('payments.processing')}
-        text={t('payments.processingHelp')}
-        action={{
-          label: t('common.backHome'),
-          onPress: () => router.finishAt(HOME),
-        }}
-      />
-    ) : (
+    if (hasTimedOut) {
+      return (
+        <StateCard
+          icon="timer-sand"
+          title={t('payments.processing')}
+          text={t('payments.processingHelp')}
+          action={{
+            label: t('payments.history.title'),
+            onPress: () => router.finishAt(PAYMENT_HISTORY),
+          }}
+        />
+      );
+    }
+    return (
       <StateCard
         icon="bank-outline"
         title={t('payments.waiting')}
         text={t('payments.waitingHelp')}
-        action={{
-          kind: 'plain',
-          label: t('payments.backToSheet'),
-          onPress: () => setStep('sheet'),
-        }}>
+        action={
+          payment.sheetUrl
+            ? {
+                kind: 'plain',
+                label: t('payments.backToSheet'),
+                onPress: () => setIsSheetFinished(false),
+              }
+            : undefined
+        }>
         <Loading />
       </StateCard>
     );
@@ -128,7 +100,7 @@ const OpenPayment = ({opened, onPaid, onStartAgain}: Props) => {
 
   return (
     <Screen title={t('payments.title')}>
-      <Page>{result()}</Page>
+      <Page>{renderResult()}</Page>
     </Screen>
   );
 };

@@ -12,25 +12,25 @@ import StateCard from '../StateCard';
 import OpenPayment from './OpenPayment';
 
 interface Props extends PaymentRequest {
-  /** The bank took the money, which may already be on its way back. */
+  /** Called once the bank has charged the payer. A refund may already be pending. */
   onPaid(payment: Payment): void;
 }
 
-/** A whole Pay screen, for any purpose. It opens or resumes the payment and sees it through. */
+/** A complete Pay screen for any purpose: creates or resumes the payment, then polls for its result. */
 const PaymentFlow = ({purpose, refId, amountFen, onPaid}: Props) => {
   const {t} = useTranslation();
   const router = useRouter();
   const {mutate, data: payment, error} = useOpenPayment();
-  const open = () => mutate({purpose, refId, amountFen});
-  useEffect(open, [mutate, purpose, refId, amountFen]);
+  const openPayment = () => mutate({purpose, refId, amountFen});
+  useEffect(openPayment, [mutate, purpose, refId, amountFen]);
 
   if (payment) {
     return (
       <OpenPayment
         key={payment.id}
-        opened={payment}
+        initialPayment={payment}
         onPaid={onPaid}
-        onStartAgain={open}
+        onRetry={openPayment}
       />
     );
   }
@@ -50,8 +50,8 @@ const PaymentFlow = ({purpose, refId, amountFen, onPaid}: Props) => {
           ) : (
             <ErrorCard
               error={error}
-              onRetry={open}
-              text={t('payments.notCharged')}
+              onRetry={openPayment}
+              text={t('payments.notOpened')}
             />
           ))}
       </Page>
