@@ -39,7 +39,10 @@ export const useReceiptContent = (payment: Payment) => {
     messages.push({tone: 'info', text: t('payments.refund.pending', {amount})});
   }
   if (status === 'refunded') {
-    messages.push({tone: 'good', text: t('payments.refund.refunded', {amount})});
+    messages.push({
+      tone: 'good',
+      text: t('payments.refund.refunded', {amount}),
+    });
   }
 
   const timestamps = [
