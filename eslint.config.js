@@ -15,6 +15,7 @@ const phoneOnly = {
     '@react-native-community/*',
     'react-native-bootsplash',
     'react-native-config',
+    'react-native-file-access',
     'react-native-image-picker',
     'react-native-loader-kit',
     'react-native-maps',

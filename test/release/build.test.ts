@@ -20,6 +20,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-vector-icons/material-design-icons',
   'react-native-bootsplash',
   'react-native-config',
+  'react-native-file-access',
   'react-native-gesture-handler',
   'react-native-image-picker',
   'react-native-loader-kit',
