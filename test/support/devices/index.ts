@@ -26,6 +26,7 @@ export const createFakePhone = () => {
         getItem: async key => storedItems.get(key) ?? null,
         setItem: async (key, value) => storedItems.set(key, value),
         removeItem: async key => storedItems.delete(key),
+        getAllKeys: async () => [...storedItems.keys()],
       },
       safeArea: {
         frame: {x: 0, y: 0, width: 390, height: 844},
