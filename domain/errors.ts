@@ -16,7 +16,7 @@ interface Details {
   retryAfterSeconds?: number;
 }
 
-/** An expected "no", worded for the resident. */
+/** An expected failure, with its HTTP status and a message for the user. */
 export class AppError extends Error {
   constructor(
     readonly status: number,
@@ -35,7 +35,7 @@ export class AppError extends Error {
       fields:
         fields &&
         Object.fromEntries(
-          Object.entries(fields).map(([name, why]) => [name, why[language]]),
+          Object.entries(fields).map(([name, text]) => [name, text[language]]),
         ),
       unlockAt: unlockAt?.toISOString(),
     };
@@ -86,6 +86,9 @@ export const UNAVAILABLE: LocalizedText = {
   en: 'Service temporarily unavailable',
   zh: '服务暂时不可用',
 };
+
+export const createUnavailableError = () =>
+  new AppError(503, 'unavailable', UNAVAILABLE);
 
 export const requireFound = <Value>(value: Value | null | undefined): Value => {
   if (value === undefined || value === null) {

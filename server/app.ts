@@ -5,6 +5,7 @@ import {createSessions} from './account/sessions';
 import {createRateLimiter} from './rateLimiter';
 import type {CoreServices, ServerDependencies, Services} from './services';
 import {connectDatabase} from './db/connect';
+import {requireMatchingKeys} from './db/keyCheck';
 import {migrate} from './db/migrate';
 import {mountHome} from './home';
 import {createSearch} from './home/search';
@@ -30,16 +31,18 @@ import {mountMail} from './mail';
 
 const mountAreas = (core: CoreServices) => {
   const sessions = createSessions(core);
+  const idempotencyStore = createIdempotencyStore(core);
+  core.upstream.webhooks.setIdempotencyStore(idempotencyStore);
   const services: Services = {
     ...core,
-    api: createApi(sessions, createIdempotencyStore(core)),
+    api: createApi(sessions, idempotencyStore),
     rateLimiter: createRateLimiter(core),
     notifier: createNotifier(core),
     privacy: createPrivacy(core),
     search: createSearch(),
   };
 
-  serveHealth(services);
+  const health = serveHealth(services);
   serveFinishedPage(services);
   mountHome(services);
   const account = mountAccount(services, sessions);
@@ -53,18 +56,24 @@ const mountAreas = (core: CoreServices) => {
   mountPrivacy(services);
   mountMail(services, account, payments);
 
-  return {api: services.api, account, buses};
+  return {api: services.api, account, buses, health};
 };
 
-/** Builds the server from what it is handed, migrates its database and starts its jobs. */
+/** Builds the server from its dependencies, migrates its database and starts its jobs. */
 export const startServer = async (dependencies: ServerDependencies) => {
   const {settings, clock, log, upstream} = dependencies;
   await migrate(settings.databaseUrl);
 
-  const db = connectDatabase(settings.databaseUrl, settings.poolSize);
+  const db = connectDatabase(settings.databaseUrl, settings.poolSize, log);
   const jobs = createJobs({db, clock, log});
   const vault = createVault(settings.encryptionKeys, settings.hashKey);
-  const {api, account, buses} = mountAreas({...dependencies, db, jobs, vault});
+  await requireMatchingKeys(db, vault);
+  const {api, account, buses, health} = mountAreas({
+    ...dependencies,
+    db,
+    jobs,
+    vault,
+  });
 
   const app = express()
     .set('trust proxy', settings.trustedProxies)
@@ -91,6 +100,7 @@ export const startServer = async (dependencies: ServerDependencies) => {
     account,
     endpoints: api.endpoints,
     waitForBusTimetable: buses.waitForFirstLoad,
+    markNotReady: health.markNotReady,
     async stop() {
       await Promise.all([stopJobs(), buses.stop()]);
       await db.destroy();

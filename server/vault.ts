@@ -8,52 +8,56 @@ import {
 
 const CIPHER = 'aes-256-gcm';
 
-// A sealed value is the key's name, the nonce, the tag and then the ciphertext.
-const NONCE_AT = 4;
-const TAG_AT = 16;
-const TEXT_AT = 32;
+// Layout of an encrypted value: key id, nonce, authentication tag, ciphertext.
+const NONCE_OFFSET = 4;
+const TAG_OFFSET = 16;
+const CIPHERTEXT_OFFSET = 32;
 
-const nameOf = (key: Buffer) =>
-  hash('sha256', key, 'buffer').subarray(0, NONCE_AT);
+const computeKeyId = (key: Buffer) =>
+  hash('sha256', key, 'buffer').subarray(0, NONCE_OFFSET);
 
-/** Encrypts personal data at rest. The first key seals and any key opens, so keys can be rotated. */
+/** Encrypts personal data at rest. The first key encrypts and any key decrypts, so keys can be rotated. */
 export const createVault = (encryptionKeys: Buffer[], hashKey: Buffer) => {
-  const keys = encryptionKeys.map(key => ({key, name: nameOf(key)}));
+  const keys = encryptionKeys.map(key => ({key, id: computeKeyId(key)}));
   const [current] = keys;
   if (!current) {
-    throw new Error('The vault needs a key');
+    throw new Error('encryptionKeys must contain at least one key');
   }
 
-  const encrypt = (plain: string | Buffer): Buffer => {
-    const nonce = randomBytes(TAG_AT - NONCE_AT);
+  const findKey = (encrypted: Buffer) =>
+    keys.find(({id}) => id.equals(encrypted.subarray(0, NONCE_OFFSET)))?.key;
+
+  const encrypt = (plaintext: string | Buffer): Buffer => {
+    const nonce = randomBytes(TAG_OFFSET - NONCE_OFFSET);
     const cipher = createCipheriv(CIPHER, current.key, nonce);
-    const text = [cipher.update(plain), cipher.final()];
-    return Buffer.concat([current.name, nonce, cipher.getAuthTag(), ...text]);
+    const chunks = [cipher.update(plaintext), cipher.final()];
+    return Buffer.concat([current.id, nonce, cipher.getAuthTag(), ...chunks]);
   };
 
   const decryptBytes = (encrypted: Buffer): Buffer => {
-    const matchingKey = keys.find(({name}) =>
-      name.equals(encrypted.subarray(0, NONCE_AT)),
-    );
-    if (!matchingKey) {
-      throw new Error('A value was sealed with a key not in ENCRYPTION_KEYS');
+    const key = findKey(encrypted);
+    if (!key) {
+      const keyId = encrypted.toString('hex', 0, NONCE_OFFSET);
+      throw new Error(`ENCRYPTION_KEYS has no key with id ${keyId}`);
     }
     const decipher = createDecipheriv(
       CIPHER,
-      matchingKey.key,
-      encrypted.subarray(NONCE_AT, TAG_AT),
-    ).setAuthTag(encrypted.subarray(TAG_AT, TEXT_AT));
+      key,
+      encrypted.subarray(NONCE_OFFSET, TAG_OFFSET),
+      {authTagLength: CIPHERTEXT_OFFSET - TAG_OFFSET},
+    ).setAuthTag(encrypted.subarray(TAG_OFFSET, CIPHERTEXT_OFFSET));
     return Buffer.concat([
-      decipher.update(encrypted.subarray(TEXT_AT)),
+      decipher.update(encrypted.subarray(CIPHERTEXT_OFFSET)),
       decipher.final(),
     ]);
   };
 
   return {
-    currentKeyId: current.name,
+    currentKeyId: current.id,
     encrypt,
     decryptBytes,
     decrypt: (encrypted: Buffer): string => decryptBytes(encrypted).toString(),
+    canDecrypt: (encrypted: Buffer) => findKey(encrypted) !== undefined,
     /** Lets equal values be matched without being readable or guessable. */
     computeHmac: (purpose: string, value: string): Buffer =>
       createHmac('sha256', hashKey).update(`${purpose}:${value}`).digest(),

@@ -1,7 +1,16 @@
 import {busCommands} from '../buses/commands';
 import {paymentCommands} from '../payments/commands';
+import {jobCommands} from './jobCommands';
+import {keyCommands} from './keyCommands';
 
-const COMMANDS = new Map(Object.entries({...busCommands, ...paymentCommands}));
+const COMMANDS = new Map(
+  Object.entries({
+    ...jobCommands,
+    ...keyCommands,
+    ...busCommands,
+    ...paymentCommands,
+  }),
+);
 
 const formatUsage = () =>
   [
@@ -21,6 +30,7 @@ const main = async () => {
 };
 
 main().catch((error: Error) => {
-  console.error(error.message);
+  // A failed connection to several addresses is an AggregateError without a message.
+  console.error(error.message || error);
   process.exitCode = 1;
 });

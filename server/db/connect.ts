@@ -1,5 +1,7 @@
 import {knex, type Knex} from 'knex';
 import pg from 'pg';
+import {MINUTE, SECOND} from '../../domain/time';
+import type {Log} from '../log';
 
 /** The pool, or a transaction on it. */
 export type Db = Knex;
@@ -7,7 +9,7 @@ export type Db = Knex;
 const {DATE, INT8} = pg.types.builtins;
 
 const PARSERS: Record<number, (text: string) => unknown> = {
-  // A day must not become a moment in the server's own time zone.
+  // The default parser converts a date to midnight in the process's time zone.
   [DATE]: String,
   [INT8]: Number,
 };
@@ -16,12 +18,24 @@ const types = {
   getTypeParser: (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid),
 };
 
-export const connectDatabase = (url: string, poolSize: number): Db =>
+export const connectDatabase = (url: string, poolSize: number, log?: Log): Db =>
   knex({
     client: 'pg',
-    connection: {connectionString: url, connectionTimeoutMillis: 5000, types},
+    connection: {
+      connectionString: url,
+      connectionTimeoutMillis: 5 * SECOND,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10 * SECOND,
+      // Releases the row locks of a host that lost power in mid-transaction.
+      idle_in_transaction_session_timeout: MINUTE,
+      types,
+    },
     pool: {min: 0, max: poolSize},
-    acquireConnectionTimeout: 10_000,
-    // Otherwise an error's message, and so the log, would quote the values.
+    acquireConnectionTimeout: 10 * SECOND,
+    // Otherwise error messages, and so the log, would contain the bound values.
     compileSqlOnError: false,
+    log: log && {
+      warn: message => log.warn(message),
+      error: message => log.error(message),
+    },
   });

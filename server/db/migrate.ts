@@ -12,7 +12,7 @@ import * as records from './migrations/008_records';
 import * as bills from './migrations/009_bills';
 import * as mail from './migrations/010_mail';
 
-// Listed by hand so that the names are the same from source and from a bundle.
+// Listed explicitly so that the names are the same from source and from a bundle.
 const MIGRATIONS: Record<string, Knex.Migration> = {
   '001_core': core,
   '002_account': account,
@@ -32,17 +32,22 @@ const migrationSource: Knex.MigrationSource<[string, Knex.Migration]> = {
   getMigration: async ([, migration]) => migration,
 };
 
-/** Processes that start together take turns. */
+/** An advisory lock serialises processes that start together. PostgreSQL releases it if its holder crashes. */
 export const migrate = async (databaseUrl: string): Promise<void> => {
   const db = connectDatabase(databaseUrl, 3);
   try {
-    await db.transaction(async turn => {
-      await turn.raw("select pg_advisory_xact_lock(hashtext('migrate'))");
+    await db.transaction(async lockHolder => {
+      await lockHolder.raw('set local idle_in_transaction_session_timeout = 0');
+      await lockHolder.raw("select pg_advisory_xact_lock(hashtext('migrate'))");
       await runMigrations({
         connectionString: databaseUrl,
         logger: new Logger(() => () => {}),
       });
-      await db.migrate.latest({migrationSource});
+      await db.migrate.latest({
+        migrationSource,
+        // The previous release must still start during a rolling upgrade.
+        disableMigrationsListValidation: true,
+      });
     });
   } finally {
     await db.destroy();

@@ -15,14 +15,14 @@ import {deriveUuid} from '../db/statements';
 import type {IdempotencyStore} from './idempotency';
 import {requireConsent} from '../../domain/privacy/rules';
 
-interface ResidentAt {
+interface ResidentByAccess {
   guest: Resident | undefined;
   visitor: Resident;
   verified: VerifiedResident;
 }
 
-export interface RequestContext<Who = VerifiedResident> {
-  resident: Who;
+export interface RequestContext<Caller = VerifiedResident> {
+  resident: Caller;
   language: Language;
   /** The same for each repeat under one Idempotency-Key. As a new row's id it makes a retry safe after a crash. */
   requestId: string;
@@ -31,13 +31,13 @@ export interface RequestContext<Who = VerifiedResident> {
 
 type Handler<C extends Endpoint> = (
   input: z.output<C['input']>,
-  context: RequestContext<ResidentAt[C['access']]>,
+  context: RequestContext<ResidentByAccess[C['access']]>,
 ) => Promise<z.output<C['output']>>;
 
 interface Options {
   /** Replaces the JSON parser, for uploads. */
   bodyParser?: RequestHandler;
-  /** The handler answers repeats itself, by `requestId`, so no reply is stored. */
+  /** The handler deduplicates by `requestId` itself, so no response is stored. */
   handlesIdempotency?: boolean;
   /** Looks up the session although guests may call. */
   optionalAuth?: boolean;
@@ -48,12 +48,19 @@ const readJson = express.json({limit: '256kb'});
 export const getRequestLanguage = (req: Request): Language =>
   req.acceptsLanguages(...LANGUAGES) === 'en' ? 'en' : 'zh';
 
+export const hasRequestBody = ({method}: Endpoint) =>
+  method === 'post' || method === 'put';
+
+/** Responses under /auth are never stored, because they can contain a session token. */
+export const supportsIdempotencyKey = ({method, path}: Endpoint) =>
+  method === 'post' && !path.startsWith('/auth/');
+
 const parseRequest = <C extends Endpoint>(endpoint: C, req: Request) => {
   try {
-    const given = req.body ?? req.query;
-    return parseInput<C['input']>(endpoint.input, {...given, ...req.params});
+    const values = req.body ?? req.query;
+    return parseInput<C['input']>(endpoint.input, {...values, ...req.params});
   } catch (error) {
-    // A malformed id names nothing, like any other unknown id.
+    // A malformed path parameter gets the same 404 as an unknown one.
     const fields = error instanceof AppError ? error.details.fields : undefined;
     throw Object.keys(req.params).some(name => fields?.[name])
       ? createNotFoundError()
@@ -63,7 +70,7 @@ const parseRequest = <C extends Endpoint>(endpoint: C, req: Request) => {
 
 const deriveRequestId = (req: Request, resident: Resident, input: unknown) => {
   const key = req.get('Idempotency-Key');
-  return key && req.method === 'POST' && !req.path.startsWith('/auth/')
+  return key
     ? deriveUuid(
         resident.id,
         key,
@@ -74,7 +81,7 @@ const deriveRequestId = (req: Request, resident: Resident, input: unknown) => {
     : undefined;
 };
 
-/** The route table. Each route checks access, parses, calls its handler and answers. */
+/** The route table. Each route checks access, parses the input, calls its handler and responds. */
 export const createApi = (
   sessions: Sessions,
   idempotency: IdempotencyStore,
@@ -87,8 +94,9 @@ export const createApi = (
     handle: Handler<C>,
     {bodyParser = readJson, handlesIdempotency, optionalAuth}: Options = {},
   ) => {
-    const read = promisify(bodyParser);
-    const hasBody = endpoint.method === 'post' || endpoint.method === 'put';
+    const readBody = promisify(bodyParser);
+    const hasBody = hasRequestBody(endpoint);
+    const acceptsIdempotencyKey = supportsIdempotencyKey(endpoint);
     const needsSession = endpoint.access !== 'guest' || optionalAuth;
 
     endpoints.push(endpoint);
@@ -101,22 +109,26 @@ export const createApi = (
         requireAccess(resident?.access ?? 'guest', endpoint.access);
         requireConsent(endpoint.consent, resident?.withdrawnConsents);
         if (hasBody) {
-          await read(req, res);
+          await readBody(req, res);
           req.body ??= {};
         }
         const input = parseRequest(endpoint, req);
         const idempotentRequestId =
-          resident && deriveRequestId(req, resident, input);
-        const answer = () =>
+          resident && acceptsIdempotencyKey
+            ? deriveRequestId(req, resident, input)
+            : undefined;
+        const runHandler = async () =>
           handle(input, {
-            resident: resident as ResidentAt[C['access']],
+            resident: resident as ResidentByAccess[C['access']],
             language: getRequestLanguage(req),
             requestId: idempotentRequestId ?? randomUUID(),
             req,
           });
-        const reply = await (idempotentRequestId && !handlesIdempotency
-          ? idempotency.once(idempotentRequestId, resident.id, answer)
-          : answer());
+        const reply = await (resident &&
+        idempotentRequestId &&
+        !handlesIdempotency
+          ? idempotency.runOnce(idempotentRequestId, resident.id, runHandler)
+          : runHandler());
 
         res.status(endpoint.status ?? 200);
         if (endpoint.produces) {

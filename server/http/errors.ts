@@ -1,16 +1,18 @@
 import type {ErrorRequestHandler} from 'express';
 import {z} from 'zod';
 import {
-  createValidationError,
   AppError,
   createTooLargeError,
+  createUnavailableError,
+  createValidationError,
   UNAVAILABLE,
 } from '../../domain/errors';
+import {isDatabaseUnavailable} from '../db/errors';
 import type {Log} from '../log';
 import {getRequestLanguage} from './api';
 
-/** How Express and its body parsers report a request that they cannot read. */
-const unreadable = z.object({
+/** How Express and its body parsers report a malformed or oversized request. */
+const parserError = z.object({
   status: z.int().min(400).max(499),
   limit: z.number().optional(),
 });
@@ -21,30 +23,33 @@ const toAppError = (error: unknown): AppError => {
   if (error instanceof AppError) {
     return error;
   }
-  const {data} = unreadable.safeParse(error);
+  const {data} = parserError.safeParse(error);
   if (data?.limit) {
     const kilobytes = data.limit / KB;
     return createTooLargeError(
       kilobytes < KB ? `${kilobytes} KB` : `${kilobytes / KB} MB`,
     );
   }
-  return data
-    ? createValidationError({})
+  if (data) {
+    return createValidationError({});
+  }
+  return isDatabaseUnavailable(error)
+    ? createUnavailableError()
     : new AppError(500, 'internal', UNAVAILABLE);
 };
 
 export const createErrorHandler =
   (log: Log): ErrorRequestHandler =>
   (error: unknown, req, res, _next) => {
-    const refusal = toAppError(error);
-    if (refusal.status >= 500) {
-      const level = refusal === error ? 'warn' : 'error';
+    const appError = toAppError(error);
+    if (appError.status >= 500) {
+      const level = appError.status === 500 ? 'error' : 'warn';
       log[level]({error, route: req.route?.path}, 'request failed');
     }
-    if (refusal.details.retryAfterSeconds !== undefined) {
-      res.set('Retry-After', String(refusal.details.retryAfterSeconds));
+    if (appError.details.retryAfterSeconds !== undefined) {
+      res.set('Retry-After', String(appError.details.retryAfterSeconds));
     }
     res
-      .status(refusal.status)
-      .json(refusal.toResponse(getRequestLanguage(req)));
+      .status(appError.status)
+      .json(appError.toResponse(getRequestLanguage(req)));
   };

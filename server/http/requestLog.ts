@@ -1,18 +1,22 @@
 import type {RequestHandler} from 'express';
+import {SECOND} from '../../domain/time';
 import type {Log} from '../log';
+import {requestDuration} from '../metrics';
 
-/** Logs the route's pattern and never the address asked for, which can hold a position or a search. */
+/** Records the route pattern and never the URL, which can contain coordinates or a search query. */
 export const logRequests =
   (log: Log): RequestHandler =>
   (req, res, next) => {
     const startedAt = performance.now();
-    res.once('close', () =>
-      log.info({
+    res.once('close', () => {
+      const duration = performance.now() - startedAt;
+      const labels = {
         method: req.method,
-        route: req.route?.path,
-        status: res.writableFinished ? res.statusCode : 'abandoned',
-        ms: Math.round(performance.now() - startedAt),
-      }),
-    );
+        route: req.route?.path ?? 'unmatched',
+        status: res.writableFinished ? res.statusCode : 'aborted',
+      };
+      requestDuration.observe(labels, duration / SECOND);
+      log.info({...labels, ms: Math.round(duration)});
+    });
     next();
   };

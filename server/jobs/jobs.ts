@@ -1,11 +1,11 @@
-import {Logger, run} from 'graphile-worker';
-import {addMilliseconds, MINUTE, SECOND, type Clock} from '../../domain/time';
+import {addMilliseconds, MINUTE, SECOND} from '../../domain/time';
 import type {Db} from '../db/connect';
 import {prepareStatement} from '../db/statements';
-import type {Log} from '../log';
-import {runNextJob, type JobDefinition, type JobHandler} from './runner';
+import {createDispatcher} from './dispatcher';
+import type {JobDefinition, JobDependencies, JobHandler} from './runner';
+import {createWorkers, WORKERS_PER_KIND} from './workers';
 
-const WORKERS_PER_KIND = 4;
+const POLL_INTERVAL = SECOND;
 
 const enqueueJobs = prepareStatement<
   never,
@@ -24,50 +24,48 @@ const selectDueKinds = prepareStatement<
     where kind = known.kind and due_at <= :now and leased_until <= :now)`);
 
 /**
- * Work that must happen even if this process dies. It is recorded in the commit that makes it
- * necessary, a job does it at once, and a sweep each second catches whatever is left.
+ * Durable jobs. Each is inserted in the transaction that makes it necessary and dispatched on commit.
+ * A sweep every second starts scheduled jobs, retries, and jobs whose process crashed.
  */
-export const createJobs = (dependencies: {db: Db; clock: Clock; log: Log}) => {
+export const createJobs = (dependencies: JobDependencies) => {
   const {db, clock, log} = dependencies;
+  const workers = createWorkers(dependencies);
   const definitions = new Map<string, JobDefinition>();
   const periodicKinds: string[] = [];
-  const sweeps = new Map<string, () => Promise<void>>();
-  const running = new Map<string, Promise<void>>();
-  let stopping = false;
+  const pollers = new Map<string, () => Promise<void>>();
 
-  const runExclusive = (name: string, task: () => Promise<void>) => {
-    if (!running.has(name) && !stopping) {
-      running.set(
-        name,
-        task()
-          .catch(error => log.error({error, name}, 'sweep failed'))
-          .finally(() => running.delete(name)),
-      );
+  const startWorkers = (kind: string, workerCount = 1) => {
+    const job = definitions.get(kind);
+    if (job) {
+      workers.startWorkers(job, workerCount);
     }
   };
 
-  // Each kind has its own lanes, so a slow partner holds up only its own work.
-  sweeps.set('owed work', async () => {
+  const sweepDueJobs = async () => {
     const kinds = [...definitions.keys()];
     for (const {kind} of await selectDueKinds(db, {kinds, now: clock.now()})) {
-      const job = definitions.get(kind);
-      for (
-        let workerIndex = 0;
-        job && workerIndex < WORKERS_PER_KIND;
-        workerIndex++
-      ) {
-        runExclusive(`${kind} ${workerIndex}`, async () => {
-          while (!stopping && (await runNextJob(dependencies, job))) {}
-        });
-      }
+      startWorkers(kind, WORKERS_PER_KIND);
     }
-  });
+  };
+
+  const schedulePeriodicJobs = async () => {
+    const firstRunAt = addMilliseconds(clock.now(), MINUTE);
+    for (const kind of periodicKinds) {
+      await db('pending_jobs')
+        .insert({kind, subject_id: '', due_at: firstRunAt})
+        .onConflict()
+        .ignore();
+    }
+  };
 
   const define = (
     kind: string,
     handle: JobHandler,
     leaseDuration = 30 * SECOND,
   ) => {
+    if (definitions.has(kind)) {
+      throw new Error(`Job kind ${kind} is already defined`);
+    }
     definitions.set(kind, {kind, handle, leaseDuration});
     return {
       kind,
@@ -93,58 +91,34 @@ export const createJobs = (dependencies: {db: Db; clock: Clock; log: Log}) => {
       define(
         kind,
         async () => {
+          const nextRunAt = addMilliseconds(clock.now(), period);
           await task();
-          return addMilliseconds(clock.now(), period);
+          return nextRunAt;
         },
         10 * MINUTE,
       );
     },
 
-    /** Runs in every process, for rows that carry their own due time. */
-    definePoller(name: string, sweep: () => Promise<void>) {
-      sweeps.set(name, sweep);
+    /** Runs every second in every process, for rows that carry their own due time. */
+    definePoller(name: string, poll: () => Promise<void>) {
+      pollers.set(name, poll);
     },
 
-    /** Resolves to the function that stops them, which waits for work in hand. */
+    /** Resolves to a stop function, which waits for running jobs. */
     async start(databaseUrl: string) {
-      await db('pending_jobs')
-        .insert(
-          periodicKinds.map(kind => ({
-            kind,
-            subject_id: '',
-            due_at: addMilliseconds(clock.now(), MINUTE),
-          })),
-        )
-        .onConflict()
-        .ignore();
-      const runner = await run({
-        connectionString: databaseUrl,
-        concurrency: WORKERS_PER_KIND,
-        maxPoolSize: WORKERS_PER_KIND + 1,
-        noHandleSignals: true,
-        parsedCronItems: [],
-        logger: new Logger(() => (level, message) => {
-          if (level === 'error') {
-            log.error(message);
-          }
-        }),
-        taskList: Object.fromEntries(
-          [...definitions.values()].map(job => [
-            job.kind,
-            async (subjectId: unknown) => {
-              await runNextJob(dependencies, job, String(subjectId));
-            },
-          ]),
-        ),
-      });
+      await schedulePeriodicJobs();
+      const dispatcher = createDispatcher(databaseUrl, log, startWorkers);
+      await dispatcher.ensureRunning();
+      pollers.set('restart dispatcher', dispatcher.ensureRunning);
+      pollers.set('sweep due jobs', sweepDueJobs);
       const timer = setInterval(
-        () => sweeps.forEach((sweep, name) => runExclusive(name, sweep)),
-        SECOND,
+        () => pollers.forEach((poll, name) => workers.startTask(name, poll)),
+        POLL_INTERVAL,
       );
       return async () => {
-        stopping = true;
         clearInterval(timer);
-        await Promise.all([runner.stop(), ...running.values()]);
+        await workers.stop();
+        await dispatcher.stop();
       };
     },
   };

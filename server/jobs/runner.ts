@@ -1,16 +1,23 @@
 import {addMilliseconds, MINUTE, SECOND, type Clock} from '../../domain/time';
 import type {Db} from '../db/connect';
 import {prepareStatement} from '../db/statements';
-import type {Log} from '../log';
+import {redactPersonalData, type Log} from '../log';
+import {jobDuration} from '../metrics';
 
-/** Does the work for one subject, and must be safe to repeat. Returning a time asks to run again then. */
+/** Processes one subject and must be idempotent. A returned time reschedules the job. */
 export type JobHandler = (subjectId: string) => Promise<Date | void>;
 
 export interface JobDefinition {
   kind: string;
   handle: JobHandler;
-  /** How long a silent process keeps the work before another takes it. */
+  /** How long a claim lasts before another process may take the job over. */
   leaseDuration: number;
+}
+
+export interface JobDependencies {
+  db: Db;
+  clock: Clock;
+  log: Log;
 }
 
 interface Claim {
@@ -19,60 +26,69 @@ interface Claim {
   failures: number;
 }
 
-const claimStatement = (subjects: string) =>
-  prepareStatement<
-    Claim,
-    {kind: string; now: Date; until: Date; subjectId?: string}
-  >(`
-    update pending_jobs set leased_until = :until
-    where kind = :kind and subject_id = (
-      select subject_id from pending_jobs
-      where kind = :kind and due_at <= :now and leased_until <= :now and ${subjects}
-      order by due_at limit 1 for update skip locked)
-    returning subject_id, revision, failures`);
+const claimOldest = prepareStatement<
+  Claim,
+  {kind: string; now: Date; leasedUntil: Date}
+>(`
+  update pending_jobs set leased_until = :leasedUntil
+  where kind = :kind and subject_id = (
+    select subject_id from pending_jobs
+    where kind = :kind and due_at <= :now and leased_until <= :now
+    order by due_at limit 1 for update skip locked)
+  returning subject_id, revision, failures`);
 
-const claimOldest = claimStatement('true');
-const claimOne = claimStatement('subject_id = :subjectId');
+const getRetryDelay = (failureCount: number) =>
+  Math.min(2 ** failureCount * SECOND, MINUTE);
 
-const retryDelay = (failures: number) =>
-  Math.min(2 ** failures * SECOND, MINUTE);
-
-/** Claims one due row and does its work. False when nothing was due. */
-export const runNextJob = async (
-  {db, clock, log}: {db: Db; clock: Clock; log: Log},
-  {kind, handle, leaseDuration}: JobDefinition,
-  subjectId?: string,
-): Promise<boolean> => {
-  const now = clock.now();
-  const values = {kind, now, until: addMilliseconds(now, leaseDuration)};
-  const [claim] = await (subjectId === undefined
-    ? claimOldest(db, values)
-    : claimOne(db, {...values, subjectId}));
-  if (!claim) {
-    return false;
+const describeFailure = (error: unknown): string => {
+  if (!(error instanceof Error)) {
+    return String(error);
   }
+  return error.cause
+    ? `${error.message}: ${describeFailure(error.cause)}`
+    : error.message;
+};
 
-  const row = () =>
-    db('pending_jobs').where({kind, subject_id: claim.subject_id});
+/** New jobs are due at `-infinity`, so they are claimed before any backlog of retries. */
+export const claimNextJob = async (
+  {db, clock}: JobDependencies,
+  {kind, leaseDuration}: JobDefinition,
+): Promise<Claim | undefined> => {
+  const now = clock.now();
+  const leasedUntil = addMilliseconds(now, leaseDuration);
+  const [claim] = await claimOldest(db, {kind, now, leasedUntil});
+  return claim;
+};
+
+/** Runs a claimed job, then deletes it, reschedules it or records its failure. */
+export const executeJob = async (
+  {db, clock, log}: JobDependencies,
+  {kind, handle}: JobDefinition,
+  {subject_id: subjectId, revision, failures}: Claim,
+) => {
+  const queryJob = () =>
+    db('pending_jobs').where({kind, subject_id: subjectId});
   const released = {leased_until: '-infinity', failures: 0, last_failure: null};
+  const stopTimer = jobDuration.startTimer({kind});
   try {
-    const again = await handle(claim.subject_id);
-    // Work that was owed anew meanwhile has a newer revision, and stays due.
-    const unchanged = row().where({revision: claim.revision});
-    const settled = await (again
-      ? unchanged.update({...released, due_at: again})
-      : unchanged.delete());
-    if (!settled) {
-      await row().update(released);
+    const nextRunAt = await handle(subjectId);
+    // A job that was enqueued again while it ran has a newer revision and stays due.
+    const unchangedJob = queryJob().where({revision});
+    const rowCount = await (nextRunAt
+      ? unchangedJob.update({...released, due_at: nextRunAt})
+      : unchangedJob.delete());
+    if (rowCount === 0) {
+      await queryJob().update(released);
     }
+    stopTimer({outcome: 'ok'});
   } catch (error) {
-    log.warn({error, kind, subjectId: claim.subject_id}, 'owed work failed');
-    await row().update({
+    stopTimer({outcome: 'error'});
+    log.warn({error, kind, subjectId}, 'job failed');
+    await queryJob().update({
       ...released,
-      due_at: addMilliseconds(clock.now(), retryDelay(claim.failures)),
-      failures: claim.failures + 1,
-      last_failure: String(error),
+      due_at: addMilliseconds(clock.now(), getRetryDelay(failures)),
+      failures: failures + 1,
+      last_failure: redactPersonalData(describeFailure(error)),
     });
   }
-  return true;
 };

@@ -25,11 +25,11 @@ export const PARTNER_IDS = [
 ] as const;
 export type PartnerId = (typeof PARTNER_IDS)[number];
 
-const forEachPartner = <Name extends string, Value>(
+const mapPartnerIds = <Name extends string, Value>(
   entry: (id: PartnerId) => [Name, Value],
 ) => Object.fromEntries(PARTNER_IDS.map(entry)) as Record<Name, Value>;
 
-const upper = (id: PartnerId) => id.toUpperCase() as Uppercase<PartnerId>;
+const toPrefix = (id: PartnerId) => id.toUpperCase() as Uppercase<PartnerId>;
 
 const hospital = z.object({
   id: hospitalId,
@@ -37,27 +37,62 @@ const hospital = z.object({
   keys: z.array(signingKey).min(1),
 });
 
-const haveOwnIds = (hospitals: Partner[]) =>
+const hasUniqueIds = (hospitals: Partner[]) =>
   new Set([...PARTNER_IDS, ...hospitals.map(({id}) => id)]).size ===
   PARTNER_IDS.length + hospitals.length;
 
+/** Two partners with the same key could sign as each other. */
+const rejectSharedKeys = (
+  {hospitals, ...others}: Record<PartnerId, Partner> & {hospitals: Partner[]},
+  context: z.RefinementCtx,
+) => {
+  const partnerIdsByKey = new Map<string, string>();
+  for (const partner of [...Object.values(others), ...hospitals]) {
+    for (const key of partner.keys) {
+      const ownerId = partnerIdsByKey.get(key) ?? partner.id;
+      partnerIdsByKey.set(key, ownerId);
+      if (ownerId !== partner.id) {
+        context.addIssue({
+          code: 'custom',
+          path: [
+            hospitals.includes(partner)
+              ? 'HOSPITALS'
+              : `${partner.id.toUpperCase()}_KEYS`,
+          ],
+          message: `${partner.id} must not share a key with ${ownerId}`,
+        });
+      }
+    }
+  }
+};
+
 export const partnerSettings = z
   .object({
-    ...forEachPartner(id => [`${upper(id)}_URL`, httpsUrl]),
-    ...forEachPartner(id => [
-      `${upper(id)}_KEYS`,
+    ...mapPartnerIds(id => [`${toPrefix(id)}_URL`, httpsUrl]),
+    ...mapPartnerIds(id => [
+      `${toPrefix(id)}_KEYS`,
       spaceSeparated(signingKey, 1),
     ]),
     HOSPITALS: json(
-      z.array(hospital).refine(haveOwnIds, 'must give each partner its own id'),
+      z
+        .array(hospital)
+        .refine(hasUniqueIds, 'must give each partner its own id'),
     ),
   })
-  .transform(env => ({
-    ...forEachPartner((id): [PartnerId, Partner] => [
-      id,
-      {id, url: env[`${upper(id)}_URL`], keys: env[`${upper(id)}_KEYS`]},
-    ]),
-    hospitals: env.HOSPITALS,
-  }));
+  .transform((env, context) => {
+    const partners = {
+      ...mapPartnerIds((id): [PartnerId, Partner] => [
+        id,
+        {
+          id,
+          url: env[`${toPrefix(id)}_URL`],
+          keys: env[`${toPrefix(id)}_KEYS`],
+        },
+      ]),
+      hospitals: env.HOSPITALS,
+    };
+    rejectSharedKeys(partners, context);
+    return partners;
+  });
 
 export type Partners = z.output<typeof partnerSettings>;

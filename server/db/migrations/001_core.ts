@@ -10,6 +10,7 @@ export const up = (db: Knex) =>
       revision integer not null default 1,
       failures integer not null default 0,
       last_failure text,
+      enqueued_at timestamptz not null default now(),
       primary key (kind, subject_id)
     );
     create index on pending_jobs (kind, due_at);
@@ -22,13 +23,13 @@ export const up = (db: Knex) =>
       on conflict on constraint pending_jobs_pkey do update
       set revision = existing.revision + 1, due_at = least(existing.due_at, excluded.due_at);
       if $3 is null then
-        perform graphile_worker.add_job($1, to_json($2), max_attempts => 1);
+        perform graphile_worker.add_job('dispatch', to_json($1));
       end if;
     end $$;
 
     create table idempotency_keys (
       request_id uuid primary key,
-      user_id uuid not null,
+      user_id uuid,
       claimed_at timestamptz not null,
       response_encrypted bytea
     );
@@ -40,10 +41,16 @@ export const up = (db: Knex) =>
       request_count integer not null,
       resets_at timestamptz not null
     );
+
+    create table key_check (
+      id integer primary key default 1 check (id = 1),
+      value_hash bytea not null,
+      value_encrypted bytea not null
+    );
   `);
 
 export const down = (db: Knex) =>
   db.raw(`
-    drop table rate_limits, idempotency_keys, pending_jobs;
+    drop table key_check, rate_limits, idempotency_keys, pending_jobs;
     drop function enqueue_job;
   `);
