@@ -1,5 +1,12 @@
 import {requireFound} from '../../domain/errors';
-import {fromBank, toBank, type BankOrder} from '../../server/upstream/bank';
+import {toRegionalDate} from '../../domain/time';
+import {
+  fromBank,
+  STATEMENT_PAGE_SIZE,
+  toBank,
+  type BankOrder,
+  type StatementEntry,
+} from '../../server/upstream/bank';
 import type {FakeServer} from '../fakeServer/fakeServer';
 import {bankBackOffice, cashierPage, type Charge} from './backOffice';
 
@@ -7,31 +14,49 @@ interface Entry {
   order: BankOrder;
   expiresAt: string;
   returnUrl: string;
-  /** By refund number, so that a server which changed it would be seen to refund twice. */
-  refunds: Record<string, {amountFen: number; at: string}>;
+  /** Keyed by refund number, so a retry under a different number shows as a double refund. */
+  refunds: Record<string, {amountFen: number; refundedAt: string}>;
 }
+
+const toStatementEntries = ({order, refunds}: Entry): StatementEntry[] =>
+  order.state === 'paid'
+    ? [
+        {
+          kind: 'charge',
+          orderNo: order.orderNo,
+          amountFen: order.amountFen,
+          postedAt: order.paidAt,
+        },
+        ...Object.values(refunds).map(({amountFen, refundedAt}) => ({
+          kind: 'refund' as const,
+          orderNo: order.orderNo,
+          amountFen,
+          postedAt: refundedAt,
+        })),
+      ]
+    : [];
 
 export const mountFakeBank = (fakeServer: FakeServer) => {
   const bank = fakeServer.createPartner('bank', 'bank');
   const server = bank.createClient(fromBank);
   const entries = fakeServer.createPersistentMap<Entry>('bank orders');
-  const now = () => fakeServer.clock.now().toISOString();
-  const entryOf = (orderNo: string) => requireFound(entries.get(orderNo));
+  const getTimestamp = () => fakeServer.clock.now().toISOString();
+  const getEntry = (orderNo: string) => requireFound(entries.get(orderNo));
 
-  const save = (order: BankOrder) => {
-    entries.set(order.orderNo, {...entryOf(order.orderNo), order});
+  const saveOrder = (order: BankOrder) => {
+    entries.set(order.orderNo, {...getEntry(order.orderNo), order});
     return order;
   };
 
-  const orderOf = (orderNo: string): BankOrder => {
-    const {order, expiresAt} = entryOf(orderNo);
-    return order.state === 'open' && now() >= expiresAt
+  const getOrder = (orderNo: string): BankOrder => {
+    const {order, expiresAt} = getEntry(orderNo);
+    return order.state === 'open' && getTimestamp() >= expiresAt
       ? {...order, state: 'closed'}
       : order;
   };
 
-  const chargeOf = (orderNo: string): Charge => {
-    const {order, refunds} = entryOf(orderNo);
+  const getCharge = (orderNo: string): Charge => {
+    const {order, refunds} = getEntry(orderNo);
     return {
       chargedFen: order.state === 'paid' ? order.amountFen : 0,
       refundedFen: Object.values(refunds).reduce(
@@ -41,29 +66,29 @@ export const mountFakeBank = (fakeServer: FakeServer) => {
     };
   };
 
-  const charge = async (
+  const chargeOrder = async (
     orderNo: string,
     outcome: 'paid' | 'failed',
     {notices = 1, late = false} = {},
   ) => {
-    const order = orderOf(orderNo);
+    const order = getOrder(orderNo);
     const result: BankOrder =
       outcome === 'paid'
-        ? {paidAt: now(), ...order, state: 'paid'}
+        ? {paidAt: getTimestamp(), ...order, state: 'paid'}
         : {...order, state: 'failed'};
     // A payer whose card was declined can try another until the order expires.
     const isPayable =
-      order.state !== 'closed' && now() < entryOf(orderNo).expiresAt;
+      order.state !== 'closed' && getTimestamp() < getEntry(orderNo).expiresAt;
     if (order.state !== 'paid' && (isPayable || late)) {
-      save(result);
+      saveOrder(result);
     }
-    for (let sent = 0; sent < notices; sent++) {
-      // A failure can be told after the money was taken, as a notice out of order would.
+    for (let noticeIndex = 0; noticeIndex < notices; noticeIndex++) {
+      // A `failed` notice after a successful charge simulates out-of-order delivery.
       await server.orderChanged(
-        outcome === 'failed' ? result : orderOf(orderNo),
+        outcome === 'failed' ? result : getOrder(orderNo),
       );
     }
-    return chargeOf(orderNo);
+    return getCharge(orderNo);
   };
 
   bank.handleMessage(
@@ -80,39 +105,56 @@ export const mountFakeBank = (fakeServer: FakeServer) => {
       };
     },
   );
-  bank.handleMessage(toBank.queryOrder, ({orderNo}) => orderOf(orderNo));
+  bank.handleMessage(toBank.queryOrder, ({orderNo}) => getOrder(orderNo));
   bank.handleMessage(toBank.closeOrder, ({orderNo}) => {
-    const order = orderOf(orderNo);
-    return order.state === 'paid' ? order : save({...order, state: 'closed'});
+    const order = getOrder(orderNo);
+    return order.state === 'paid'
+      ? order
+      : saveOrder({...order, state: 'closed'});
   });
   bank.handleMessage(
     toBank.refund,
     ({orderNo, refundNo, amountFen}, {shouldReject}) => {
-      const entry = entryOf(orderNo);
+      const entry = getEntry(orderNo);
       if (shouldReject || entry.order.state !== 'paid') {
         return {state: 'refused' as const};
       }
+      const refund = entry.refunds[refundNo] ?? {
+        amountFen,
+        refundedAt: getTimestamp(),
+      };
       entries.set(orderNo, {
         ...entry,
-        refunds: {[refundNo]: {amountFen, at: now()}, ...entry.refunds},
+        refunds: {...entry.refunds, [refundNo]: refund},
       });
-      return {state: 'refunded' as const};
+      return {state: 'refunded' as const, refundedAt: refund.refundedAt};
     },
   );
+  bank.handleMessage(toBank.getStatement, ({date, cursor = '0'}) => {
+    const statement = [...entries.values()]
+      .flatMap(toStatementEntries)
+      .filter(({postedAt}) => toRegionalDate(new Date(postedAt)) === date);
+    const endIndex = Number(cursor) + STATEMENT_PAGE_SIZE;
+    return {
+      entries: statement.slice(Number(cursor), endIndex),
+      nextCursor: endIndex < statement.length ? String(endIndex) : undefined,
+    };
+  });
 
   fakeServer.servePage('/cashier', orderNo => {
-    const {order, returnUrl} = entryOf(orderNo);
+    const {order, returnUrl} = getEntry(orderNo);
     return {
       returnUrl,
-      ...cashierPage(order.amountFen, outcome => charge(orderNo, outcome)),
+      ...cashierPage(order.amountFen, outcome => chargeOrder(orderNo, outcome)),
     };
   });
 
   fakeServer.addRoute(
     bankBackOffice.charge,
-    ({paymentId, outcome, ...options}) => charge(paymentId, outcome, options),
+    ({paymentId, outcome, ...options}) =>
+      chargeOrder(paymentId, outcome, options),
   );
   fakeServer.addRoute(bankBackOffice.charged, ({paymentId}) =>
-    chargeOf(paymentId),
+    getCharge(paymentId),
   );
 };

@@ -7,6 +7,7 @@ import {
 } from '../../domain/payments/rules';
 import type {
   Payment,
+  PaymentCredit,
   PaymentPurpose,
   PaymentRequest,
 } from '../../domain/payments/schemas';
@@ -18,6 +19,7 @@ import {bankBackOffice, cashierPage} from './backOffice';
 
 interface MemoryQuote extends Omit<Quote, 'onCreated'> {
   onPaid(paymentId: string): void;
+  getCredit?(): PaymentCredit | undefined;
 }
 
 type Quoter = (
@@ -27,54 +29,56 @@ type Quoter = (
 
 type Entry = Omit<Payment, 'title' | 'detail'> & {quote: MemoryQuote};
 
-const shown = (
+const toPayment = (
   {quote, sheetUrl, ...payment}: Entry,
   language: Language,
 ): Payment => ({
   ...payment,
   title: quote.title[language],
   detail: quote.detail[language],
+  credit: quote.getCredit?.(),
   sheetUrl: payment.status === 'created' ? sheetUrl : undefined,
 });
 
 export const createMemoryPayments = (memory: Memory) => {
   const quoters = new Map<PaymentPurpose, Quoter>();
   const entries: Entry[] = [];
-  const now = () => memory.clock.now().toISOString();
-  const inProgress = () => entries.filter(entry => entry.status === 'created');
-  const find = (id: string, user?: MemoryUser) =>
+  const getTimestamp = () => memory.clock.now().toISOString();
+  const listInProgress = () =>
+    entries.filter(entry => entry.status === 'created');
+  const getEntry = (id: string, user?: MemoryUser) =>
     requireFound(
       entries.find(
         entry => entry.id === id && (!user || entry.userId === user.id),
       ),
     );
 
-  const chargeOf = ({paidAt, refundedAt, amountFen}: Entry) => ({
+  const getCharge = ({paidAt, refundedAt, amountFen}: Entry) => ({
     chargedFen: paidAt ? amountFen : 0,
     refundedFen: refundedAt ? amountFen : 0,
   });
 
-  const charge = (entry: Entry, outcome: 'paid' | 'failed') => {
+  const chargeEntry = (entry: Entry, outcome: 'paid' | 'failed') => {
     if (entry.status === 'created') {
       entry.status = outcome;
       if (outcome === 'paid') {
-        entry.paidAt = now();
+        entry.paidAt = getTimestamp();
         entry.quote.onPaid(entry.id);
       }
     }
-    return chargeOf(entry);
+    return getCharge(entry);
   };
 
   memory.onBeforeRequest(() =>
-    inProgress()
-      .filter(entry => entry.expiresAt <= now())
+    listInProgress()
+      .filter(entry => entry.expiresAt <= getTimestamp())
       .forEach(entry => (entry.status = 'closed')),
   );
   memory.addRoute(bankBackOffice.charge, ({paymentId, outcome}) =>
-    charge(find(paymentId), outcome),
+    chargeEntry(getEntry(paymentId), outcome),
   );
   memory.addRoute(bankBackOffice.charged, ({paymentId}) =>
-    chargeOf(find(paymentId)),
+    getCharge(getEntry(paymentId)),
   );
 
   const handlers: Handlers<typeof paymentEndpoints> = {
@@ -84,17 +88,17 @@ export const createMemoryPayments = (memory: Memory) => {
         user,
       );
       const {shouldReject} = await memory.applyFault('bank');
-      const earlier = inProgress().find(
+      const previousEntry = listInProgress().find(
         entry => entry.quote.subjectKey === quote.subjectKey,
       );
-      if (earlier) {
-        if (earlier.userId !== user.id) {
+      if (previousEntry) {
+        if (previousEntry.userId !== user.id) {
           throw paymentInProgress();
         }
-        if (earlier.amountFen === quote.amountFen) {
-          return shown(earlier, language);
+        if (previousEntry.amountFen === quote.amountFen) {
+          return toPayment(previousEntry, language);
         }
-        earlier.status = 'closed';
+        previousEntry.status = 'closed';
       }
       const entry: Entry = {
         ...request,
@@ -105,33 +109,34 @@ export const createMemoryPayments = (memory: Memory) => {
         amountFen: quote.amountFen,
         status: shouldReject ? 'failed' : 'created',
         refundPending: false,
-        createdAt: now(),
+        createdAt: getTimestamp(),
         expiresAt: (
           quote.payBy ?? addMilliseconds(memory.clock.now(), PAYMENT_LIFETIME)
         ).toISOString(),
         sheetUrl: memory.addPage(
-          cashierPage(quote.amountFen, outcome => charge(entry, outcome)),
+          cashierPage(quote.amountFen, outcome => chargeEntry(entry, outcome)),
           language,
         ),
       };
       entries.unshift(entry);
-      return shown(entry, language);
+      return toPayment(entry, language);
     },
 
-    getPayment: ({id}, {user, language}) => shown(find(id, user), language),
+    getPayment: ({id}, {user, language}) =>
+      toPayment(getEntry(id, user), language),
 
     listPayments: ({purpose, status}, {user, language}) => ({
       items: entries
         .filter(entry => entry.userId === user.id)
         .filter(entry => entry.purpose === (purpose ?? entry.purpose))
         .filter(entry => entry.status === (status ?? entry.status))
-        .map(entry => shown(entry, language)),
+        .map(entry => toPayment(entry, language)),
     }),
 
     closePayment({id}, {user, language}) {
-      const entry = find(id, user);
+      const entry = getEntry(id, user);
       entry.status = entry.status === 'created' ? 'closed' : entry.status;
-      return shown(entry, language);
+      return toPayment(entry, language);
     },
   };
 
@@ -142,11 +147,21 @@ export const createMemoryPayments = (memory: Memory) => {
       quoters.set(purpose, quoter);
     },
 
-    /** Refunds what was paid for a subject that has ended, and closes what was not. */
+    /** Returns the payments of `userId` for `subjectKey`, newest first. */
+    listBySubject: (userId: string, subjectKey: string) =>
+      entries.filter(
+        entry =>
+          entry.userId === userId && entry.quote.subjectKey === subjectKey,
+      ),
+
+    /** Refunds each matching payment that is paid, and closes each that is in progress. */
     release(matches: (payment: Entry) => boolean) {
       for (const entry of entries.filter(matches)) {
         if (entry.status === 'paid') {
-          Object.assign(entry, {status: 'refunded', refundedAt: now()});
+          Object.assign(entry, {
+            status: 'refunded',
+            refundedAt: getTimestamp(),
+          });
         } else if (entry.status === 'created') {
           entry.status = 'closed';
         }

@@ -28,7 +28,8 @@ export const paymentEndpoints = {
     output: createListSchema(payment),
   },
   closePayment: {
-    summary: 'Give up a payment. One that the bank has taken comes back paid',
+    summary:
+      'Close a payment. If the bank has already charged it, it is returned as `paid`',
     method: 'post',
     path: '/payments/:id/close',
     access: 'verified',

@@ -14,6 +14,12 @@ export const paymentInProgress = () =>
     zh: '其他人正在为此缴费，请几分钟后再查看。',
   });
 
+export const createNothingToPayError = () =>
+  new AppError(422, 'nothing_to_pay', {
+    en: 'There is nothing to pay.',
+    zh: '无需支付。',
+  });
+
 export const alreadyPaid = () =>
   new AppError(409, 'already_paid', {
     en: 'This has already been paid.',

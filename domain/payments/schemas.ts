@@ -43,9 +43,9 @@ export const payment = z.object({
   refId: rowId,
   /** The number that a resident quotes to the hotline. */
   receiptNo: z.string(),
-  /** What it is for. */
+  /** The goods or service paid for. */
   title: z.string(),
-  /** Whom it is for. */
+  /** The beneficiary, masked. */
   detail: z.string(),
   amountFen: fen,
   status: paymentStatus,

@@ -1,15 +1,16 @@
+import {requireFound} from '../../domain/errors';
 import {paymentEndpoints as endpoints} from '../../domain/payments/endpoints';
 import type {PaymentPurpose} from '../../domain/payments/schemas';
-import {requireFound} from '../../domain/errors';
-import type {Services} from '../services';
 import {paginateNewestFirst} from '../db/pagination';
 import type {RequestContext} from '../http/api';
+import type {Services} from '../services';
 import {fromBank} from '../upstream/bank';
 import {ignoreUpstreamError} from '../upstream/upstreamError';
-import {createPaymentDataHandler} from './personalData';
+import {createCheckout} from './checkout';
 import {createLedger} from './ledger';
-import {createOpening} from './opening';
 import type {Payable, Payables} from './payable';
+import {createPaymentDataHandler} from './personalData';
+import {scheduleReconciliation} from './reconciliation';
 import {createRefunds} from './refunds';
 import {paymentRows, presentPayment, type PaymentRow} from './rows';
 import {serveSheet} from './sheet';
@@ -17,44 +18,75 @@ import {serveSheet} from './sheet';
 export const mountPayments = (services: Services) => {
   const {api, db, upstream, privacy} = services;
   const payables: Payables = new Map();
-  const ledger = createLedger(services, payables, createRefunds(services));
-  const open = createOpening(services, payables, ledger);
-  const sheetUrl = serveSheet(services);
+  const refunds = createRefunds(services);
+  const ledger = createLedger(services, payables, refunds);
+  const openPayment = createCheckout(services, payables, ledger);
+  const getSheetUrl = serveSheet(services);
 
-  const present = (row: PaymentRow, {language}: RequestContext) => ({
-    ...presentPayment(row, language),
-    sheetUrl: row.status === 'created' ? sheetUrl(row.id, language) : undefined,
-  });
-  const paymentsOf = ({resident}: RequestContext) =>
+  const getCredits = async (rows: PaymentRow[]) => {
+    const creditMaps = await Promise.all(
+      [...payables].map(([purpose, payable]) => {
+        const paidIds = rows
+          .filter(row => row.purpose === purpose && row.paid_at)
+          .map(({id}) => id);
+        return paidIds.length > 0 ? payable.getCredits?.(paidIds) : undefined;
+      }),
+    );
+    return new Map(creditMaps.flatMap(credits => [...(credits ?? [])]));
+  };
+
+  const toResponses = async (
+    rows: PaymentRow[],
+    {language}: RequestContext,
+  ) => {
+    const credits = await getCredits(rows);
+    return rows.map(row => ({
+      ...presentPayment(row, language),
+      credit: credits.get(row.id),
+      sheetUrl: getSheetUrl(row, language),
+    }));
+  };
+  const toResponse = async (row: PaymentRow, context: RequestContext) =>
+    requireFound((await toResponses([row], context))[0]);
+
+  const selectResidentPayments = ({resident}: RequestContext) =>
     paymentRows(db).where({user_id: resident.id});
-  const own = async (id: string, context: RequestContext) =>
-    requireFound(await paymentsOf(context).where({id}).first());
+  const getResidentPayment = async (id: string, context: RequestContext) =>
+    requireFound(await selectResidentPayments(context).where({id}).first());
 
   api.addRoute(endpoints.createPayment, async (request, context) =>
-    present(await open(request, context), context),
+    toResponse(await openPayment(request, context), context),
   );
 
   api.addRoute(endpoints.getPayment, async ({id}, context) => {
-    const known = await own(id, context);
-    const fresh = await ledger.refresh(known).catch(ignoreUpstreamError);
-    return present(fresh ?? known, context);
+    const stored = await getResidentPayment(id, context);
+    const refreshed = await ledger
+      .refreshPayment(stored)
+      .catch(ignoreUpstreamError);
+    return toResponse(refreshed ?? stored, context);
   });
 
-  api.addRoute(endpoints.listPayments, ({purpose, status, ...page}, context) =>
-    paginateNewestFirst(
-      paymentsOf(context).where({
-        ...(purpose && {purpose}),
-        ...(status && {status}),
-      }),
-      page,
-      (row: PaymentRow) => present(row, context),
-    ),
+  api.addRoute(
+    endpoints.listPayments,
+    async ({purpose, status, ...pageRequest}, context) => {
+      const page = await paginateNewestFirst(
+        selectResidentPayments(context).where({
+          ...(purpose && {purpose}),
+          ...(status && {status}),
+        }),
+        pageRequest,
+        (row: PaymentRow) => row,
+      );
+      return {...page, items: await toResponses(page.items, context)};
+    },
   );
 
   api.addRoute(endpoints.closePayment, async ({id}, context) => {
-    const payment = await own(id, context);
-    return present(
-      payment.status === 'created' ? await ledger.close(payment) : payment,
+    const payment = await getResidentPayment(id, context);
+    return toResponse(
+      payment.status === 'created'
+        ? await ledger.closePayment(payment)
+        : payment,
       context,
     );
   });
@@ -63,18 +95,19 @@ export const mountPayments = (services: Services) => {
     upstream.partners.bank,
     fromBank.orderChanged,
     async order => {
-      await ledger.record(order);
+      await ledger.recordOrder(order);
       return {};
     },
   );
 
   privacy.registerHandler(createPaymentDataHandler(db));
+  scheduleReconciliation(services, ledger, refunds);
 
   return {
     registerPayable(purpose: PaymentPurpose, payable: Payable) {
       payables.set(purpose, payable);
     },
-    release: ledger.release,
+    release: ledger.releasePayment,
     onPaymentAccepted: ledger.onPaymentAccepted,
   };
 };

@@ -1,133 +1,156 @@
-import {requireFound, AppError} from '../../domain/errors';
+import {AppError, requireFound} from '../../domain/errors';
 import {addMilliseconds, MINUTE, SECOND} from '../../domain/time';
-import type {Services} from '../services';
 import type {Db} from '../db/connect';
+import type {Services} from '../services';
 import type {BankOrder} from '../upstream/bank';
+import {UpstreamError} from '../upstream/upstreamError';
 import type {PaidPayment, Payables} from './payable';
-import type {Refund} from './refunds';
+import type {Refunds} from './refunds';
 import {paymentRows, type PaymentRow} from './rows';
 
-const FIRST_LOOK = 10 * SECOND;
-/** A bank can take money just as an order closes, so it is watched a while longer. */
-const LAST_LOOK = 15 * MINUTE;
+const MIN_POLL_INTERVAL = 10 * SECOND;
+/** A bank can charge an order as it closes, so polling continues this long after expiry. */
+const LATE_CHARGE_WINDOW = 15 * MINUTE;
 
 type PaymentListener = (trx: Db, payment: PaidPayment) => Promise<void>;
 
-const wrongAmount = () =>
+const createWrongAmountError = () =>
   new AppError(422, 'wrong_amount', {
     en: 'The bank’s amount differs from the order’s.',
     zh: '银行金额与订单金额不一致。',
   });
 
-/** Brings each payment into line with what the bank says of it. */
+/** A reply about another order or amount is treated as a malformed reply. */
+const requireMatchingOrder = (payment: PaymentRow, order: BankOrder) => {
+  if (order.orderNo !== payment.id || order.amountFen !== payment.amount_fen) {
+    throw new UpstreamError(
+      'bank',
+      new Error(
+        `Expected order ${payment.id} for ${payment.amount_fen} fen, received ${order.orderNo} for ${order.amountFen} fen`,
+      ),
+    );
+  }
+  return order;
+};
+
+/** Backs off with the payment's age. Returns undefined when polling can stop. */
+const getNextPollTime = (payment: PaymentRow, now: Date) => {
+  if (payment.status === 'created') {
+    const age = +now - +payment.created_at;
+    const interval = Math.max(MIN_POLL_INTERVAL, age / 2);
+    return new Date(Math.min(+now + interval, +payment.expires_at));
+  }
+  const pollingEndsAt = addMilliseconds(payment.expires_at, LATE_CHARGE_WINDOW);
+  return payment.paid_at || now >= pollingEndsAt
+    ? undefined
+    : addMilliseconds(now, MINUTE);
+};
+
+/** Synchronises payment rows with the bank's orders. */
 export const createLedger = (
   {db, clock, jobs, upstream}: Services,
   payables: Payables,
-  refund: Refund,
+  refunds: Refunds,
 ) => {
   const listeners: PaymentListener[] = [];
 
-  const takeMoney = async (trx: Db, unpaid: PaymentRow, paidAt: Date) => {
+  const recordCharge = async (trx: Db, unpaid: PaymentRow, paidAt: Date) => {
     const change = {status: 'paid', paid_at: paidAt} as const;
     await paymentRows(trx).where({id: unpaid.id}).update(change);
     const payment = {...unpaid, ...change};
     const isAccepted =
       unpaid.status !== 'closed' &&
+      !unpaid.close_requested &&
       unpaid.user_id !== null &&
       (await payables.get(unpaid.purpose)?.onPaid(trx, payment)) === 'accepted';
     if (!isAccepted) {
-      return refund(trx, payment.id);
+      return refunds.requestRefund(trx, payment.id);
     }
     for (const listener of listeners) {
       await listener(trx, payment);
     }
   };
 
-  /** Safe to repeat and in any order: once money is recorded, nothing the bank says undoes it. */
-  const record = (order: BankOrder) =>
+  /** Idempotent and independent of delivery order: no later state reverts a recorded charge. */
+  const recordOrder = (order: BankOrder) =>
     db.transaction(async trx => {
-      const row = () => paymentRows(trx).where({id: order.orderNo});
-      const payment = requireFound(await row().forNoKeyUpdate().first());
+      const selectRow = () => paymentRows(trx).where({id: order.orderNo});
+      const payment = requireFound(await selectRow().forNoKeyUpdate().first());
       if (order.amountFen !== payment.amount_fen) {
-        throw wrongAmount();
+        throw createWrongAmountError();
       }
       if (order.state === 'paid') {
         if (!payment.paid_at) {
-          await takeMoney(trx, payment, new Date(order.paidAt));
+          await recordCharge(trx, payment, new Date(order.paidAt));
         }
       } else if (order.state !== 'open' && payment.status === 'created') {
-        await row().update({status: order.state});
+        await selectRow().update({status: order.state});
       }
-      return requireFound(await row().first());
+      return requireFound(await selectRow().first());
     });
 
-  const close = async ({id}: PaymentRow) =>
-    record(await upstream.bank.closeOrder({orderNo: id}));
+  const closePayment = async (payment: PaymentRow) => {
+    const order = await upstream.bank.closeOrder({orderNo: payment.id});
+    return recordOrder(requireMatchingOrder(payment, order));
+  };
 
-  /** Asks the bank about an unpaid payment, closing it if its time is up. */
-  const refresh = async (payment: PaymentRow): Promise<PaymentRow> => {
+  /** Queries the bank for an unpaid payment, or closes it if it has expired or been released. */
+  const refreshPayment = async (payment: PaymentRow): Promise<PaymentRow> => {
     if (payment.paid_at) {
       return payment;
     }
-    const isOver = payment.close_requested || clock.now() >= payment.expires_at;
-    if (payment.status === 'created' && isOver) {
-      return close(payment);
+    const shouldClose =
+      payment.close_requested || clock.now() >= payment.expires_at;
+    if (payment.status === 'created' && shouldClose) {
+      return closePayment(payment);
     }
-    const order = await upstream.bank.queryOrder({orderNo: payment.id});
-    return order.state === 'open' ? payment : record(order);
+    const order = requireMatchingOrder(
+      payment,
+      await upstream.bank.queryOrder({orderNo: payment.id}),
+    );
+    return order.state === 'open' || order.state === payment.status
+      ? payment
+      : recordOrder(order);
   };
 
-  // Notices may never come, so the bank is also asked, less often as the payment ages.
-  const watching = jobs.define('watch_payment', async id => {
-    const payment = await refresh(
-      requireFound(await paymentRows(db).where({id}).first()),
-    );
-    const now = clock.now();
-    const lastLook = addMilliseconds(payment.expires_at, LAST_LOOK);
-    if (payment.status !== 'created') {
-      return payment.paid_at || now >= lastLook
-        ? undefined
-        : addMilliseconds(now, MINUTE);
-    }
-    const pause = Math.max(FIRST_LOOK, (+now - +payment.created_at) / 2);
-    return new Date(
-      Math.min(+addMilliseconds(now, pause), +payment.expires_at),
-    );
+  // Notices can be lost, so every payment is also polled.
+  const pollJob = jobs.define('watch_payment', async id => {
+    const stored = requireFound(await paymentRows(db).where({id}).first());
+    const payment = await refreshPayment(stored);
+    const nextPollAt = getNextPollTime(payment, clock.now());
+    // The lower bound prevents a busy loop if the bank leaves an expired order open.
+    return nextPollAt && new Date(Math.max(+nextPollAt, +clock.now() + SECOND));
   });
 
   return {
-    record,
-    refresh,
-    close,
+    recordOrder,
+    refreshPayment,
+    closePayment,
 
     onPaymentAccepted(listener: PaymentListener) {
       listeners.push(listener);
     },
 
-    watch: (trx: Db, id: string, expiresAt: Date) =>
-      watching.enqueue(
-        trx,
-        id,
-        new Date(
-          Math.min(+addMilliseconds(clock.now(), FIRST_LOOK), +expiresAt),
-        ),
-      ),
+    startPolling: (trx: Db, payment: PaymentRow) =>
+      pollJob.enqueue(trx, payment.id, getNextPollTime(payment, clock.now())),
 
-    /** For a subject that has ended: its payment is refunded if paid, and otherwise closed. */
-    async release(trx: Db, paymentId: string) {
-      await refund(trx, paymentId);
-      // A locked row is being settled, and waiting for it could deadlock. Its money will be unwanted.
-      const idle = paymentRows(trx)
-        .where({id: paymentId, status: 'created'})
+    /** Refunds the payment if it is paid. Otherwise closes it, and refunds any later charge. */
+    async releasePayment(trx: Db, paymentId: string) {
+      // `recordOrder` locks the payment before its subject, so waiting for the row here could
+      // deadlock. If the row is skipped, the subject's `onPaid` rejects the charge.
+      const unlockedIds = paymentRows(trx)
+        .where({id: paymentId})
+        .whereIn('status', ['created', 'failed'])
         .forNoKeyUpdate()
         .skipLocked()
         .select('id');
-      if (
-        await paymentRows(trx)
-          .whereIn('id', idle)
-          .update({close_requested: true})
-      ) {
-        await watching.enqueue(trx, paymentId);
+      const updatedCount = await paymentRows(trx)
+        .whereIn('id', unlockedIds)
+        .update({close_requested: true});
+      if (updatedCount > 0) {
+        await pollJob.enqueue(trx, paymentId);
+      } else {
+        await refunds.requestRefund(trx, paymentId);
       }
     },
   };

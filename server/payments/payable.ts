@@ -1,5 +1,6 @@
 import type {LocalizedText} from '../../domain/language';
 import type {
+  PaymentCredit,
   PaymentPurpose,
   PaymentRequest,
 } from '../../domain/payments/schemas';
@@ -13,19 +14,21 @@ export interface Quote {
   subjectKey: string;
   title: LocalizedText;
   detail: LocalizedText;
-  /** Where the subject allows less than the usual 15 minutes. */
+  /** Overrides the default expiry of 15 minutes after creation. */
   payBy?: Date;
-  /** Runs in the commit that opens the payment, and may still refuse it. */
+  /** Runs in the transaction that inserts the payment. Throwing rolls it back. */
   onCreated?(trx: Db, paymentId: string): Promise<void>;
 }
 
 export type PaidPayment = PaymentRow & {paid_at: Date};
 
-/** What an area hands to the payment service so that its subjects can be paid for. */
+/** The callbacks that an area registers for one payment purpose. */
 export interface Payable {
   getQuote(resident: VerifiedResident, request: PaymentRequest): Promise<Quote>;
-  /** Runs in the commit that records the money. Unwanted money is refunded. */
+  /** Runs in the transaction that records the charge. Returning `rejected` refunds it. */
   onPaid(trx: Db, payment: PaidPayment): Promise<'accepted' | 'rejected'>;
+  /** For payees that post a charge asynchronously: the credit status by payment id. */
+  getCredits?(paymentIds: string[]): Promise<Map<string, PaymentCredit>>;
 }
 
 export type Payables = Map<PaymentPurpose, Payable>;

@@ -9,19 +9,21 @@ export const createPaymentDataHandler = (db: Db): PersonalDataHandler => ({
   },
 
   async findDeletionBlocker(trx, {id}) {
-    const open = await paymentRows(trx)
+    // A failed order can still be charged. The lock defers that until the account is gone, which refunds it.
+    const rows = await paymentRows(trx)
       .where({user_id: id})
-      .whereRaw("(status = 'created' or refund_pending)")
-      .first();
-    return (
-      open &&
-      (open.refund_pending
-        ? {en: 'A refund is on its way.', zh: '有一笔退款正在处理。'}
-        : {en: 'A payment is in progress.', zh: '有一笔支付尚未完成。'})
-    );
+      .whereRaw("(status in ('created', 'failed') or refund_pending)")
+      .forNoKeyUpdate()
+      .select('status', 'refund_pending');
+    if (rows.some(row => row.refund_pending)) {
+      return {en: 'A refund is on its way.', zh: '有一笔退款正在处理。'};
+    }
+    if (rows.some(row => row.status === 'created')) {
+      return {en: 'A payment is in progress.', zh: '有一笔支付尚未完成。'};
+    }
   },
 
-  /** The ledger stays, without anything that says who paid or what for. */
+  /** Keeps the amounts for accounting and removes the payer and the description. */
   async erase(trx, {id}) {
     await paymentRows(trx)
       .where({user_id: id})

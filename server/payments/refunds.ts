@@ -1,10 +1,10 @@
 import {formatMoney} from '../../domain/money';
-import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import type {NotificationTemplate} from '../notifications/notifier';
+import type {Services} from '../services';
 import {paymentRows} from './rows';
 
-const refundedNotice = (amount: string): NotificationTemplate => ({
+const createRefundNotification = (amount: string): NotificationTemplate => ({
   kind: 'refunded',
   title: {en: 'Refund sent', zh: '退款已完成'},
   body: {
@@ -13,57 +13,58 @@ const refundedNotice = (amount: string): NotificationTemplate => ({
   },
 });
 
-export const createRefunds = ({
-  db,
-  clock,
-  jobs,
-  upstream,
-  notifier,
-}: Services) => {
-  const refunding = jobs.define('refund', async id => {
-    const owed = (on: Db) => paymentRows(on).where({id, refund_pending: true});
-    const payment = await owed(db).first();
+const selectPendingRefund = (db: Db, id: string) =>
+  paymentRows(db).where({id, refund_pending: true});
+
+export const createRefunds = ({db, jobs, upstream, notifier}: Services) => {
+  /** Records the bank's confirmation. `refundedAt` is the bank's time, which determines the statement date. */
+  const confirmRefund = (id: string, refundedAt: Date) =>
+    db.transaction(async trx => {
+      const [payment] = await selectPendingRefund(trx, id)
+        .update({
+          status: 'refunded',
+          refund_pending: false,
+          refunded_at: refundedAt,
+        })
+        .returning(['user_id', 'amount_fen']);
+      if (payment?.user_id) {
+        await notifier.notify(
+          trx,
+          createRefundNotification(formatMoney(payment.amount_fen)),
+          {userId: payment.user_id, subject: {type: 'payment', id}},
+        );
+      }
+    });
+
+  const refundJob = jobs.define('refund', async id => {
+    const payment = await selectPendingRefund(db, id).first();
     if (!payment) {
       return;
     }
-    const {state} = await upstream.bank.refund({
+    const result = await upstream.bank.refund({
       orderNo: id,
       refundNo: `refund-${id}`,
       amountFen: payment.amount_fen,
     });
-    if (state !== 'refunded') {
-      throw new Error(`The bank says the refund is ${state}`);
+    if (result.state !== 'refunded') {
+      throw new Error(`order.refund returned state "${result.state}"`);
     }
-    await db.transaction(async trx => {
-      const [refunded] = await owed(trx)
-        .update({
-          status: 'refunded',
-          refund_pending: false,
-          refunded_at: clock.now(),
-        })
-        .returning('user_id');
-      if (refunded?.user_id) {
-        await notifier.notify(
-          trx,
-          refundedNotice(formatMoney(payment.amount_fen)),
-          {
-            userId: refunded.user_id,
-            subject: {type: 'payment', id},
-          },
-        );
-      }
-    });
+    await confirmRefund(id, new Date(result.refundedAt));
   });
 
-  /** Owes a paid payment back in full. It shows as `refunded` only once the bank confirms. */
-  return async (trx: Db, paymentId: string) => {
-    const owed = await paymentRows(trx)
-      .where({id: paymentId, status: 'paid'})
-      .update({refund_pending: true});
-    if (owed) {
-      await refunding.enqueue(trx, paymentId);
-    }
+  return {
+    confirmRefund,
+
+    /** Starts a full refund if the payment is `paid`. Its status changes only in `confirmRefund`. */
+    async requestRefund(trx: Db, paymentId: string) {
+      const updatedCount = await paymentRows(trx)
+        .where({id: paymentId, status: 'paid'})
+        .update({refund_pending: true});
+      if (updatedCount > 0) {
+        await refundJob.enqueue(trx, paymentId);
+      }
+    },
   };
 };
 
-export type Refund = ReturnType<typeof createRefunds>;
+export type Refunds = ReturnType<typeof createRefunds>;

@@ -10,7 +10,7 @@ import type {Db} from '../db/connect';
 export interface PaymentRow {
   id: string;
   sequence: number;
-  /** The payer and the wording are null once the account is deleted. */
+  /** `user_id`, `title` and `detail` are null once the account is deleted. */
   user_id: string | null;
   title: LocalizedText | null;
   detail: LocalizedText | null;

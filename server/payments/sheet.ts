@@ -11,7 +11,7 @@ import {paymentRows, presentPayment, type PaymentRow} from './rows';
 
 const sheetEndpoint = {
   summary:
-    'The payment sheet. Its address is its only key, until the payment expires',
+    'The payment sheet. The URL is the only credential and expires with the payment',
   method: 'get',
   path: '/sheets/:id/:key',
   access: 'guest',
@@ -20,7 +20,7 @@ const sheetEndpoint = {
   produces: 'text/html',
 } as const satisfies Endpoint;
 
-const SHEET = `
+const SHEET_TEMPLATE = `
 <p>{{detail}}</p>
 <strong>{{amount}}</strong>
 <p>{{deadline}}</p>
@@ -29,7 +29,7 @@ const SHEET = `
 const renderSheet = (row: PaymentRow, language: Language) => {
   const {title, detail, amountFen} = presentPayment(row, language);
   const time = formatDate(row.expires_at, 'time', language);
-  return renderPage(SHEET, {
+  return renderPage(SHEET_TEMPLATE, {
     language,
     heading: title,
     detail,
@@ -40,22 +40,25 @@ const renderSheet = (row: PaymentRow, language: Language) => {
   });
 };
 
-/** Serves the sheet, and returns the function that gives a payment's address. */
+const isOpen = (payment: PaymentRow) =>
+  payment.status === 'created' && !payment.close_requested;
+
+/** Adds the sheet route. The returned function builds a payment's sheet URL while it is payable. */
 export const serveSheet = ({api, db, clock, vault, settings}: Services) => {
-  const keyOf = (id: string) => vault.computeHmac('sheet', id);
+  const deriveSheetKey = (id: string) => vault.computeHmac('sheet', id);
 
   api.addRoute(sheetEndpoint, async ({id, key, lang}) => {
     const payment =
-      timingSafeEqual(Buffer.from(key, 'hex'), keyOf(id)) &&
+      timingSafeEqual(Buffer.from(key, 'hex'), deriveSheetKey(id)) &&
       (await paymentRows(db).where({id}).first());
     if (!payment || clock.now() >= payment.expires_at) {
       throw createNotFoundError();
     }
-    return payment.status === 'created' && !payment.close_requested
-      ? renderSheet(payment, lang)
-      : finishedPage(lang);
+    return isOpen(payment) ? renderSheet(payment, lang) : finishedPage(lang);
   });
 
-  return (id: string, language: Language) =>
-    `${settings.publicUrl}/sheets/${id}/${keyOf(id).toString('hex')}?lang=${language}`;
+  return (payment: PaymentRow, language: Language) =>
+    isOpen(payment) && clock.now() < payment.expires_at
+      ? `${settings.publicUrl}/sheets/${payment.id}/${deriveSheetKey(payment.id).toString('hex')}?lang=${language}`
+      : undefined;
 };

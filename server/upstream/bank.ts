@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {rowId} from '../../domain/endpoint';
 import {LANGUAGES} from '../../domain/language';
 import {fen} from '../../domain/money';
-import {instant} from '../../domain/time';
+import {instant, localDate} from '../../domain/time';
 import {httpsUrl} from '../settings/fields';
 import type {Partners} from '../settings/partners';
 import {
@@ -20,6 +20,17 @@ export const bankOrder = z.discriminatedUnion('state', [
 ]);
 export type BankOrder = z.infer<typeof bankOrder>;
 
+export const STATEMENT_PAGE_SIZE = 1000;
+
+const statementEntry = z.object({
+  kind: z.enum(['charge', 'refund']),
+  // Not `rowId`: a statement can list orders that this server never created.
+  orderNo: z.string().regex(/^[\w-]{1,64}$/),
+  amountFen: fen.positive(),
+  postedAt: instant,
+});
+export type StatementEntry = z.infer<typeof statementEntry>;
+
 export const toBank = {
   openOrder: {
     type: 'order.open',
@@ -33,7 +44,7 @@ export const toBank = {
   },
   queryOrder: {
     type: 'order.query',
-    summary: 'How an order stands',
+    summary: 'Get the current state of an order',
     data: orderNumber,
     reply: bankOrder,
   },
@@ -47,7 +58,19 @@ export const toBank = {
     type: 'order.refund',
     summary: 'Refund an order. Repeats under one refund number refund once',
     data: order.extend({refundNo: z.string()}),
-    reply: z.object({state: z.enum(['refunded', 'processing', 'refused'])}),
+    reply: z.discriminatedUnion('state', [
+      z.object({state: z.literal('refunded'), refundedAt: instant}),
+      z.object({state: z.enum(['processing', 'refused'])}),
+    ]),
+  },
+  getStatement: {
+    type: 'statement.query',
+    summary: 'Get one page of the charges and refunds posted on a regional day',
+    data: z.object({date: localDate, cursor: z.string().optional()}),
+    reply: z.object({
+      entries: z.array(statementEntry).max(STATEMENT_PAGE_SIZE),
+      nextCursor: z.string().optional(),
+    }),
   },
 } satisfies Messages;
 

@@ -10,6 +10,7 @@ import type {
   PaymentRequest,
 } from '../../domain/payments/schemas';
 import {getClientError} from './apiError';
+import {BILL_DUE_KEY} from './bills';
 import {useApi, useIdempotentMutation, usePaginatedQuery} from './hooks';
 
 export type HistoryFilter = Pick<HistoryRequest, 'purpose' | 'status'>;
@@ -22,14 +23,18 @@ const isUnsettled = (payment?: Payment) =>
   payment?.refundPending === true ||
   payment?.credit?.status === 'pending';
 
-/** Invalidates the history list if `payment` differs from its cached copy. */
-const syncHistory = (queryClient: QueryClient, payment: Payment) => {
+/** Invalidates the history and the amount due if `payment` differs from its cached copy. */
+const invalidateDependents = (queryClient: QueryClient, payment: Payment) => {
   const cached = queryClient.getQueryData<Payment>(getPaymentKey(payment.id));
   if (
     cached?.status !== payment.status ||
-    cached.refundPending !== payment.refundPending
+    cached.refundPending !== payment.refundPending ||
+    cached.credit?.status !== payment.credit?.status
   ) {
     void queryClient.invalidateQueries({queryKey: HISTORY_KEY});
+    void queryClient.invalidateQueries({
+      queryKey: [...BILL_DUE_KEY, payment.refId],
+    });
   }
 };
 
@@ -37,7 +42,7 @@ const useCacheUpdate = () => {
   const queryClient = useQueryClient();
   return {
     onSuccess: (payment: Payment) => {
-      syncHistory(queryClient, payment);
+      invalidateDependents(queryClient, payment);
       queryClient.setQueryData(getPaymentKey(payment.id), payment);
     },
   };
@@ -74,7 +79,7 @@ export const usePayment = (id: string, {watch}: {watch: boolean}) => {
     queryKey: getPaymentKey(id),
     queryFn: async () => {
       const payment = await api.payments.getPayment({id});
-      syncHistory(queryClient, payment);
+      invalidateDependents(queryClient, payment);
       return payment;
     },
     refetchInterval: ({state}) =>

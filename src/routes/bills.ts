@@ -1,7 +1,9 @@
+import type {BillType} from '../../domain/bills/schemas';
 import {defineRoute} from './route';
 
 export const BILLS = defineRoute('Bills', 'verified');
-export const BILL = defineRoute<{type: 'water' | 'gas' | 'cable' | 'mobile'}>(
+/** Without `accountNo`, the first saved account of that type is selected. */
+export const BILL = defineRoute<{type: BillType; accountNo?: string}>(
   'Bill',
   'verified',
 );

@@ -27,6 +27,25 @@ export const up = (db: Knex) =>
       where status = 'created';
     create index on payments (user_id, sequence);
     create index on payments (paid_at);
+    create index on payments (refunded_at) where refunded_at is not null;
+
+    create table reconciliations (
+      statement_date date primary key,
+      completed_at timestamptz,
+      charged_fen bigint not null default 0,
+      refunded_fen bigint not null default 0
+    );
+
+    create table reconciliation_discrepancies (
+      statement_date date not null references reconciliations,
+      order_no text not null,
+      kind text not null,
+      bank_fen bigint not null,
+      ledger_fen bigint not null,
+      is_repaired boolean not null,
+      primary key (statement_date, order_no, kind)
+    );
   `);
 
-export const down = (db: Knex) => db.raw('drop table payments');
+export const down = (db: Knex) =>
+  db.raw('drop table reconciliation_discrepancies, reconciliations, payments');

@@ -5,11 +5,11 @@ import {useRouter} from '../../routes/useRouter';
 /** Creates or resumes a payment and navigates to its sheet. Errors stay on the calling screen. */
 export const useStartPayment = (onError?: (error: Error) => void) => {
   const router = useRouter();
-  const {mutate, reset, error, isPending} = useOpenPayment();
+  const {mutate, error, isPending} = useOpenPayment();
   const start = (request: OpenPaymentRequest) =>
     mutate(request, {
       onSuccess: payment => router.open(PAY, {payment}),
       onError,
     });
-  return {start, reset, error, isPending};
+  return {start, error, isPending};
 };

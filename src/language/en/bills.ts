@@ -1,1 +1,61 @@
-export const bills = {};
+import {NO_BALANCE_DUE} from '../../../domain/bills/rules';
+
+export const bills = {
+  title: 'Pay bills',
+  type: {
+    water: 'Water',
+    gas: 'Gas',
+    cable: 'Cable TV',
+    mobile: 'Mobile top-up',
+  },
+  accountNumber: 'Account number',
+  accountNumberHint: 'It’s printed at the top of your bill.',
+  mobileNumber: 'Number to top up',
+  label: 'Label (optional)',
+  labelHint: 'For example, Home or Mum',
+  savedAccounts: 'Saved accounts',
+  anotherNumber: 'Another number',
+  checkBill: 'Check bill',
+  checkNumber: 'Check number',
+  amountDue: 'Amount due',
+  amountDueShort: '{{amount}} due',
+  noBalanceDue: NO_BALANCE_DUE.en,
+  awaitingCredit: 'Paid, not credited yet',
+  amountUnavailable: 'Couldn’t check',
+  asOf: 'As of {{time}}',
+  provider: 'Provider',
+  holder: 'Account holder',
+  address: 'Address',
+  period: 'Period',
+  prepaid: 'In credit',
+  arrears: 'Owing',
+  checkHolder: 'Check that this is the right person before you pay.',
+  topUpAmount: 'Top-up amount',
+  chooseAmount: 'Choose an amount',
+  creditPending:
+    'This bill has been paid. The provider is still crediting it, so there’s no need to pay again.',
+  paymentInProgress:
+    'Your payment of {{amount}} isn’t finished. Paying picks it up again, and you’re charged only once.',
+  paidRecently: 'You paid {{amount}} to this account on {{time}}.',
+  viewReceipt: 'View receipt',
+  viewPayment: 'View payment',
+  unavailable: {
+    water: 'The water company isn’t answering. You haven’t been charged.',
+    gas: 'The gas company isn’t answering. You haven’t been charged.',
+    cable: 'The cable company isn’t answering. You haven’t been charged.',
+    mobile: 'The mobile carrier isn’t answering. You haven’t been charged.',
+  },
+  accounts: {
+    title: 'Bill accounts',
+    caption: 'Add, rename or remove',
+    add: 'Add an account',
+    chooseType: 'Which kind of account?',
+    empty: 'No bill accounts yet',
+    emptyHelp:
+      'Add yours or a parent’s once, and next time the bill is one tap away.',
+    rename: 'Rename',
+    renameNamed: 'Rename {{name}}',
+    removeEffect:
+      'Your receipts stay in Payment history. An unfinished payment for this account is stopped, and anything it took is refunded.',
+  },
+};

@@ -1,4 +1,56 @@
+import {NO_BALANCE_DUE} from '../../../domain/bills/rules';
 import type * as en from '../en';
 import type {Translation} from '../translation';
 
-export const bills: Translation<typeof en.bills> = {};
+export const bills: Translation<typeof en.bills> = {
+  title: '生活缴费',
+  type: {water: '水费', gas: '燃气费', cable: '有线电视', mobile: '话费充值'},
+  accountNumber: '户号',
+  accountNumberHint: '户号印在账单的上方。',
+  mobileNumber: '充值号码',
+  label: '备注（选填）',
+  labelHint: '例如：我家、妈妈',
+  savedAccounts: '已保存的账户',
+  anotherNumber: '其他号码',
+  checkBill: '查询账单',
+  checkNumber: '查询号码',
+  amountDue: '应缴金额',
+  amountDueShort: '应缴 {{amount}}',
+  noBalanceDue: NO_BALANCE_DUE.zh,
+  awaitingCredit: '已缴，待到账',
+  amountUnavailable: '暂时查不到',
+  asOf: '截至 {{time}}',
+  provider: '收费单位',
+  holder: '户名',
+  address: '地址',
+  period: '账期',
+  prepaid: '账户余额',
+  arrears: '欠费',
+  checkHolder: '缴费前请核对户名，以免缴错。',
+  topUpAmount: '充值金额',
+  chooseAmount: '请选择金额',
+  creditPending: '这张账单已经缴过，收费单位正在入账，无需再缴。',
+  paymentInProgress:
+    '您有一笔 {{amount}} 的支付尚未完成，可以继续支付，不会重复扣款。',
+  paidRecently: '您已于 {{time}} 为此账户缴费 {{amount}}。',
+  viewReceipt: '查看凭证',
+  viewPayment: '查看这笔支付',
+  unavailable: {
+    water: '水务公司暂时没有回应，您没有被扣款。',
+    gas: '燃气公司暂时没有回应，您没有被扣款。',
+    cable: '有线电视公司暂时没有回应，您没有被扣款。',
+    mobile: '运营商暂时没有回应，您没有被扣款。',
+  },
+  accounts: {
+    title: '缴费账户',
+    caption: '添加、改备注或删除',
+    add: '添加账户',
+    chooseType: '添加哪种账户？',
+    empty: '还没有缴费账户',
+    emptyHelp: '自己或父母的账户只需添加一次，下次一点就能查账单。',
+    rename: '改备注',
+    renameNamed: '修改{{name}}的备注',
+    removeEffect:
+      '缴费凭证仍保留在缴费记录中。此账户尚未完成的支付会被关闭，如已扣款将原路退回。',
+  },
+};

@@ -1,27 +1,29 @@
 import {randomUUID} from 'node:crypto';
+import {requireFound} from '../../domain/errors';
 import {
   alreadyPaid,
+  createNothingToPayError,
   PAYMENT_LIFETIME,
   paymentInProgress,
 } from '../../domain/payments/rules';
 import type {PaymentRequest} from '../../domain/payments/schemas';
-import {requireFound} from '../../domain/errors';
 import {addMilliseconds} from '../../domain/time';
-import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import type {RequestContext} from '../http/api';
 import {finishedUrl} from '../http/pages';
+import type {Services} from '../services';
 import type {Ledger} from './ledger';
 import type {Payables, Quote} from './payable';
 import {paymentRows, type PaymentRow} from './rows';
 
-export const createOpening = (
+/** Returns a function that creates a payment at the quoted amount, or resumes the caller's payment in progress. */
+export const createCheckout = (
   {db, clock, upstream, settings}: Services,
   payables: Payables,
   ledger: Ledger,
 ) => {
-  /** The order is opened first: one that the ledger never hears of has no sheet, so nobody can pay it. */
-  const insert = async (
+  /** Returns undefined if a concurrent request inserted a payment for the same subject first. */
+  const insertPayment = async (
     {purpose, refId}: PaymentRequest,
     quote: Quote,
     {resident, language}: RequestContext,
@@ -29,6 +31,7 @@ export const createOpening = (
     const id = randomUUID();
     const now = clock.now();
     const expiresAt = quote.payBy ?? addMilliseconds(now, PAYMENT_LIFETIME);
+    // The order precedes the row: an order without a row has no sheet, so it cannot be paid.
     const {cashierUrl} = await upstream.bank.openOrder({
       orderNo: id,
       amountFen: quote.amountFen,
@@ -57,13 +60,12 @@ export const createOpening = (
         .returning('*');
       if (payment) {
         await quote.onCreated?.(trx, id);
-        await ledger.watch(trx, id, expiresAt);
+        await ledger.startPolling(trx, payment);
       }
       return payment;
     });
   };
 
-  /** Opens a payment at the server's price, or resumes the caller's own that is in progress. */
   return async (
     request: PaymentRequest,
     context: RequestContext,
@@ -73,35 +75,40 @@ export const createOpening = (
       context.resident,
       request,
     );
-    const inProgress = () =>
+    if (quote.amountFen <= 0) {
+      throw createNothingToPayError();
+    }
+
+    const findInProgress = () =>
       paymentRows(db)
         .where({purpose, subject_key: quote.subjectKey, status: 'created'})
         .first();
-    const isOwn = (payment: PaymentRow) =>
+    const belongsToCaller = (payment: PaymentRow) =>
       payment.user_id === context.resident.id;
     const canResume = (payment: PaymentRow) =>
-      isOwn(payment) && payment.amount_fen === quote.amountFen;
+      belongsToCaller(payment) && payment.amount_fen === quote.amountFen;
 
-    const found = await inProgress();
-    let earlier = found && (await ledger.refresh(found));
-    if (earlier?.status === 'created') {
-      if (canResume(earlier)) {
-        return earlier;
+    const inProgress = await findInProgress();
+    let previous = inProgress && (await ledger.refreshPayment(inProgress));
+    if (previous?.status === 'created') {
+      if (canResume(previous)) {
+        return previous;
       }
-      if (!isOwn(earlier)) {
+      if (!belongsToCaller(previous)) {
         throw paymentInProgress();
       }
-      earlier = await ledger.close(earlier);
+      previous = await ledger.closePayment(previous);
     }
-    if (earlier?.paid_at) {
-      if (canResume(earlier)) {
-        return earlier;
+    if (previous?.status === 'paid' && !previous.refund_pending) {
+      if (canResume(previous)) {
+        return previous;
       }
       throw alreadyPaid();
     }
 
     const payment =
-      (await insert(request, quote, context)) ?? (await inProgress());
+      (await insertPayment(request, quote, context)) ??
+      (await findInProgress());
     if (!payment || !canResume(payment)) {
       throw paymentInProgress();
     }
