@@ -14,7 +14,9 @@ export const createMemoryHome = (
     webOrigins: [PAGES_ORIGIN],
   }),
 
-  search: async ({q}, {user, language}) => ({
-    items: await memory.search.find(q, getAccessLevel(user), language),
-  }),
+  search: async ({q}, {user, language}) => {
+    const access = getAccessLevel(user);
+    const {hits, errors} = await memory.search.findHits(q, access, language);
+    return {items: hits, partial: errors.length > 0};
+  },
 });

@@ -22,6 +22,9 @@ export const homeEndpoints = {
     path: '/search',
     access: 'guest',
     input: z.object({q: searchQuery}),
-    output: createListSchema(searchHit),
+    output: createListSchema(searchHit).extend({
+      /** True when a source failed, so its hits are missing. */
+      partial: z.boolean(),
+    }),
   },
 } as const satisfies EndpointGroup;

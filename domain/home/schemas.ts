@@ -22,8 +22,10 @@ export type Region = z.infer<typeof region>;
 
 export const searchHit = z.object({
   kind: z.enum(['matter', 'hospital', 'doctor', 'busLine']),
-  /** What the hit opens: for a doctor, their department. */
+  /** The id of the entity to open. For a doctor it is the department's id. */
   id: z.string(),
+  /** Set when `kind` is `doctor`. */
+  doctorId: z.string().optional(),
   title: z.string(),
   subtitle: z.string(),
 });

@@ -2,7 +2,7 @@ import {homeEndpoints} from '../../domain/home/endpoints';
 import {localizeText} from '../../domain/language';
 import type {Services} from '../services';
 
-export const mountHome = ({api, search, settings}: Services) => {
+export const mountHome = ({api, log, search, settings}: Services) => {
   const {region, webOrigins} = settings;
 
   api.addRoute(homeEndpoints.getRegion, async (_, {language}) => ({
@@ -15,9 +15,12 @@ export const mountHome = ({api, search, settings}: Services) => {
 
   api.addRoute(
     homeEndpoints.search,
-    async ({q}, {resident, language}) => ({
-      items: await search.find(q, resident?.access ?? 'guest', language),
-    }),
+    async ({q}, {resident, language}) => {
+      const access = resident?.access ?? 'guest';
+      const {hits, errors} = await search.findHits(q, access, language);
+      errors.forEach(error => log.warn({error}, 'search source failed'));
+      return {items: hits, partial: errors.length > 0};
+    },
     {optionalAuth: true},
   );
 };

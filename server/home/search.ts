@@ -1,28 +1,40 @@
 import {hasAccess, type Access} from '../../domain/endpoint';
 import type {SearchHit} from '../../domain/home/schemas';
 import type {Language} from '../../domain/language';
+import {normalizeSearchText} from '../../domain/search';
 
-/** Best matches first. */
-type Find = (words: string, language: Language) => Promise<SearchHit[]>;
+/** Resolves to the hits for `query`, best match first. */
+type FindHits = (query: string, language: Language) => Promise<SearchHit[]>;
 
-const HITS_PER_SOURCE = 8;
+const MAX_HITS_PER_SOURCE = 8;
 
-/** Home's one search box. Each area adds what it can find. */
+/** The registry behind `GET /search`. Each area adds its own sources. */
 export const createSearch = () => {
-  const sources: {access: Access; find: Find}[] = [];
+  const sources: {access: Access; findHits: FindHits}[] = [];
 
   return {
-    addSource(access: Access, find: Find) {
-      sources.push({access, find});
+    addSource(access: Access, findHits: FindHits) {
+      sources.push({access, findHits});
     },
 
-    async find(words: string, grantedAccess: Access, language: Language) {
-      const found = await Promise.all(
+    /** A source that fails is reported in `errors` and does not affect the other sources. */
+    async findHits(query: string, grantedAccess: Access, language: Language) {
+      if (!normalizeSearchText(query)) {
+        return {hits: [], errors: []};
+      }
+      const results = await Promise.allSettled(
         sources
-          .filter(({access}) => words && hasAccess(grantedAccess, access))
-          .map(({find}) => find(words, language)),
+          .filter(({access}) => hasAccess(grantedAccess, access))
+          .map(({findHits}) => findHits(query, language)),
       );
-      return found.flatMap(hits => hits.slice(0, HITS_PER_SOURCE));
+      return {
+        hits: results
+          .filter(result => result.status === 'fulfilled')
+          .flatMap(({value}) => value.slice(0, MAX_HITS_PER_SOURCE)),
+        errors: results
+          .filter(result => result.status === 'rejected')
+          .map(({reason}): unknown => reason),
+      };
     },
   };
 };

@@ -13,12 +13,14 @@ const AppText = ({
   color = kind === 'caption' ? 'secondary' : 'text',
   align,
   style,
-  ...text
+  ...textProps
 }: Props) => {
   const {type, colors} = useTheme();
   return (
     <Text
-      {...text}
+      // The theme's font sizes already include the system font scale.
+      allowFontScaling={false}
+      {...textProps}
       style={[type[kind], {color: colors[color], textAlign: align}, style]}
     />
   );

@@ -1,6 +1,14 @@
 import type {PropsWithChildren} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Theme} from '../styles/theme';
+import {useStyles} from '../styles/ThemeProvider';
 import AppText from './AppText';
 import Card from './Card';
 
@@ -9,29 +17,62 @@ interface Props {
   onClose(): void;
 }
 
-/** Shows for as long as it is rendered. */
-const Dialog = ({title, onClose, children}: PropsWithChildren<Props>) => (
-  <Modal
-    isVisible
-    aria-label={title}
-    animationIn="fadeIn"
-    animationInTiming={120}
-    backdropTransitionInTiming={120}
-    backdropOpacity={0.5}
-    avoidKeyboard
-    onBackdropPress={onClose}
-    onBackButtonPress={onClose}>
-    <ScrollView style={styles.scroll} keyboardShouldPersistTaps="handled">
-      <Card>
-        <AppText role="heading" kind="heading">
-          {title}
-        </AppText>
-        {children}
-      </Card>
-    </ScrollView>
-  </Modal>
-);
+/** A modal card that is visible while it is mounted. */
+const Dialog = ({title, onClose, children}: PropsWithChildren<Props>) => {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      animationIn="fadeIn"
+      animationInTiming={120}
+      backdropTransitionInTiming={120}
+      backdropOpacity={0.5}
+      // Screen readers would focus the default backdrop as an unlabelled button.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          importantForAccessibility="no"
+          onPress={() => onClose()}
+          style={styles.backdrop}
+        />
+      }
+      onBackButtonPress={onClose}
+      style={styles.modal}>
+      {/* The library's `avoidKeyboard` has no effect on Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={styles.container}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={[
+            styles.scrollView,
+            {marginTop: insets.top, marginBottom: insets.bottom},
+          ]}
+          contentContainerStyle={styles.content}>
+          <Card>
+            <AppText role="heading" kind="heading">
+              {title}
+            </AppText>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
 
-const styles = StyleSheet.create({scroll: {flexGrow: 0}});
+const createStyles = ({colors, gutter}: Theme) =>
+  StyleSheet.create({
+    modal: {margin: 0},
+    backdrop: {flex: 1, backgroundColor: colors.backdrop},
+    container: {flex: 1, justifyContent: 'center', pointerEvents: 'box-none'},
+    scrollView: {flexGrow: 0},
+    content: {padding: gutter},
+  });
 
 export default Dialog;

@@ -1,14 +1,15 @@
-import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import type {ComponentPropsWithRef} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import type {Theme} from '../styles/theme';
 import {useStyles} from '../styles/ThemeProvider';
 
 /** A scrolling column of cards. */
-const Page = (scroll: ScrollViewProps) => (
+const Page = (scrollViewProps: ComponentPropsWithRef<typeof ScrollView>) => (
   <ScrollView
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={useStyles(createStyles).content}
-    {...scroll}
+    {...scrollViewProps}
   />
 );
 

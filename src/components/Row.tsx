@@ -1,7 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Theme, Tone} from '../styles/theme';
-import {useStyles} from '../styles/ThemeProvider';
+import {useStyles, useTheme} from '../styles/ThemeProvider';
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
 import IconBadge from './IconBadge';
@@ -12,14 +12,14 @@ interface Props {
   caption?: string;
   icon?: IconName;
   tone?: Tone;
-  /** In place of the icon. */
+  /** Replaces the icon. */
   leading?: ReactNode;
-  /** Drops below the words when they need the room. */
+  /** Wraps below the text when the row is too narrow for both. */
   trailing?: ReactNode;
   onPress?(): void;
 }
 
-/** One line of a list. Its children go under the caption. */
+/** A list row. `children` are rendered below the caption. */
 const Row = ({
   title,
   caption,
@@ -31,11 +31,12 @@ const Row = ({
   children,
 }: PropsWithChildren<Props>) => {
   const styles = useStyles(createStyles);
+  const {isCompact} = useTheme();
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isCompact && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.middle}>
-        <View style={styles.words}>
+        <View style={styles.text}>
           <AppText kind="strong">{title}</AppText>
           {caption ? <AppText kind="caption">{caption}</AppText> : null}
           {children}
@@ -70,7 +71,7 @@ const createStyles = ({touch, gap, type}: Theme) =>
       alignItems: 'center',
       gap: 8,
     },
-    words: {
+    text: {
       flexGrow: 1,
       flexShrink: 1,
       flexBasis: type.strong.fontSize * 7.5,

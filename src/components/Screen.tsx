@@ -1,23 +1,31 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useRouter} from '../routes/useRouter';
 import type {Theme} from '../styles/theme';
 import {useStyles, useTheme} from '../styles/ThemeProvider';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import {useAnnouncement} from './useAnnouncement';
 
 interface Props {
   title: string;
-  /** At the header's right. */
+  /** Rendered at the right of the header. */
   action?: ReactNode;
-  /** The main action, kept clear of the keyboard and the home bar. */
+  /** The main action, positioned above the keyboard and the bottom inset. */
   footer?: ReactNode;
 }
 
-/** The frame of every screen but Home. Its child scrolls: a `Page`, `QueryPage` or `QueryList`. */
+/** The layout of every screen except Home. Its child scrolls: a `Page`, `QueryPage` or `QueryList`. */
 const Screen = ({
   title,
   action,
@@ -26,14 +34,20 @@ const Screen = ({
 }: PropsWithChildren<Props>) => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
-  const {dark, gap} = useTheme();
+  const {dark} = useTheme();
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const isFocused = useIsFocused();
+  // VoiceOver reports a screen change by itself. TalkBack does not, since the activity stays the same.
+  useAnnouncement(isFocused && Platform.OS === 'android' ? title : undefined);
+
   return (
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise be counted twice.
+      keyboardVerticalOffset={-insets.bottom}
+      onAccessibilityEscape={router.back}
       style={[
         styles.screen,
         {paddingLeft: insets.left, paddingRight: insets.right},
@@ -52,14 +66,23 @@ const Screen = ({
         </AppText>
         {action}
       </View>
-      <View style={styles.fill}>{children}</View>
-      {footer ? (
-        <View style={[styles.footer, {paddingBottom: insets.bottom + gap}]}>
-          {footer}
-        </View>
-      ) : (
-        <View style={{height: insets.bottom}} />
-      )}
+      <View style={styles.fill}>
+        <View style={styles.fill}>{children}</View>
+        {footer ? (
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}>
+            {footer}
+          </ScrollView>
+        ) : null}
+      </View>
+      <View
+        style={[{height: insets.bottom}, Boolean(footer) && styles.footerInset]}
+      />
     </KeyboardAvoidingView>
   );
 };
@@ -75,12 +98,10 @@ const createStyles = ({colors, gutter, gap}: Theme) =>
       backgroundColor: colors.card,
     },
     fill: {flex: 1},
-    footer: {
-      gap: 8,
-      paddingTop: gap,
-      paddingHorizontal: gutter,
-      backgroundColor: colors.card,
-    },
+    // With large text the footer scrolls, so that it never covers the whole page.
+    footer: {flexGrow: 0, maxHeight: '55%', backgroundColor: colors.card},
+    footerContent: {gap: 8, paddingVertical: gap, paddingHorizontal: gutter},
+    footerInset: {backgroundColor: colors.card},
   });
 
 export default Screen;

@@ -6,6 +6,8 @@ import Card from './Card';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
+const MAX_LABEL_FONT_SIZE = 18;
+
 interface Props {
   label: string;
   value: string;
@@ -16,14 +18,21 @@ interface Props {
 const SearchField = ({label, value, onChange, autoFocus}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const {colors, type} = useTheme();
+  // A placeholder cannot wrap, so enlarged text uses a short one.
+  const placeholder =
+    type.body.fontSize > MAX_LABEL_FONT_SIZE ? t('common.search') : label;
   return (
     <Card style={styles.box}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
-        placeholderTextColor={useTheme().colors.secondary}
+        placeholder={placeholder}
+        placeholderTextColor={colors.secondary}
+        // The theme's font sizes already include the system font scale.
+        allowFontScaling={false}
+        cursorColor={colors.action}
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}

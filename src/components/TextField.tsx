@@ -15,13 +15,13 @@ interface Props<Values extends FieldValues, Output>
   extends FieldProps, TextInputProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** A number of this length is judged as soon as it is complete. */
+  /** The error is displayed while typing once the normalized value reaches this length. */
   completeAt?: number;
 }
 
 /**
- * What is typed is never rewritten or cut short, and no new error appears in mid-word: either
- * would break pinyin that is still being composed.
+ * The value is never rewritten or truncated, and no new error is displayed while typing: either
+ * would interrupt pinyin composition.
  */
 const TextField = <Values extends FieldValues, Output>({
   control,
@@ -37,40 +37,44 @@ const TextField = <Values extends FieldValues, Output>({
   const {field, fieldState, formState} = useController({control, name});
   const [focus, setFocus] = useState<{
     errorMessage?: string;
-    submits: number;
+    submitCount: number;
   }>();
 
   const value = String(field.value ?? '');
   const errorMessage = fieldState.error?.message;
-  const wasLeft =
+  const isTouchedOrSubmitted =
     (fieldState.isTouched && value !== '') || formState.submitCount > 0;
-  const isDue = focus
+  const isErrorVisible = focus
     ? focus.errorMessage === errorMessage ||
-      focus.submits < formState.submitCount ||
+      focus.submitCount < formState.submitCount ||
       normalizeCode(value).length >= completeAt
-    : wasLeft;
-  const error = (isDue ? errorMessage : undefined) ?? serverError;
+    : isTouchedOrSubmitted;
+  const error = (isErrorVisible ? errorMessage : undefined) ?? serverError;
 
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
         autoCorrect={false}
+        // The theme's font sizes already include the system font scale.
+        allowFontScaling={false}
+        cursorColor={colors.action}
+        accessibilityHint={error ?? hint}
         {...input}
         ref={field.ref}
         aria-label={label}
         value={value}
         onChangeText={text => {
           setFocus({
-            errorMessage: isDue ? errorMessage : undefined,
-            submits: formState.submitCount,
+            errorMessage: isErrorVisible ? errorMessage : undefined,
+            submitCount: formState.submitCount,
           });
           field.onChange(text);
           input.onChangeText?.(text);
         }}
         onFocus={() =>
           setFocus({
-            errorMessage: isDue ? errorMessage : undefined,
-            submits: formState.submitCount,
+            errorMessage: isErrorVisible ? errorMessage : undefined,
+            submitCount: formState.submitCount,
           })
         }
         onBlur={() => {
@@ -80,9 +84,9 @@ const TextField = <Values extends FieldValues, Output>({
         placeholderTextColor={colors.secondary}
         style={[
           styles.input,
-          input.multiline && styles.tall,
+          input.multiline && styles.multiline,
           focus && styles.focused,
-          error ? styles.wrong : undefined,
+          error ? styles.invalid : undefined,
         ]}
       />
     </Field>
@@ -102,9 +106,9 @@ const createStyles = ({colors, touch, radius, type, gap}: Theme) =>
       color: colors.text,
       fontSize: type.body.fontSize,
     },
-    tall: {minHeight: touch * 2, textAlignVertical: 'top'},
+    multiline: {minHeight: touch * 2, textAlignVertical: 'top'},
     focused: {borderColor: colors.action, outlineColor: colors.action},
-    wrong: {borderColor: colors.bad, outlineColor: colors.bad},
+    invalid: {borderColor: colors.bad, outlineColor: colors.bad},
   });
 
 export default TextField;

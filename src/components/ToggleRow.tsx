@@ -1,48 +1,60 @@
 import {StyleSheet, View} from 'react-native';
 import type {Theme} from '../styles/theme';
-import {useStyles} from '../styles/ThemeProvider';
+import {useStyles, useTheme} from '../styles/ThemeProvider';
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
+import IconBadge from './IconBadge';
 import Touchable from './Touchable';
 
-const MARKS = {
-  checkbox: {on: 'checkbox-marked', off: 'checkbox-blank-outline', scale: 1.1},
-  radio: {on: 'radiobox-marked', off: 'radiobox-blank', scale: 1.1},
-  switch: {on: 'toggle-switch', off: 'toggle-switch-off-outline', scale: 2},
-} satisfies Record<string, {on: IconName; off: IconName; scale: number}>;
+const INDICATOR_ICONS = {
+  checkbox: {on: 'checkbox-marked', off: 'checkbox-blank-outline'},
+  radio: {on: 'radiobox-marked', off: 'radiobox-blank'},
+} satisfies Record<string, {on: IconName; off: IconName}>;
 
 interface Props {
-  role: keyof typeof MARKS;
+  role: 'checkbox' | 'radio' | 'switch';
   label: string;
   caption?: string;
+  /** Aligns a switch with the `Row`s in the same card. */
+  icon?: IconName;
   checked: boolean;
   onChange(checked: boolean): void;
 }
 
-/** A checkbox, radio button or switch whose whole row can be tapped. */
-const ToggleRow = ({role, label, caption, checked, onChange}: Props) => {
+/** A checkbox, radio button or switch whose touch target is the whole row. */
+const ToggleRow = ({role, label, caption, icon, checked, onChange}: Props) => {
   const styles = useStyles(createStyles);
-  const {on, off, scale} = MARKS[role];
+  const {isCompact} = useTheme();
   return (
     <Touchable
       role={role}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
-      style={[styles.row, role === 'switch' && styles.markLast]}>
-      <Icon
-        name={checked ? on : off}
-        color={checked ? 'action' : 'secondary'}
-        scale={scale}
-      />
-      <View style={styles.words}>
+      style={[styles.row, role === 'switch' && styles.switchRow]}>
+      {role !== 'switch' && (
+        <Icon
+          name={INDICATOR_ICONS[role][checked ? 'on' : 'off']}
+          color={checked ? 'action' : 'secondary'}
+          scale={1.1}
+        />
+      )}
+      {icon && !isCompact && <IconBadge icon={icon} />}
+      <View style={styles.text}>
         <AppText kind={caption ? 'strong' : 'body'}>{label}</AppText>
         {caption ? <AppText kind="caption">{caption}</AppText> : null}
       </View>
+      {role === 'switch' && (
+        <View style={[styles.track, checked && styles.checkedTrack]}>
+          <View style={styles.thumb}>
+            {checked && <Icon name="check" color="action" scale={0.65} />}
+          </View>
+        </View>
+      )}
     </Touchable>
   );
 };
 
-const createStyles = ({touch, gap}: Theme) =>
+const createStyles = ({colors, icon, touch, gap}: Theme) =>
   StyleSheet.create({
     row: {
       minHeight: touch,
@@ -51,8 +63,24 @@ const createStyles = ({touch, gap}: Theme) =>
       gap,
       paddingVertical: 8,
     },
-    markLast: {flexDirection: 'row-reverse'},
-    words: {flex: 1},
+    switchRow: {paddingVertical: gap},
+    text: {flex: 1},
+    // The platform's `Switch` has a fixed size, which is too small for elder mode.
+    track: {
+      width: icon * 2 + 2,
+      padding: 3,
+      borderRadius: icon,
+      backgroundColor: colors.outline,
+    },
+    checkedTrack: {alignItems: 'flex-end', backgroundColor: colors.action},
+    thumb: {
+      width: icon,
+      height: icon,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: icon / 2,
+      backgroundColor: colors.card,
+    },
   });
 
 export default ToggleRow;

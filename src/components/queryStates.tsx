@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
 import {getClientError} from '../network/apiError';
 import {useOnline} from '../shared/utils/useOnline';
+import type {ColorName} from '../styles/theme';
 import {useTheme} from '../styles/ThemeProvider';
 import Banner from './Banner';
 import {ErrorCard} from './errorStates';
@@ -18,11 +19,11 @@ export interface Query<Data> extends Pick<
   refetch(): Promise<unknown>;
 }
 
-/** An earlier answer stays on show through an outage, but not once the server has refused it. */
+/** Cached data stays visible during an outage, but not after a 4xx response. */
 export const getVisibleData = <Data,>({data, error}: Query<Data>) =>
   getClientError(error) ? undefined : data;
 
-/** Stands in for an answer that is not here: loading, offline or failed. */
+/** The loading, offline or error state of a query that has no data. */
 export const QueryFallback = ({
   query,
   errorText,
@@ -48,7 +49,7 @@ export const QueryFallback = ({
   );
 };
 
-/** Says so when the answer on show could not be renewed. */
+/** Warns that the visible data could not be refetched. */
 export const StaleDataBanner = ({query}: {query: Query<unknown>}) => {
   const {t} = useTranslation();
   const online = useOnline();
@@ -76,20 +77,23 @@ export const StaleDataBanner = ({query}: {query: Query<unknown>}) => {
   ) : null;
 };
 
-export const usePullToRefresh = ({
-  refetch,
-}: Pick<Query<unknown>, 'refetch'>) => {
+/** `tintColor` is the iOS spinner's colour. Android draws its spinner on a disc of its own. */
+export const usePullToRefresh = (
+  {refetch}: Pick<Query<unknown>, 'refetch'>,
+  tintColor: ColorName = 'brand',
+) => {
   const {colors} = useTheme();
   const online = useOnline();
-  const [pulled, setPulled] = useState(false);
+  const [isRefreshing, setRefreshing] = useState(false);
   return (
     <RefreshControl
-      refreshing={pulled && online}
+      refreshing={isRefreshing && online}
       colors={[colors.brand]}
-      tintColor={colors.brand}
+      progressBackgroundColor={colors.card}
+      tintColor={colors[tintColor]}
       onRefresh={() => {
-        setPulled(true);
-        void refetch().finally(() => setPulled(false));
+        setRefreshing(true);
+        void refetch().finally(() => setRefreshing(false));
       }}
     />
   );

@@ -1,10 +1,22 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect} from 'react';
+import {AccessibilityInfo, Platform} from 'react-native';
 
-/** Has the phone's screen reader say a result or an error when it appears. */
-export const useAnnouncement = (text: string | undefined) =>
+/** Announces `text` through the screen reader whenever it changes, unless another screen covers this one. */
+export const useAnnouncement = (text: string | undefined) => {
+  const navigation = useContext(NavigationContext);
+
   useEffect(() => {
-    if (text) {
+    if (!text || navigation?.isFocused() === false) {
+      return;
+    }
+    if (Platform.OS === 'ios') {
+      // Without `queue`, each announcement interrupts the previous one.
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+        queue: true,
+      });
+    } else {
       AccessibilityInfo.announceForAccessibility(text);
     }
-  }, [text]);
+  }, [text, navigation]);
+};

@@ -4,37 +4,38 @@ import {
   useMemo,
   type PropsWithChildren,
 } from 'react';
-import {useColorScheme} from 'react-native';
+import {useColorScheme, useWindowDimensions} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useAppSelector} from '../shared/redux/hooks';
-import {makeTheme, type Theme} from './theme';
+import {createTheme, type Theme} from './theme';
 
-const ThemeContext = createContext(
-  makeTheme({dark: false, elder: false, textScale: 1}),
-);
+const ThemeContext = createContext(createTheme({}));
 
 export const ThemeProvider = ({children}: PropsWithChildren) => {
   const dark = useColorScheme() === 'dark';
+  const systemFontScale = useWindowDimensions().fontScale;
+  const screenWidth = useSafeAreaFrame().width;
   const {elder, textScale} = useAppSelector(state => state.preferences);
   const theme = useMemo(
-    () => makeTheme({dark, elder, textScale}),
-    [dark, elder, textScale],
+    () => createTheme({dark, elder, textScale, systemFontScale, screenWidth}),
+    [dark, elder, textScale, systemFontScale, screenWidth],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 };
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
-const built = new WeakMap<object, {theme: Theme; styles: unknown}>();
+const styleCache = new WeakMap<object, {theme: Theme; styles: unknown}>();
 
-/** Builds a file's sheet once for the current theme, however many rows use it. */
+/** Calls `createStyles` once per theme and shares the result between component instances. */
 export const useStyles = <Styles,>(
   createStyles: (theme: Theme) => Styles,
 ): Styles => {
   const theme = useTheme();
-  let entry = built.get(createStyles);
+  let entry = styleCache.get(createStyles);
   if (entry?.theme !== theme) {
     entry = {theme, styles: createStyles(theme)};
-    built.set(createStyles, entry);
+    styleCache.set(createStyles, entry);
   }
   return entry.styles as Styles;
 };

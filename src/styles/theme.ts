@@ -1,4 +1,4 @@
-import type {TextStyle} from 'react-native';
+import {createTypography} from './typography';
 
 export const BRAND_COLOR = '#0A9F9D';
 
@@ -8,6 +8,10 @@ const LIGHT = {
   action: '#07726F',
   onAction: '#FFFFFF',
   header: '#07726F',
+  headerControl: '#055856',
+  badge: '#FFD166',
+  onBadge: '#2B2B2B',
+  backdrop: '#000000',
   onHeader: '#FFFFFF',
   page: '#E9F0F4',
   card: '#FFFFFF',
@@ -28,6 +32,10 @@ const DARK: typeof LIGHT = {
   action: '#5BD3CF',
   onAction: '#062423',
   header: '#0B4746',
+  headerControl: '#146361',
+  badge: '#F5C469',
+  onBadge: '#2B2B2B',
+  backdrop: '#000000',
   onHeader: '#FFFFFF',
   page: '#10171B',
   card: '#1C262C',
@@ -45,7 +53,7 @@ const DARK: typeof LIGHT = {
 
 export type ColorName = keyof typeof LIGHT;
 
-/** The ground that each tone's text sits on. */
+/** The background colour for each tone's text. */
 const LIGHT_TINTS = {
   action: LIGHT.inset,
   secondary: LIGHT.page,
@@ -66,37 +74,42 @@ const DARK_TINTS: typeof LIGHT_TINTS = {
 
 export type Tone = keyof typeof LIGHT_TINTS;
 
-export interface ThemeChoice {
-  dark: boolean;
-  elder: boolean;
-  textScale: number;
+interface ThemeOptions {
+  dark?: boolean;
+  elder?: boolean;
+  /** The in-app text size setting. */
+  textScale?: number;
+  /** The phone's text size setting. */
+  systemFontScale?: number;
+  screenWidth?: number;
 }
 
-export const makeTheme = ({dark, elder, textScale}: ThemeChoice) => {
-  const font = (
-    size: number,
-    elderSize: number,
-    fontWeight: TextStyle['fontWeight'],
-  ) => {
-    const fontSize = Math.round((elder ? elderSize : size) * textScale);
-    return {fontSize, fontWeight, lineHeight: Math.ceil(fontSize * 1.35)};
-  };
+/** A screen narrower than this many body-text ems uses the compact layout. */
+const COMPACT_WIDTH_EMS = 14;
+
+export const createTheme = ({
+  dark = false,
+  elder = false,
+  textScale = 1,
+  systemFontScale = 1,
+  screenWidth = Infinity,
+}: ThemeOptions) => {
+  // Elder mode's sizes are minimums, so a small system font must not reduce them.
+  const scale =
+    textScale * (elder ? Math.max(systemFontScale, 1) : systemFontScale);
+  const type = createTypography(elder, scale);
 
   return {
     dark,
     elder,
-    textScale,
+    /** The in-app and system scales combined. */
+    textScale: Math.min(scale, 2),
+    /** The text is large for the screen, so decorative icons are omitted. */
+    isCompact: screenWidth < type.body.fontSize * COMPACT_WIDTH_EMS,
     colors: dark ? DARK : LIGHT,
     tints: dark ? DARK_TINTS : LIGHT_TINTS,
-    type: {
-      caption: font(14, 18, '400'),
-      label: font(14, 18, '600'),
-      body: font(16, 20, '400'),
-      strong: font(16, 20, '600'),
-      heading: font(18, 22, '600'),
-      title: font(24, 28, '700'),
-      figure: font(32, 36, '700'),
-    },
+    /** Rendered sizes, which include `systemFontScale`, so that layouts can be derived from them. */
+    type,
     gutter: 16,
     gap: 12,
     radius: {card: 10, control: 8},
@@ -106,4 +119,4 @@ export const makeTheme = ({dark, elder, textScale}: ThemeChoice) => {
   };
 };
 
-export type Theme = ReturnType<typeof makeTheme>;
+export type Theme = ReturnType<typeof createTheme>;

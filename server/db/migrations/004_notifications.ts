@@ -11,9 +11,11 @@ export const up = (db: Knex) =>
       body jsonb not null,
       subject jsonb not null,
       read boolean not null default false,
+      delivered boolean not null default false,
       created_at timestamptz not null
     );
     create index on notifications (user_id, sequence);
+    create index on notifications (user_id) where not read;
   `);
 
 export const down = (db: Knex) => db.raw('drop table notifications');

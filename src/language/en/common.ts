@@ -18,6 +18,7 @@ export const common = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   retry: 'Retry',
+  search: 'Search',
   share: 'Share',
   all: 'All',
   free: 'Free',

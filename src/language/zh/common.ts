@@ -20,6 +20,7 @@ export const common: Translation<typeof en.common> = {
   discard: '放弃填写',
   keepEditing: '继续填写',
   retry: '重试',
+  search: '搜索',
   share: '分享',
   all: '全部',
   free: '免费',

@@ -1,86 +1,116 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import {useDateFormat} from '../../language/useLanguage';
-import {PROFILE} from '../../routes/account';
-import {useRouter} from '../../routes/useRouter';
+import Banner from '../../components/Banner';
+import {usePullToRefresh} from '../../components/queryStates';
 import {useAppSelector} from '../../shared/redux/hooks';
-import {selectUser} from '../../shared/redux/session';
-import {useNow} from '../../shared/utils/useNow';
+import {selectAccess} from '../../shared/redux/session';
+import {useCanShowPersonalData} from '../../shared/utils/useCanShowPersonalData';
+import {useOnline} from '../../shared/utils/useOnline';
 import type {Theme} from '../../styles/theme';
-import {useStyles} from '../../styles/ThemeProvider';
+import {useStyles, useTheme} from '../../styles/ThemeProvider';
 import MoveWarning from '../account/MoveWarning';
-import Tiles from './Tiles';
-import UpNext from './UpNext';
+import HomeHeader, {BANNER_OVERLAP} from './HomeHeader';
+import Shortcuts from './Shortcuts';
+import {TileGrid, TileList} from './Tiles';
+import {UpNextCard, UpNextList} from './UpNext';
+import {useUpNextItems} from './useUpNextItems';
 import VerificationBanner from './VerificationBanner';
 
-const useGreeting = () => {
+const Warnings = () => {
   const {t} = useTranslation();
-  const time = useDateFormat()(useNow(), 'time');
-  const name = useAppSelector(selectUser)?.realName;
-  const greeting = t(
-    `home.greeting.${time < '12:00' ? 'morning' : time < '18:00' ? 'afternoon' : 'evening'}`,
+  const isOnline = useOnline();
+  const hasSavedData = useCanShowPersonalData();
+  return (
+    <>
+      <MoveWarning />
+      {!isOnline && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          text={t(hasSavedData ? 'home.offlineWithSavedData' : 'home.offline')}
+        />
+      )}
+    </>
   );
-  return name ? t('home.greetingByName', {greeting, name}) : greeting;
+};
+
+const HomeContent = () => {
+  const styles = useStyles(createStyles);
+  const {elder} = useTheme();
+  const isVerified = useAppSelector(selectAccess) === 'verified';
+  const upNextItems = useUpNextItems();
+  const [firstItem, ...remainingItems] = upNextItems;
+
+  return elder ? (
+    <View style={styles.content}>
+      {!isVerified && <VerificationBanner />}
+      <Warnings />
+      {firstItem && <UpNextCard item={firstItem} />}
+      <TileList />
+      <UpNextList items={remainingItems} />
+    </View>
+  ) : (
+    <View style={[styles.content, styles.overlapping]}>
+      <VerificationBanner />
+      <Warnings />
+      <TileGrid />
+      <UpNextList items={upNextItems} />
+      <Shortcuts />
+    </View>
+  );
 };
 
 const HomeScreen = () => {
-  const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const router = useRouter();
   const isFocused = useIsFocused();
-  const greeting = useGreeting();
+  const queryClient = useQueryClient();
+  const refreshControl = usePullToRefresh(
+    {refetch: () => queryClient.refetchQueries({type: 'active'})},
+    'onHeader',
+  );
+
   return (
-    <View role="main" style={[styles.screen, {paddingTop: insets.top}]}>
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
       {isFocused && <StatusBar barStyle="light-content" />}
+      <View style={styles.overscrollBackground} />
       <ScrollView
-        style={styles.page}
-        contentContainerStyle={{paddingBottom: insets.bottom}}>
-        <View style={styles.header}>
-          <View style={styles.welcome}>
-            <AppText role="heading" kind="title" color="onHeader">
-              {t('common.appName')}
-            </AppText>
-            <AppText color="onHeader">{greeting}</AppText>
-          </View>
-          <IconButton
-            icon="account-circle-outline"
-            color="onHeader"
-            label={t('account.profile.title')}
-            onPress={() => router.open(PROFILE)}
-          />
-        </View>
-        <View style={styles.content}>
-          <VerificationBanner />
-          <MoveWarning />
-          <Tiles />
-          <UpNext />
-        </View>
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.page, {paddingBottom: insets.bottom}]}>
+        <HomeHeader />
+        <HomeContent />
       </ScrollView>
     </View>
   );
 };
 
-const OVERLAP = 24;
-
 const createStyles = ({colors, gutter, gap}: Theme) =>
   StyleSheet.create({
-    screen: {flex: 1, backgroundColor: colors.header},
-    page: {backgroundColor: colors.page},
-    header: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      padding: gutter,
-      paddingRight: 8,
-      paddingBottom: gutter + OVERLAP,
+    screen: {flex: 1, backgroundColor: colors.page},
+    // Visible under the status bar and when iOS bounces past the top.
+    overscrollBackground: {
+      position: 'absolute',
+      top: 0,
+      left: 0,
+      right: 0,
+      height: '50%',
       backgroundColor: colors.header,
     },
-    welcome: {flex: 1},
-    content: {marginTop: -OVERLAP, padding: gutter, paddingTop: 0, gap},
+    page: {flexGrow: 1, backgroundColor: colors.page},
+    content: {padding: gutter, paddingTop: gap, gap},
+    overlapping: {marginTop: -BANNER_OVERLAP, paddingTop: 0},
   });
 
 export default HomeScreen;

@@ -2,87 +2,98 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import IconBadge from '../../components/IconBadge';
 import Touchable from '../../components/Touchable';
-import {BILLS} from '../../routes/bills';
-import {BUSES} from '../../routes/buses';
-import {HOSPITALS} from '../../routes/hospitals';
-import {SERVICE_CATALOGUE} from '../../routes/matters';
-import {RECORDS} from '../../routes/records';
 import {useRouter} from '../../routes/useRouter';
 import type {Theme} from '../../styles/theme';
-import {useStyles} from '../../styles/ThemeProvider';
+import {useStyles, useTheme} from '../../styles/ThemeProvider';
+import {FEATURES} from './features';
 
-const TILES = [
-  {
-    area: 'matters',
-    to: SERVICE_CATALOGUE,
-    icon: 'storefront-outline',
-    tone: 'action',
-    wide: true,
-  },
-  {
-    area: 'hospitals',
-    to: HOSPITALS,
-    icon: 'hospital-building',
-    tone: 'bad',
-    wide: true,
-  },
-  {
-    area: 'records',
-    to: RECORDS,
-    icon: 'folder-account-outline',
-    tone: 'info',
-    wide: false,
-  },
-  {
-    area: 'bills',
-    to: BILLS,
-    icon: 'water-outline',
-    tone: 'warning',
-    wide: false,
-  },
-  {area: 'buses', to: BUSES, icon: 'bus', tone: 'good', wide: false},
+const GRID_TILES = [
+  {area: 'matters', isWide: true},
+  {area: 'hospitals', isWide: true},
+  {area: 'records', isWide: false},
+  {area: 'bills', isWide: false},
+  {area: 'buses', isWide: false},
 ] as const;
 
-const Tiles = () => {
+const LIST_AREAS = [
+  'hospitals',
+  'records',
+  'bills',
+  'buses',
+  'matters',
+] as const;
+
+export const TileGrid = () => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const router = useRouter();
   return (
     <View style={styles.grid}>
-      {TILES.map(tile => (
-        <Touchable
-          key={tile.area}
-          onPress={() => router.open(tile.to)}
-          style={tile.wide ? styles.wide : styles.narrow}>
-          <Card style={styles.card}>
-            <IconBadge icon={tile.icon} tone={tile.tone} />
-            <View>
-              <AppText kind="strong">{t(`home.tiles.${tile.area}`)}</AppText>
-              {tile.wide && (
-                <AppText kind="caption">
-                  {t(`home.tileCaptions.${tile.area}`)}
-                </AppText>
-              )}
-            </View>
-          </Card>
-        </Touchable>
-      ))}
+      {GRID_TILES.map(({area, isWide}) => {
+        const {route, icon, tone} = FEATURES[area];
+        return (
+          <Touchable
+            key={area}
+            onPress={() => router.open(route)}
+            style={isWide ? styles.wideCell : styles.narrowCell}>
+            <Card style={styles.gridCard}>
+              <IconBadge icon={icon} tone={tone} />
+              <View>
+                <AppText kind="strong">{t(`home.tiles.${area}`)}</AppText>
+                {isWide && (
+                  <AppText kind="caption">
+                    {t(`home.tileCaptions.${area}`)}
+                  </AppText>
+                )}
+              </View>
+            </Card>
+          </Touchable>
+        );
+      })}
     </View>
   );
+};
+
+/** Elder mode's single column of tiles. */
+export const TileList = () => {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const {isCompact} = useTheme();
+  const router = useRouter();
+  return LIST_AREAS.map(area => {
+    const {route, icon, tone} = FEATURES[area];
+    return (
+      <Touchable key={area} onPress={() => router.open(route)}>
+        <Card style={styles.listCard}>
+          <IconBadge icon={icon} tone={tone} />
+          <View style={styles.listText}>
+            <AppText kind="title">{t(`home.tiles.${area}`)}</AppText>
+            <AppText kind="caption">{t(`home.tileCaptions.${area}`)}</AppText>
+          </View>
+          {!isCompact && <Icon name="chevron-right" scale={0.9} />}
+        </Card>
+      </Touchable>
+    );
+  });
 };
 
 const createStyles = ({gap, type}: Theme) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap},
-    wide: {flexGrow: 1, flexBasis: '40%', minWidth: type.strong.fontSize * 7},
-    narrow: {
+    wideCell: {
+      flexGrow: 1,
+      flexBasis: '40%',
+      minWidth: type.strong.fontSize * 7,
+    },
+    narrowCell: {
       flexGrow: 1,
       flexBasis: '25%',
-      minWidth: type.strong.fontSize * 6.5,
+      minWidth: type.strong.fontSize * 5.4,
     },
-    card: {flexGrow: 1, gap: 8, padding: 14, paddingRight: 8},
+    gridCard: {flexGrow: 1, gap: 8, padding: 14, paddingRight: 6},
+    listCard: {flexDirection: 'row', alignItems: 'center', paddingVertical: 10},
+    listText: {flex: 1},
   });
-
-export default Tiles;

@@ -24,3 +24,9 @@ export interface UpNextItem {
   actionLabel: string;
   onPress(): void;
 }
+
+/** The sort is stable, so items of one kind keep the order that their area gave them. */
+export const sortByUrgency = (items: UpNextItem[]): UpNextItem[] =>
+  [...items].sort(
+    (a, b) => UP_NEXT_KINDS.indexOf(a.kind) - UP_NEXT_KINDS.indexOf(b.kind),
+  );

@@ -1,3 +1,7 @@
-import type {ScreenEntry} from '../../routes/route';
+import {NOTIFICATIONS} from '../../routes/notifications';
+import {defineScreen} from '../../routes/route';
+import NotificationsScreen from './NotificationsScreen';
 
-export const notificationScreens: ScreenEntry[] = [];
+export const notificationScreens = [
+  defineScreen(NOTIFICATIONS, NotificationsScreen),
+];

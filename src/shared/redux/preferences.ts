@@ -9,6 +9,7 @@ interface Preferences {
   textScale: number;
   amountsHidden: boolean;
   notificationsOn: boolean;
+  notificationPermissionRequested: boolean;
 }
 
 const initialState: Preferences = {
@@ -16,6 +17,7 @@ const initialState: Preferences = {
   textScale: 1,
   amountsHidden: false,
   notificationsOn: true,
+  notificationPermissionRequested: false,
 };
 
 export const preferences = createSlice({

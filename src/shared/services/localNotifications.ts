@@ -16,6 +16,7 @@ export interface ScheduledNotification extends LocalNotification {
 
 export type NotificationPress = Pick<LocalNotification, 'id' | 'subject'>;
 
+/** Calls take effect in call order, whether or not the caller awaits them. */
 export interface LocalNotifications {
   hasPermission(): Promise<boolean>;
   /** Shows the system prompt if the system still allows it. Resolves to whether permission is granted. */

@@ -55,9 +55,10 @@ const isGranted = async ({authorizationStatus}: NotificationSettings) =>
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** Runs operations in call order, so that `cancelAll` also cancels the result of one still in flight. */
-const enqueueOperation = async (operation: () => Promise<unknown>) => {
-  lastOperation = lastOperation.then(operation, operation);
-  await lastOperation;
+const enqueueOperation = <Result>(operation: () => Promise<Result>) => {
+  const result = lastOperation.then(operation, operation);
+  lastOperation = result;
+  return result;
 };
 
 let pressListener: ((press: NotificationPress) => void) | undefined;
@@ -88,7 +89,9 @@ notifee.onBackgroundEvent(handleEvent);
 export const localNotifications: LocalNotifications = {
   hasPermission: async () => isGranted(await notifee.getNotificationSettings()),
 
-  requestPermission: async () => isGranted(await notifee.requestPermission()),
+  // Queued, since a notification displayed while the prompt is open would be dropped.
+  requestPermission: () =>
+    enqueueOperation(async () => isGranted(await notifee.requestPermission())),
 
   // `openNotificationSettings` is a no-op on iOS.
   openSystemSettings: () =>

@@ -1,0 +1,81 @@
+import {DAY} from '../../domain/time';
+import {test} from './fixtures';
+
+const openSearch = async ({t, getControl, getField}) => {
+  await getControl(t('home.search.placeholder'), 'link')
+    .or(getControl(t('common.search')))
+    .click();
+  return getField(t('home.search.placeholder'));
+};
+
+test('Home and notifications', async ({app, page, stack, captureScreen}) => {
+  const {t} = app;
+  const resident = await stack.createResident();
+  const {id} = await stack.createPaidBooking(
+    resident,
+    await stack.createSlot({daysAhead: 6}),
+  );
+  await resident.api.hospitals.cancelAppointment({id});
+  await stack.advanceClock(DAY);
+  await stack.createPaidBooking(resident, await stack.createSlot());
+  await stack.createHold(resident, await stack.createSlot({daysAhead: 4}));
+
+  await app.openSignedIn(resident);
+  await app.expectText(t('home.upNext'));
+  await captureScreen('home-resident');
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 5000);
+  await captureScreen('home-resident-scrolled');
+
+  await app.tapControl(new RegExp(`^${t('notifications.title')}`));
+  await app.expectText(t('notifications.yesterday'));
+  await captureScreen('notifications-inbox');
+  await app.tapControl(t('common.back'));
+
+  await page.context().setOffline(true);
+  await app.expectText(t('home.offlineWithSavedData'));
+  await captureScreen('home-offline');
+});
+
+test('the empty inbox and the settings', async ({
+  app,
+  stack,
+  captureScreen,
+}) => {
+  const {t} = app;
+  await app.openSignedIn(await stack.createResident());
+  await app.tapControl(t('notifications.title'));
+  await app.expectText(t('notifications.empty'));
+  await captureScreen('notifications-empty');
+  await app.tapControl(t('common.backHome'));
+
+  await app.tapControl(t('account.profile.title'));
+  await app.getText(t('account.profile.display')).scrollIntoViewIfNeeded();
+  await captureScreen('notifications-settings');
+  await app.tapRow(t('account.profile.display'));
+  await captureScreen('home-display-settings');
+});
+
+test('search', async ({app, page, captureScreen}) => {
+  const {t} = app;
+  await app.openApp();
+  const searchField = await openSearch(app);
+  await captureScreen('home-search-suggestions');
+
+  await searchField.fill('gjj');
+  await app.expectText(t('home.search.kinds.feature'));
+  await captureScreen('home-search-results');
+
+  await searchField.fill('qqqq');
+  await app.expectText(t('home.search.empty'));
+  await captureScreen('home-search-empty');
+
+  await page.route('**/search?*', route => route.abort());
+  await searchField.fill('水费');
+  await app.expectText(t('common.unavailable'));
+  await captureScreen('home-search-error');
+
+  await page.context().setOffline(true);
+  await app.expectText(t('home.search.offline'));
+  await captureScreen('home-search-offline');
+});
