@@ -1,62 +1,67 @@
 import {hash} from 'node:crypto';
+import type {CheckResult} from '../../domain/account/checkRules';
+import {maskIdNumber} from '../../domain/account/idNumber';
 import {requireFound} from '../../domain/errors';
 import {
   fromIdentityProvider,
   toIdentityProvider,
-  type CheckResult,
 } from '../../server/upstream/identityProvider';
 import {ignoreUpstreamError} from '../../server/upstream/upstreamError';
 import type {FakeServer} from '../fakeServer/fakeServer';
-import {accountBackOffice, faceCheckPage} from './backOffice';
+import {
+  accountBackOffice,
+  createFaceCheckPage,
+  toCheckResult,
+  type CheckOutcome,
+} from './backOffice';
 
 interface Check {
   phoneMasked: string;
+  idNumberMasked: string;
   returnUrl: string;
   result: CheckResult;
 }
 
+const MAX_LISTED_CHECKS = 20;
+
 export const mountFakeIdentityProvider = (fakeServer: FakeServer) => {
+  const {clock} = fakeServer;
   const provider = fakeServer.createPartner('identity', 'identity');
-  const server = provider.createClient(fromIdentityProvider);
+  const webhookClient = provider.createClient(fromIdentityProvider);
   const checks = fakeServer.createPersistentMap<Check>('identity checks');
-  // Keyed by hash, so that a dump of the dev database holds no ID number either.
-  const latestChecks = fakeServer.createPersistentMap<string>(
+  // Keyed by the ID number's hash, so that the dev database contains no ID number either.
+  const latestCheckIds = fakeServer.createPersistentMap<string>(
     'latest identity checks',
   );
-  const now = () => fakeServer.clock.now().toISOString();
 
-  const finish = async (
-    checkId: string,
-    passed: boolean,
-    atCounter = false,
-  ) => {
+  const finishCheck = async (checkId: string, outcome: CheckOutcome) => {
     const check = requireFound(checks.get(checkId));
-    if (check.result.state === 'open' || atCounter) {
-      const result: CheckResult = passed
-        ? {state: 'passed', by: atCounter ? 'counter' : 'face', at: now()}
-        : {state: 'failed', failure: 'face_mismatch', at: now()};
+    if (check.result.state === 'open' || outcome.atCounter) {
+      const result = toCheckResult(outcome, clock.now());
       checks.set(checkId, {...check, result});
     }
-    await server.checkChanged({checkId}).catch(ignoreUpstreamError);
+    await webhookClient.checkChanged({checkId}).catch(ignoreUpstreamError);
   };
 
   provider.handleMessage(
     toIdentityProvider.openCheck,
-    (request, {shouldReject}) => {
-      const {checkId, phoneMasked, returnUrl} = request;
-      const result: CheckResult = shouldReject
-        ? {state: 'failed', failure: 'name_mismatch', at: now()}
-        : {state: 'open'};
-      checks.set(checkId, {phoneMasked, returnUrl, result});
-      latestChecks.set(hash('sha256', request.idNumber), checkId);
-      return {
-        url: `${fakeServer.url}/face/${checkId}?lang=${request.language}`,
-      };
+    ({checkId, idNumber, phoneMasked, returnUrl, language}, {shouldReject}) => {
+      const at = clock.now().toISOString();
+      checks.set(checkId, {
+        phoneMasked,
+        idNumberMasked: maskIdNumber(idNumber),
+        returnUrl,
+        result: shouldReject
+          ? {state: 'failed', failure: 'name_mismatch', at}
+          : {state: 'open'},
+      });
+      latestCheckIds.set(hash('sha256', idNumber), checkId);
+      return {url: `${fakeServer.url}/face/${checkId}?lang=${language}`};
     },
   );
   provider.handleMessage(
     toIdentityProvider.checkResult,
-    ({checkId}) => requireFound(checks.get(checkId)).result,
+    ({checkId}) => checks.get(checkId)?.result ?? {state: 'open' as const},
   );
   provider.handleMessage(
     toIdentityProvider.matchPerson,
@@ -67,19 +72,40 @@ export const mountFakeIdentityProvider = (fakeServer: FakeServer) => {
     const check = checks.get(checkId);
     return (
       check && {
-        ...check,
-        ...faceCheckPage(check.phoneMasked, passed => finish(checkId, passed)),
+        returnUrl: check.returnUrl,
+        ...createFaceCheckPage(check.phoneMasked, outcome =>
+          finishCheck(checkId, outcome),
+        ),
       }
     );
   });
 
+  fakeServer.addRoute(accountBackOffice.listFaceChecks, () => {
+    const latestIds = new Set(latestCheckIds.values());
+    const items = [...checks]
+      .filter(
+        ([id, {result}]) => latestIds.has(id) && result.state !== 'passed',
+      )
+      .slice(-MAX_LISTED_CHECKS)
+      .reverse()
+      .map(([checkId, {result, phoneMasked, idNumberMasked}]) => ({
+        checkId,
+        state: result.state,
+        phoneMasked,
+        idNumberMasked,
+      }));
+    return {items};
+  });
   fakeServer.addRoute(
     accountBackOffice.finishFaceCheck,
-    ({idNumber, passed, atCounter}) =>
-      finish(
-        requireFound(latestChecks.get(hash('sha256', idNumber))),
-        passed,
-        atCounter,
+    ({idNumber, ...outcome}) =>
+      finishCheck(
+        requireFound(latestCheckIds.get(hash('sha256', idNumber))),
+        outcome,
       ),
+  );
+  fakeServer.addRoute(
+    accountBackOffice.finishFaceCheckById,
+    ({checkId, ...outcome}) => finishCheck(checkId, outcome),
   );
 };

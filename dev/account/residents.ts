@@ -1,40 +1,36 @@
-import type {IdentityClaim} from '../../domain/account/schemas';
 import type {Account} from '../../server/account';
+import {createHttpApi} from '../../src/network/httpApi';
 import {createBackOfficeClient} from '../backOffice/endpoint';
-import {SAMPLE_PEOPLE} from '../samples/people';
 import type {FakeServer} from '../fakeServer/fakeServer';
-import {accountBackOffice} from './backOffice';
+import {SAMPLE_PEOPLE} from '../samples/people';
+import {accountBackOffice, type Person} from './backOffice';
 
 /** Test logins: residents who skip the SMS code, but pass the real identity check. */
 export const serveResidents = (fakeServer: FakeServer, account: Account) => {
-  const makeResident = async ({
-    phone,
-    fullName,
-    idNumber,
-  }: IdentityClaim & {phone: string}) => {
-    const {token, userId: id} = await account.signIn(phone, 'zh');
-    await account.identity.open(
-      {access: 'visitor', id, phone, withdrawnConsents: []},
-      {fullName, idNumber},
-      'zh',
-    );
-    await createBackOfficeClient(fakeServer.url)(
-      accountBackOffice.finishFaceCheck,
-      {idNumber, passed: true},
-    );
-    return {token, phone, idNumber, patientId: id};
+  const api = createHttpApi(fakeServer.apiUrl);
+  const callBackOffice = createBackOfficeClient(fakeServer.url);
+
+  const createResident = async ({phone, fullName, idNumber}: Person) => {
+    const {token, userId} = await account.signIn(phone, 'zh');
+    await api.account.openCheck({fullName, idNumber}, {token});
+    await callBackOffice(accountBackOffice.finishFaceCheck, {
+      idNumber,
+      passed: true,
+    });
+    await api.privacy.giveConsent({kind: 'health_data'}, {token});
+    return {token, phone, idNumber, patientId: userId};
   };
 
-  fakeServer.addRoute(accountBackOffice.makeResident, makeResident);
+  fakeServer.addRoute(accountBackOffice.makeResident, createResident);
 
   return {
     async seed() {
-      const seeded =
+      const seededNames =
         fakeServer.createPersistentMap<boolean>('seeded residents');
       for (const [name, person] of Object.entries(SAMPLE_PEOPLE)) {
-        if (person.verified && !seeded.has(name)) {
-          seeded.set(name, true);
-          await makeResident(person);
+        if (person.verified && !seededNames.has(name)) {
+          seededNames.set(name, true);
+          await createResident(person);
         }
       }
     },

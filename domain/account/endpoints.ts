@@ -8,6 +8,7 @@ import {
 } from '../endpoint';
 import {
   accountMove,
+  codeSentResponse,
   identityClaim,
   identityStatus,
   newSession,
@@ -22,7 +23,7 @@ export const accountEndpoints = {
     path: '/auth/code',
     access: 'guest',
     input: signInRequest.pick({phone: true}),
-    output: z.object({resendAfterSeconds: z.int()}),
+    output: codeSentResponse,
   },
   signIn: {
     summary: 'Exchange a code for a session',
@@ -57,7 +58,8 @@ export const accountEndpoints = {
     output: z.object({url: z.url()}),
   },
   getIdentityStatus: {
-    summary: 'How the identity check stands',
+    summary:
+      'The verification status. Responds 423 while verification is locked',
     method: 'get',
     path: '/identity/status',
     access: 'visitor',

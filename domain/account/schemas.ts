@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {rowId} from '../endpoint';
+import {consentKind} from '../privacy/schemas';
 import {instant, type LocalDate} from '../time';
 import {normalizeCode, createFieldSchema} from '../validation';
 import {idNumberField} from './idNumber';
@@ -17,6 +18,8 @@ export const user = z.object({
   idNumberMasked: z.string(),
   verification,
   verifiedAt: instant.optional(),
+  /** The consents that are given and not withdrawn. */
+  consents: z.array(consentKind),
 });
 export type User = z.infer<typeof user>;
 
@@ -26,6 +29,8 @@ export const codeField = createFieldSchema<string>(rawText => {
     ? {value}
     : {errorMessage: {en: 'The code has 6 digits.', zh: '验证码为 6 位数字。'}};
 });
+
+export const codeSentResponse = z.object({resendAfterSeconds: z.int()});
 
 export const signInRequest = z.object({phone: mobileField, code: codeField});
 export type SignInRequest = z.output<typeof signInRequest>;

@@ -1,110 +1,146 @@
 import {randomInt, timingSafeEqual} from 'node:crypto';
 import {
-  codeExpired,
+  createCodeExpiredError,
   requireCodeAccepted,
   requireCodeAllowed,
   type SentCode,
-} from '../../domain/account/rules';
-import {subtractMilliseconds, DAY, HOUR} from '../../domain/time';
+} from '../../domain/account/codeRules';
+import {AppError} from '../../domain/errors';
+import {DAY, HOUR, subtractMilliseconds} from '../../domain/time';
+import type {Db} from '../db/connect';
 import type {RateLimit} from '../rateLimiter';
 import type {Services} from '../services';
 import {UpstreamError} from '../upstream/upstreamError';
 
-type CodeRow = SentCode & {id: number; code_hash: Buffer};
+interface CodeParties {
+  /** A phone number or an email address. */
+  recipient: string;
+  /** Identifies the client: a network prefix or a user id. */
+  requester: string;
+}
+
+type CodeRow = SentCode & {id: number; codeHash: Buffer};
 
 const COLUMNS = [
   'id',
-  'code_hash',
   'requester',
-  'tries',
   'used',
+  'code_hash as codeHash',
+  'attempt_count as attemptCount',
   'sent_at as sentAt',
 ];
 
-/** One-time codes that prove someone can read what is sent to a number or mailbox. */
-export const createCodes = (services: Services) => {
-  const {db, clock, vault, jobs, rateLimiter, settings} = services;
-  const codes = () => db('one_time_codes');
-  const sentTo = (recipient: string) => ({
-    recipient_hash: vault.computeHmac('recipient', recipient),
-  });
-  const hashOf = (recipient: string, code: string) =>
+/** Without this limit a third party could use up the attempts of every code sent to a number. */
+const THIRD_PARTY_ATTEMPT_LIMIT: RateLimit = {
+  name: 'third-party code attempts',
+  max: 15,
+  period: DAY,
+  reason: {
+    en: 'Too many tries from this network. Ask for a new code on this phone.',
+    zh: '当前网络尝试次数过多，请在本机重新获取验证码。',
+  },
+};
+
+const queryCodes = (db: Db) => db('one_time_codes');
+
+/** One-time codes that prove control of a phone number or a mailbox. */
+export const createCodes = ({
+  db,
+  clock,
+  vault,
+  jobs,
+  rateLimiter,
+}: Services) => {
+  const hashRecipient = (recipient: string) =>
+    vault.computeHmac('recipient', recipient);
+  const hashRequester = (requester: string) =>
+    vault.computeHmac('requester', requester).toString('hex');
+  const hashCode = (recipient: string, code: string) =>
     vault.computeHmac('code', `${recipient}:${code}`);
 
-  const perAddress: RateLimit = {
-    name: 'codes per address',
-    max: settings.codesPerAddressHour,
-    period: HOUR,
-    reason: {
-      en: `This network has asked for ${settings.codesPerAddressHour} codes in an hour. Please try again later.`,
-      zh: `当前网络一小时内已获取 ${settings.codesPerAddressHour} 次验证码，请稍后再试。`,
-    },
-  };
-
   jobs.definePeriodic(HOUR, 'purge_codes', () =>
-    codes()
+    queryCodes(db)
       .where('sent_at', '<', subtractMilliseconds(clock.now(), DAY))
       .delete(),
   );
 
-  const record = (recipient: string, requester: string, code: string) =>
-    db.transaction(async trx => {
+  const insertCode = ({recipient, requester}: CodeParties, code: string) =>
+    db.transaction(async (trx): Promise<number> => {
       await trx.raw('select pg_advisory_xact_lock(hashtext(?))', [recipient]);
       const now = clock.now();
-      const earlier: CodeRow[] = await trx('one_time_codes')
-        .where(sentTo(recipient))
+      const sentCodes: CodeRow[] = await queryCodes(trx)
+        .where({recipient_hash: hashRecipient(recipient)})
         .whereBetween('sent_at', [subtractMilliseconds(now, DAY), now])
         .select(COLUMNS);
-      requireCodeAllowed(earlier, requester, now);
-      await trx('one_time_codes').insert({
-        ...sentTo(recipient),
-        requester,
-        code_hash: hashOf(recipient, code),
-        sent_at: now,
-      });
+      requireCodeAllowed(sentCodes, hashRequester(requester), now);
+      const [{id}] = await queryCodes(trx)
+        .insert({
+          recipient_hash: hashRecipient(recipient),
+          requester: hashRequester(requester),
+          code_hash: hashCode(recipient, code),
+          sent_at: now,
+        })
+        .returning('id');
+      return id;
     });
 
+  /** Counts an attempt against the recipient's latest code and returns that code. */
+  const recordAttempt = async ({recipient, requester}: CodeParties) => {
+    const latestCode: CodeRow | undefined = await queryCodes(db)
+      .where({recipient_hash: hashRecipient(recipient)})
+      .orderBy('id', 'desc')
+      .first(COLUMNS);
+    if (!latestCode) {
+      return undefined;
+    }
+    if (latestCode.requester !== hashRequester(requester)) {
+      await rateLimiter.consume(
+        THIRD_PARTY_ATTEMPT_LIMIT,
+        `${requester} ${recipient}`,
+      );
+    }
+    const [updatedCode]: CodeRow[] = await queryCodes(db)
+      .where({id: latestCode.id})
+      .increment('attempt_count')
+      .returning(COLUMNS);
+    return updatedCode;
+  };
+
   return {
-    /** Delivered here and now, never by a job, so that the code is stored nowhere. */
-    async send(
-      recipient: string,
-      address: string,
-      deliver: (code: string) => Promise<void>,
+    /** Calls `deliverCode` within the request, because a job would have to store the code. */
+    async sendCode(
+      parties: CodeParties,
+      deliverCode: (code: string) => Promise<void>,
     ) {
-      await rateLimiter.consume(perAddress, address);
       const code = String(randomInt(1_000_000)).padStart(6, '0');
-      const requester = vault.computeHmac('address', address).toString('hex');
-      await record(recipient, requester, code);
-      await deliver(code).catch(async error => {
-        // An undelivered code must not use up the resident's allowance. A guessed-at one still counts.
-        await codes()
-          .where({
-            ...sentTo(recipient),
-            code_hash: hashOf(recipient, code),
-            tries: 0,
-          })
-          .delete();
-        throw new UpstreamError('The code’s sender', error);
-      });
+      const id = await insertCode(parties, code);
+      try {
+        await deliverCode(code);
+      } catch (error) {
+        // An undelivered code does not count towards the caps, unless someone has tried to guess it.
+        await queryCodes(db).where({id, attempt_count: 0}).delete();
+        throw error instanceof AppError
+          ? error
+          : new UpstreamError('code sender', error);
+      }
     },
 
-    async redeem(recipient: string, code: string) {
-      const [sent]: CodeRow[] = await codes()
-        .where('id', codes().where(sentTo(recipient)).max('id'))
-        .increment('tries')
-        .returning(COLUMNS);
-      if (!sent) {
-        throw codeExpired();
+    async redeemCode(parties: CodeParties, code: string) {
+      const sentCode = await recordAttempt(parties);
+      if (!sentCode) {
+        throw createCodeExpiredError();
       }
-      const matches = timingSafeEqual(sent.code_hash, hashOf(recipient, code));
-      requireCodeAccepted(sent, matches, clock.now());
-      if (
-        !(await codes().where({id: sent.id, used: false}).update({used: true}))
-      ) {
-        throw codeExpired();
+      const isMatch = timingSafeEqual(
+        sentCode.codeHash,
+        hashCode(parties.recipient, code),
+      );
+      requireCodeAccepted(sentCode, isMatch, clock.now());
+      const updatedCount = await queryCodes(db)
+        .where({id: sentCode.id, used: false})
+        .update({used: true});
+      if (updatedCount === 0) {
+        throw createCodeExpiredError();
       }
     },
   };
 };
-
-export type Codes = ReturnType<typeof createCodes>;

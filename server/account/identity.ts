@@ -1,42 +1,49 @@
 import {randomUUID} from 'node:crypto';
-import {maskMobile} from '../../domain/account/mobile';
 import {
-  alreadyVerified,
-  CHECK_LIFETIME,
-  requireUnlocked,
-} from '../../domain/account/rules';
+  canCheckPass,
+  createAlreadyVerifiedError,
+  isResultApplicable,
+  type CheckResult,
+} from '../../domain/account/checkRules';
+import {maskMobile} from '../../domain/account/mobile';
 import {identityClaim, type IdentityClaim} from '../../domain/account/schemas';
 import type {Language} from '../../domain/language';
+import {ACCESS_DESCRIPTIONS} from '../../domain/privacy/accessDescriptions';
 import {
-  addMilliseconds,
-  subtractMilliseconds,
   DAY,
   HOUR,
+  subtractMilliseconds,
   toRegionalDate,
 } from '../../domain/time';
 import {parseInput} from '../../domain/validation';
-import type {RateLimit} from '../rateLimiter';
-import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import {finishedUrl} from '../http/pages';
-import type {CheckResult} from '../upstream/identityProvider';
+import type {RateLimit} from '../rateLimiter';
+import type {Services} from '../services';
 import type {Moves} from './moves';
 import {
-  checks,
-  latestCheck,
+  findLatestCheck,
+  hashPhone,
+  lockUser,
+  queryChecks,
+  queryUsers,
   storedIdNumber,
-  users,
+  toIdentityCheck,
   type CheckRow,
   type UserRow,
 } from './rows';
 import type {Resident} from './sessions';
+import type {VerificationLock} from './verificationLock';
 
-type OnVerified = (
+type VerifiedListener = (
   trx: Db,
   person: {userId: string; name: string; idNumber: string},
 ) => Promise<void>;
 
-const OPENED_CHECKS: RateLimit = {
+/** A check stores a name and an ID number that may not be the user's own. */
+const CHECK_RETENTION = 30 * DAY;
+
+const OPEN_CHECK_LIMIT: RateLimit = {
   name: 'opened checks',
   max: 20,
   period: DAY,
@@ -46,37 +53,39 @@ const OPENED_CHECKS: RateLimit = {
   },
 };
 
-/** A check that failed or lapsed can still be completed at the service counter. */
-const mayStillPass = (check: CheckRow | undefined): check is CheckRow =>
-  check?.state === 'open' ||
-  (check?.state === 'failed' && check.failure !== 'move_refused');
-
-export const createIdentity = (services: Services, moves: Moves) => {
+export const createIdentity = (
+  services: Services,
+  moves: Moves,
+  verificationLock: VerificationLock,
+) => {
   const {db, clock, vault, jobs, upstream, privacy, rateLimiter, settings} =
     services;
-  const listeners: OnVerified[] = [];
+  const listeners: VerifiedListener[] = [];
 
-  // A check holds a name and ID number, possibly a stranger's, that nothing needs for long.
   jobs.definePeriodic(HOUR, 'purge_identity_checks', () =>
-    checks(db)
+    queryChecks(db)
       .whereNot({state: 'moving'})
-      .where('opened_at', '<', subtractMilliseconds(clock.now(), 30 * DAY))
+      .where(
+        'opened_at',
+        '<',
+        subtractMilliseconds(clock.now(), CHECK_RETENTION),
+      )
       .delete(),
   );
 
-  const pass = async (trx: Db, check: CheckRow, user: UserRow) => {
+  const passCheck = async (trx: Db, check: CheckRow, user: UserRow) => {
+    // Serialises accounts that pass with the same ID number at the same time.
     await trx.raw("select pg_advisory_xact_lock(hashtext(encode(?, 'hex')))", [
       check.id_hash,
     ]);
-    const owner = await users(trx)
-      .where({id_hash: check.id_hash})
-      .forUpdate()
-      .first();
+    const owner = await lockUser(trx, {id_hash: check.id_hash});
     if (owner) {
-      return moves.begin(trx, check, user, owner);
+      return moves.requestMove(trx, check, user, owner);
     }
-    await checks(trx).where({id: check.id}).update({state: 'passed'});
-    await users(trx).where({id: user.id}).update({
+    await queryChecks(trx)
+      .where({id: check.id})
+      .update({state: 'passed', failure: null});
+    await queryUsers(trx).where({id: user.id}).update({
       real_name: check.full_name,
       id_hash: check.id_hash,
       id_encrypted: check.id_encrypted,
@@ -91,80 +100,88 @@ export const createIdentity = (services: Services, moves: Moves) => {
     }
   };
 
-  const apply = (
-    asked: CheckRow,
-    result: Exclude<CheckResult, {state: 'open'}>,
-  ) =>
+  const applyResult = ({id, user_id: userId}: CheckRow, result: CheckResult) =>
     db.transaction(async trx => {
-      const user = await users(trx)
-        .where({id: asked.user_id})
-        .forUpdate()
-        .first();
-      const check = await latestCheck(trx, asked.user_id);
+      const user = await lockUser(trx, {id: userId, verified_at: null});
+      const check = await findLatestCheck(trx, userId);
       if (
         !user ||
-        user.verified_at ||
-        !mayStillPass(check) ||
-        check.id !== asked.id
+        check?.id !== id ||
+        !isResultApplicable(toIdentityCheck(check), result)
       ) {
         return;
       }
-      const at = new Date(result.at);
-      const inTime = at < addMilliseconds(check.opened_at, CHECK_LIFETIME);
-      if (result.state === 'passed' && (inTime || result.by === 'counter')) {
-        await pass(trx, check, user);
-      } else if (
-        result.state === 'failed' &&
-        inTime &&
-        check.state === 'open'
-      ) {
-        await checks(trx)
-          .where({id: check.id})
-          .update({state: 'failed', failure: result.failure, failed_at: at});
+      if (result.state === 'failed') {
+        const failedAt = new Date(result.at);
+        await verificationLock.failCheck(trx, check, result.failure, failedAt);
+      } else if (result.state === 'passed') {
+        await passCheck(trx, check, user);
       }
     });
 
-  /** The only way to the verified state: the server's own query to the provider. */
-  const ask = async (check: CheckRow | undefined) => {
-    if (mayStillPass(check)) {
+  /** The only path to the verified state: webhooks and redirects just trigger this query. */
+  const fetchResult = async (check: CheckRow | undefined) => {
+    if (check && canCheckPass(toIdentityCheck(check))) {
       const result = await upstream.identity.checkResult({checkId: check.id});
-      if (result.state !== 'open') {
-        await apply(check, result);
+      if (isResultApplicable(toIdentityCheck(check), result)) {
+        await applyResult(check, result);
       }
     }
   };
 
-  const refresh = async (userId: string) => ask(await latestCheck(db, userId));
+  const refreshLatestCheck = async (userId: string) =>
+    fetchResult(await findLatestCheck(db, userId));
 
-  const requireNotLocked = async (userId: string) => {
-    const failures: Date[] = await db('identity_checks')
-      .where({user_id: userId})
-      .where('failed_at', '>', subtractMilliseconds(clock.now(), 2 * DAY))
-      .pluck('failed_at');
-    requireUnlocked(failures, clock.now());
-  };
+  const insertCheck = (id: string, resident: Resident, claim: IdentityClaim) =>
+    db.transaction(async trx => {
+      if (!(await lockUser(trx, {id: resident.id, verified_at: null}))) {
+        throw createAlreadyVerifiedError();
+      }
+      await queryChecks(trx)
+        .where({user_id: resident.id, state: 'moving'})
+        .update({state: 'cancelled'});
+      await queryChecks(trx).insert({
+        ...storedIdNumber(vault, claim.idNumber),
+        id,
+        user_id: resident.id,
+        phone_hash: hashPhone(vault, resident.phone),
+        full_name: claim.fullName,
+        state: 'open',
+        opened_at: clock.now(),
+      });
+      await privacy.recordConsent(trx, resident.id, 'face_check');
+      await privacy.logAccess(
+        trx,
+        resident.id,
+        'data_sent',
+        ACCESS_DESCRIPTIONS.identityCheck,
+      );
+    });
 
   return {
-    refresh,
-    requireNotLocked,
+    refreshLatestCheck,
 
-    onVerified(listener: OnVerified) {
+    onVerified(listener: VerifiedListener) {
       listeners.push(listener);
     },
 
-    async checkChanged(checkId: string) {
-      await ask(await checks(db).where({id: checkId}).first());
+    async refreshCheck(id: string) {
+      await fetchResult(await queryChecks(db).where({id}).first());
     },
 
-    async open(resident: Resident, claim: IdentityClaim, language: Language) {
+    async openCheck(
+      resident: Resident,
+      claim: IdentityClaim,
+      language: Language,
+    ) {
       if (resident.access === 'verified') {
-        throw alreadyVerified();
+        throw createAlreadyVerifiedError();
       }
       parseInput(identityClaim(toRegionalDate(clock.now())), claim);
-      // An unreported failure must count before another try is allowed.
-      await refresh(resident.id);
-      await requireNotLocked(resident.id);
-      await rateLimiter.consume(OPENED_CHECKS, resident.id);
+      // A failure whose webhook was lost must count before another attempt is allowed.
+      await refreshLatestCheck(resident.id);
+      await verificationLock.requireUnlocked(resident.phone);
+      await rateLimiter.consume(OPEN_CHECK_LIMIT, resident.phone);
 
       const checkId = randomUUID();
       const page = await upstream.identity.openCheck({
@@ -174,27 +191,7 @@ export const createIdentity = (services: Services, moves: Moves) => {
         phoneMasked: maskMobile(resident.phone),
         returnUrl: finishedUrl(settings, language),
       });
-      await db.transaction(async trx => {
-        const user = await users(trx)
-          .where({id: resident.id})
-          .forUpdate()
-          .first();
-        if (!user || user.verified_at) {
-          throw alreadyVerified();
-        }
-        await checks(trx)
-          .where({user_id: user.id, state: 'moving'})
-          .update({state: 'dropped'});
-        await checks(trx).insert({
-          ...storedIdNumber(vault, claim.idNumber),
-          id: checkId,
-          user_id: user.id,
-          full_name: claim.fullName,
-          state: 'open',
-          opened_at: clock.now(),
-        });
-        await privacy.recordConsent(trx, user.id, 'face_check');
-      });
+      await insertCheck(checkId, resident, claim);
       return page;
     },
   };

@@ -1,33 +1,55 @@
+import {
+  CODE_SENT_RESPONSE,
+  formatSignInMessage,
+} from '../../domain/account/codeRules';
 import {accountEndpoints as endpoints} from '../../domain/account/endpoints';
-import {CODE_INTERVAL, codeMessage} from '../../domain/account/rules';
-import {SECOND} from '../../domain/time';
-import type {Services} from '../services';
+import {HOUR} from '../../domain/time';
 import {formatSms} from '../notifications/notifier';
+import type {RateLimit} from '../rateLimiter';
+import type {Services} from '../services';
 import {fromIdentityProvider} from '../upstream/identityProvider';
 import {ignoreUpstreamError} from '../upstream/upstreamError';
+import {getClientNetwork} from './clientNetwork';
 import {createCodes} from './codes';
 import {createIdentity} from './identity';
 import {createMoves} from './moves';
+import {createAccountDataHandler} from './personalData';
 import {readProfile} from './profile';
 import type {Sessions} from './sessions';
 import {createSignIn} from './signIn';
+import {createVerificationLock} from './verificationLock';
+
+const createNetworkCodeLimit = (max: number): RateLimit => ({
+  name: 'codes per network',
+  max,
+  period: HOUR,
+  reason: {
+    en: `This network has asked for ${max} codes in an hour. Please try again later.`,
+    zh: `当前网络一小时内已获取 ${max} 次验证码，请稍后再试。`,
+  },
+});
 
 export const mountAccount = (services: Services, sessions: Sessions) => {
-  const {api, sms, upstream} = services;
+  const {api, sms, upstream, privacy, rateLimiter, settings} = services;
   const codes = createCodes(services);
   const signIn = createSignIn(services, sessions);
-  const moves = createMoves(services);
-  const identity = createIdentity(services, moves);
+  const verificationLock = createVerificationLock(services);
+  const moves = createMoves(services, verificationLock);
+  const identity = createIdentity(services, moves, verificationLock);
+  const networkCodeLimit = createNetworkCodeLimit(settings.codesPerAddressHour);
 
   api.addRoute(endpoints.requestCode, async ({phone}, {req, language}) => {
-    await codes.send(phone, req.ip ?? '', code =>
-      sms.send(phone, formatSms(codeMessage(code), language)),
+    const requester = getClientNetwork(req);
+    await rateLimiter.consume(networkCodeLimit, requester);
+    await codes.sendCode({recipient: phone, requester}, code =>
+      sms.send(phone, formatSms(formatSignInMessage(code), language)),
     );
-    return {resendAfterSeconds: CODE_INTERVAL / SECOND};
+    return CODE_SENT_RESPONSE;
   });
 
-  api.addRoute(endpoints.signIn, async ({phone, code}, {language}) => {
-    await codes.redeem(phone, code);
+  api.addRoute(endpoints.signIn, async ({phone, code}, {req, language}) => {
+    const requester = getClientNetwork(req);
+    await codes.redeemCode({recipient: phone, requester}, code);
     const {token, userId} = await signIn(phone, language);
     const {user} = await readProfile(services, userId, language);
     return {token, user};
@@ -41,39 +63,44 @@ export const mountAccount = (services: Services, sessions: Sessions) => {
   });
 
   api.addRoute(endpoints.openCheck, (claim, {resident, language}) =>
-    identity.open(resident, claim, language),
+    identity.openCheck(resident, claim, language),
   );
 
   api.addRoute(
     endpoints.getIdentityStatus,
     async (_, {resident, language, req}) => {
-      await identity.refresh(resident.id).catch(ignoreUpstreamError);
-      // Passing can hand this session to the account that the ID number already had.
+      await identity.refreshLatestCheck(resident.id).catch(ignoreUpstreamError);
+      // A passed check can transfer this session to the ID number's dormant account.
       const {id} = (await sessions.findResident(req)) ?? resident;
-      const {identity: check} = await readProfile(services, id, language);
-      if (check.status === 'failed') {
-        await identity.requireNotLocked(id);
+      const {identityStatus} = await readProfile(services, id, language);
+      if (
+        identityStatus.status === 'failed' ||
+        identityStatus.status === 'none'
+      ) {
+        await verificationLock.requireUnlocked(resident.phone);
       }
-      return check;
+      return identityStatus;
     },
   );
 
   api.addRoute(endpoints.listAccountMoves, async (_, {resident}) => ({
-    items: await moves.against(resident),
+    items: await moves.listMoves(resident),
   }));
 
   api.addRoute(endpoints.refuseMove, ({id}, {resident}) =>
-    moves.refuse(resident, id),
+    moves.refuseMove(resident, id),
   );
 
   upstream.webhooks.on(
     upstream.partners.identity,
     fromIdentityProvider.checkChanged,
     async ({checkId}) => {
-      await identity.checkChanged(checkId);
+      await identity.refreshCheck(checkId);
       return {};
     },
   );
+
+  privacy.registerHandler(createAccountDataHandler(services));
 
   return {codes, signIn, identity};
 };

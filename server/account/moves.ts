@@ -1,15 +1,24 @@
 import {maskMobile} from '../../domain/account/mobile';
 import {MOVE_DELAY} from '../../domain/account/rules';
 import type {AccountMove} from '../../domain/account/schemas';
-import {createNotFoundError} from '../../domain/errors';
+import {requireFound} from '../../domain/errors';
 import {addMilliseconds} from '../../domain/time';
-import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import type {NotificationTemplate} from '../notifications/notifier';
-import {checks, users, type CheckRow, type UserRow} from './rows';
+import type {Services} from '../services';
+import {
+  lockUser,
+  queryChecks,
+  queryUsers,
+  type CheckRow,
+  type UserRow,
+} from './rows';
 import type {VerifiedResident} from './sessions';
+import type {VerificationLock} from './verificationLock';
 
-const moveRequested = (newPhoneMasked: string): NotificationTemplate => ({
+const createMoveNotification = (
+  newPhoneMasked: string,
+): NotificationTemplate => ({
   kind: 'move_requested',
   bySms: true,
   title: {en: 'Is this your new number?', zh: '这是您的新手机号吗？'},
@@ -19,77 +28,82 @@ const moveRequested = (newPhoneMasked: string): NotificationTemplate => ({
   },
 });
 
-/** One ID number is one account, so a check passed on another number moves the account there. */
-export const createMoves = (services: Services) => {
-  const {db, clock, vault, jobs, notifier, privacy} = services;
-
-  /** The newcomer's empty account gives its number and sessions to the owner's, and goes. */
-  const move = async (trx: Db, newcomer: UserRow, owner: UserRow) => {
+/**
+ * An ID number has one account, the owner's. When an unverified account, the claimant, passes a
+ * check for that ID number, the owner's account moves to the claimant's phone number.
+ */
+export const createMoves = (
+  {db, clock, jobs, notifier, privacy}: Services,
+  verificationLock: VerificationLock,
+) => {
+  const moveAccount = async (trx: Db, claimant: UserRow, owner: UserRow) => {
     await trx('sessions').where({user_id: owner.id}).delete();
     await trx('sessions')
-      .where({user_id: newcomer.id})
+      .where({user_id: claimant.id})
       .update({user_id: owner.id});
-    await privacy.transferHistory(trx, newcomer.id, owner.id);
-    await users(trx).where({id: newcomer.id}).delete();
-    await users(trx).where({id: owner.id}).update({
-      phone: newcomer.phone,
+    await privacy.transferHistory(trx, claimant.id, owner.id);
+    await queryUsers(trx).where({id: claimant.id}).delete();
+    await queryUsers(trx).where({id: owner.id}).update({
+      phone: claimant.phone,
       dormant_phone_hash: null,
-      language: newcomer.language,
-      signed_in_at: newcomer.signed_in_at,
+      language: claimant.language,
+      signed_in_at: claimant.signed_in_at,
     });
-    // Other requests were announced to the old number only.
-    await checks(trx)
+    // The new phone number was not notified of other pending moves, so they must not complete.
+    await queryChecks(trx)
       .where('id_hash', owner.id_hash)
       .where({state: 'moving'})
-      .update({state: 'dropped'});
+      .update({state: 'cancelled'});
   };
 
-  const completing = jobs.define('move_account', checkId =>
+  const moveJob = jobs.define('move_account', checkId =>
     db.transaction(async trx => {
-      const waiting = () =>
-        checks(trx).where({id: checkId, state: 'moving'}).first();
-      const check = await waiting();
+      const queryPendingMove = () =>
+        queryChecks(trx).where({id: checkId, state: 'moving'});
+      const check = await queryPendingMove().first();
       if (!check) {
         return;
       }
-      const locked = () => users(trx).forUpdate().first();
-      const newcomer = await locked().where({id: check.user_id});
-      const owner = await locked().where({id_hash: check.id_hash});
-      if (newcomer && owner && (await waiting().forUpdate())) {
-        await move(trx, newcomer, owner);
+      const claimant = await lockUser(trx, {id: check.user_id});
+      const owner = await lockUser(trx, {id_hash: check.id_hash});
+      if (claimant && owner && (await queryPendingMove().forUpdate().first())) {
+        await moveAccount(trx, claimant, owner);
       } else {
-        await checks(trx)
-          .where({id: checkId, state: 'moving'})
-          .update({state: 'dropped'});
+        await queryPendingMove().update({state: 'cancelled'});
       }
     }),
   );
 
   return {
-    async begin(trx: Db, check: CheckRow, newcomer: UserRow, owner: UserRow) {
-      const phone = newcomer.phone ?? '';
-      if (owner.dormant_phone_hash?.equals(vault.computeHmac('phone', phone))) {
-        return move(trx, newcomer, owner);
+    async requestMove(
+      trx: Db,
+      check: CheckRow,
+      claimant: UserRow,
+      owner: UserRow,
+    ) {
+      if (owner.dormant_phone_hash?.equals(check.phone_hash)) {
+        return moveAccount(trx, claimant, owner);
       }
       const movesAt = addMilliseconds(clock.now(), MOVE_DELAY);
-      await checks(trx)
+      await queryChecks(trx)
         .where({id: check.id})
-        .update({state: 'moving', moves_at: movesAt});
-      await completing.enqueue(trx, check.id, movesAt);
-      await notifier.notify(trx, moveRequested(maskMobile(phone)), {
-        userId: owner.id,
-        subject: {type: 'account', id: owner.id},
-      });
+        .update({state: 'moving', failure: null, moves_at: movesAt});
+      await moveJob.enqueue(trx, check.id, movesAt);
+      await notifier.notify(
+        trx,
+        createMoveNotification(maskMobile(claimant.phone ?? '')),
+        {userId: owner.id, subject: {type: 'account', id: owner.id}},
+      );
     },
 
-    async against({idHash}: VerifiedResident): Promise<AccountMove[]> {
-      const rows: {id: string; phone: string; moves_at: Date}[] = await checks(
-        db,
-      )
-        .join('users', 'users.id', 'user_id')
-        .where('identity_checks.id_hash', idHash)
-        .where({state: 'moving'})
-        .select('identity_checks.id', 'phone', 'moves_at');
+    async listMoves({idHash}: VerifiedResident): Promise<AccountMove[]> {
+      const rows: {id: string; phone: string; moves_at: Date}[] =
+        await queryChecks(db)
+          .join('users', 'users.id', 'user_id')
+          .where('identity_checks.id_hash', idHash)
+          .where({state: 'moving'})
+          .orderBy('moves_at')
+          .select('identity_checks.id', 'phone', 'moves_at');
       return rows.map(row => ({
         id: row.id,
         newPhoneMasked: maskMobile(row.phone),
@@ -97,18 +111,19 @@ export const createMoves = (services: Services) => {
       }));
     },
 
-    async refuse({idHash}: VerifiedResident, checkId: string) {
-      const refused = await checks(db)
-        .where({id: checkId, id_hash: idHash, state: 'moving'})
-        .update({
-          state: 'failed',
-          failure: 'move_refused',
-          failed_at: clock.now(),
-        });
-      if (!refused) {
-        throw createNotFoundError();
-      }
-    },
+    refuseMove: ({idHash}: VerifiedResident, checkId: string) =>
+      db.transaction(async trx => {
+        const check = await queryChecks(trx)
+          .where({id: checkId, id_hash: idHash, state: 'moving'})
+          .forUpdate()
+          .first();
+        await verificationLock.failCheck(
+          trx,
+          requireFound(check),
+          'move_refused',
+          clock.now(),
+        );
+      }),
   };
 };
 

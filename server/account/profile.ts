@@ -1,43 +1,29 @@
+import {getCheckStatus} from '../../domain/account/checkRules';
 import {maskIdNumber} from '../../domain/account/idNumber';
-import {CHECK_FAILURES, CHECK_LIFETIME} from '../../domain/account/rules';
 import type {IdentityStatus, User} from '../../domain/account/schemas';
-import type {Language} from '../../domain/language';
 import {requireFound} from '../../domain/errors';
-import {addMilliseconds} from '../../domain/time';
+import type {Language} from '../../domain/language';
+import {getActiveConsentKinds} from '../../domain/privacy/rules';
+import {listLatestConsents} from '../privacy/rows';
 import type {CoreServices} from '../services';
-import {latestCheck, users, type CheckRow} from './rows';
+import {findLatestCheck, queryUsers, toIdentityCheck} from './rows';
 
-const statusOf = (
-  check: CheckRow | undefined,
-  now: Date,
-  language: Language,
-): IdentityStatus => {
-  if (check?.state === 'moving') {
-    return {status: 'pending', movesAt: check.moves_at?.toISOString()};
-  }
-  if (check?.state === 'failed' && check.failure) {
-    return {status: 'failed', reason: CHECK_FAILURES[check.failure][language]};
-  }
-  const isOpen =
-    check?.state === 'open' &&
-    now < addMilliseconds(check.opened_at, CHECK_LIFETIME);
-  return {status: isOpen ? 'pending' : 'none'};
-};
-
-/** An account and its identity check, as their owner sees them. */
 export const readProfile = async (
   {db, clock, vault}: CoreServices,
   userId: string,
   language: Language,
-): Promise<{user: User; identity: IdentityStatus}> => {
-  // The check is read first, so that one passing meanwhile shows as verified.
-  const check = await latestCheck(db, userId);
-  const row = requireFound(await users(db).where({id: userId}).first());
-  const identity: IdentityStatus = row.verified_at
+): Promise<{user: User; identityStatus: IdentityStatus}> => {
+  const [check, consents] = await Promise.all([
+    findLatestCheck(db, userId),
+    listLatestConsents(db, userId),
+  ]);
+  // The user is read after the check, so a check that passes in between reads as verified.
+  const row = requireFound(await queryUsers(db).where({id: userId}).first());
+  const identityStatus: IdentityStatus = row.verified_at
     ? {status: 'verified'}
-    : statusOf(check, clock.now(), language);
+    : getCheckStatus(check && toIdentityCheck(check), clock.now(), language);
   return {
-    identity,
+    identityStatus,
     user: {
       id: row.id,
       phone: row.phone ?? '',
@@ -45,8 +31,9 @@ export const readProfile = async (
       idNumberMasked: row.id_encrypted
         ? maskIdNumber(vault.decrypt(row.id_encrypted))
         : '',
-      verification: identity.status,
+      verification: identityStatus.status,
       verifiedAt: row.verified_at?.toISOString(),
+      consents: getActiveConsentKinds(consents),
     },
   };
 };

@@ -1,11 +1,15 @@
-import type {CheckFailure} from '../../domain/account/rules';
+import type {
+  CheckFailure,
+  CheckState,
+  IdentityCheck,
+} from '../../domain/account/checkRules';
 import type {Language} from '../../domain/language';
 import type {Db} from '../db/connect';
 import type {Vault} from '../vault';
 
 export interface UserRow {
   id: string;
-  /** Null while the account is dormant and its number may be somebody else's. */
+  /** Null while the account is dormant, because the number may have been reissued. */
   phone: string | null;
   dormant_phone_hash: Buffer | null;
   language: Language;
@@ -21,25 +25,38 @@ export interface CheckRow {
   id: string;
   sequence: number;
   user_id: string;
+  phone_hash: Buffer;
   full_name: string;
   id_hash: Buffer;
   id_encrypted: Buffer;
-  state: 'open' | 'passed' | 'failed' | 'moving' | 'dropped';
+  state: CheckState;
   failure: CheckFailure | null;
   opened_at: Date;
-  failed_at: Date | null;
   moves_at: Date | null;
 }
 
-export const users = (db: Db) => db<UserRow>('users');
+export const queryUsers = (db: Db) => db<UserRow>('users');
 
-export const checks = (db: Db) => db<CheckRow>('identity_checks');
+export const queryChecks = (db: Db) => db<CheckRow>('identity_checks');
 
-/** Only an account's newest check can verify it. */
-export const latestCheck = (db: Db, userId: string) =>
-  checks(db).where({user_id: userId}).orderBy('sequence', 'desc').first();
+export const lockUser = (trx: Db, filter: Partial<UserRow>) =>
+  queryUsers(trx).where(filter).forUpdate().first();
 
-/** An ID number as it is stored: one column to match it by and one to read it from. */
+/** Only an account's latest check can verify it. */
+export const findLatestCheck = (db: Db, userId: string) =>
+  queryChecks(db).where({user_id: userId}).orderBy('sequence', 'desc').first();
+
+export const toIdentityCheck = (row: CheckRow): IdentityCheck => ({
+  state: row.state,
+  openedAt: row.opened_at,
+  failure: row.failure ?? undefined,
+  movesAt: row.moves_at ?? undefined,
+});
+
+export const hashPhone = (vault: Vault, phone: string) =>
+  vault.computeHmac('phone', phone);
+
+/** The columns that store an ID number: a keyed hash for lookups and a ciphertext for reads. */
 export const storedIdNumber = (vault: Vault, idNumber: string) => ({
   id_hash: vault.computeHmac('id number', idNumber),
   id_encrypted: vault.encrypt(idNumber),

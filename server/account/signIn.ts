@@ -1,44 +1,52 @@
-import {DORMANCY} from '../../domain/account/rules';
-import type {Language} from '../../domain/language';
+import {DORMANCY_PERIOD} from '../../domain/account/rules';
 import {requireFound} from '../../domain/errors';
+import type {Language} from '../../domain/language';
+import {ACCESS_DESCRIPTIONS} from '../../domain/privacy/accessDescriptions';
 import {subtractMilliseconds} from '../../domain/time';
-import type {Services} from '../services';
 import type {Db} from '../db/connect';
-import {users} from './rows';
+import type {Services} from '../services';
+import {hashPhone, queryUsers} from './rows';
 import type {Sessions} from './sessions';
 
 export const createSignIn = (
   {db, clock, vault, privacy}: Services,
   sessions: Sessions,
 ) => {
-  /** The number may have been reissued, so its old account waits for its owner to pass the check again. */
-  const setDormantAside = async (trx: Db, phone: string, now: Date) => {
-    const dormant = () =>
-      users(trx)
-        .where({phone})
-        .where('signed_in_at', '<', subtractMilliseconds(now, DORMANCY));
-    await dormant().whereNull('verified_at').delete();
-    await dormant().update({
-      phone: null,
-      dormant_phone_hash: vault.computeHmac('phone', phone),
-    });
+  /** `phone` may have been reissued, so its dormant account needs a new identity check. */
+  const detachDormantAccount = async (trx: Db, phone: string, now: Date) => {
+    const dormantUser = await queryUsers(trx)
+      .where({phone})
+      .where('signed_in_at', '<', subtractMilliseconds(now, DORMANCY_PERIOD))
+      .forUpdate()
+      .first();
+    if (dormantUser?.verified_at) {
+      await queryUsers(trx)
+        .where({id: dormantUser.id})
+        .update({phone: null, dormant_phone_hash: hashPhone(vault, phone)});
+    } else if (dormantUser) {
+      await queryUsers(trx).where({id: dormantUser.id}).delete();
+    }
   };
 
-  /** Opens a session for a number that has been proved, making its account on first use. */
+  /** Creates a session, and the account on first use. The caller must have authenticated `phone`. */
   return (phone: string, language: Language) =>
     db.transaction(async trx => {
       const now = clock.now();
-      await setDormantAside(trx, phone, now);
-      const [user] = await users(trx)
+      await detachDormantAccount(trx, phone, now);
+      const [user] = await queryUsers(trx)
         .insert({phone, language, signed_in_at: now, created_at: now})
         .onConflict('phone')
         .merge(['language', 'signed_in_at'])
         .returning('id');
       const userId = requireFound(user).id;
-      await privacy.logAccess(trx, userId, 'sign_in', {
-        en: 'Signed in with an SMS code',
-        zh: '使用短信验证码登录',
-      });
+      // The app shows the sign-in form only after the user has agreed to the notice.
+      await privacy.ensureConsent(trx, userId, 'privacy_notice');
+      await privacy.logAccess(
+        trx,
+        userId,
+        'sign_in',
+        ACCESS_DESCRIPTIONS.signIn,
+      );
       return {userId, token: await sessions.open(trx, userId)};
     });
 };

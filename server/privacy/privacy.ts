@@ -1,38 +1,86 @@
 import type {Language, LocalizedText} from '../../domain/language';
 import type {AccessKind, ConsentKind} from '../../domain/privacy/schemas';
 import type {Resident} from '../account/sessions';
-import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
+import type {CoreServices} from '../services';
+import {queryAccessLog, queryConsents} from './rows';
 
-/** How one area honours a resident's rights over the data that it keeps. */
+/** Implements a resident's privacy rights for the data of one area. */
 export interface PersonalDataHandler {
-  /** Readable sections for the resident's export. */
+  /** Returns named sections to merge into the resident's export. */
   export(resident: Resident, language: Language): Promise<object>;
-  /** Why the account cannot be deleted yet, if so. */
+  /** Returns the reason why the account cannot be deleted yet, if there is one. */
   findDeletionBlocker?(
     trx: Db,
     resident: Resident,
   ): Promise<LocalizedText | undefined>;
-  /** Erases whatever does not go with the `users` row. */
+  /** Erases the data that deleting the `users` row does not cascade to. */
   erase?(trx: Db, resident: Resident): Promise<void>;
+  /** Stops the processing that depended on the consent, in the transaction that withdraws it. */
+  onConsentWithdrawn?(
+    trx: Db,
+    resident: Resident,
+    kind: ConsentKind,
+  ): Promise<void>;
 }
+
+const queryActiveConsents = (trx: Db, userId: string) =>
+  queryConsents(trx).where({user_id: userId, withdrawn_at: null});
+
+/**
+ * Updates `users.withdrawn_consents`, which each request reads with its session.
+ * The row lock also serialises consent changes for one user.
+ */
+const setConsentWithdrawn = (
+  trx: Db,
+  userId: string,
+  kind: ConsentKind,
+  isWithdrawn: boolean,
+) =>
+  trx('users')
+    .where({id: userId})
+    .update({
+      withdrawn_consents: trx.raw(
+        'array_cat(array_remove(withdrawn_consents, ?), ?)',
+        [kind, isWithdrawn ? [kind] : []],
+      ),
+    });
 
 export const createPrivacy = ({clock}: CoreServices) => {
   const handlers: PersonalDataHandler[] = [];
 
+  const recordConsent = async (trx: Db, userId: string, kind: ConsentKind) => {
+    await setConsentWithdrawn(trx, userId, kind, false);
+    await queryConsents(trx).insert({
+      user_id: userId,
+      kind,
+      given_at: clock.now(),
+    });
+  };
+
   return {
     handlers,
+    recordConsent,
 
     registerHandler(handler: PersonalDataHandler) {
       handlers.push(handler);
     },
 
-    async recordConsent(trx: Db, userId: string, kind: ConsentKind) {
-      await trx('consents').insert({
-        user_id: userId,
-        kind,
-        given_at: clock.now(),
-      });
+    /** Records the consent unless it is already active. */
+    async ensureConsent(trx: Db, userId: string, kind: ConsentKind) {
+      if (!(await queryActiveConsents(trx, userId).where({kind}).first())) {
+        await recordConsent(trx, userId, kind);
+      }
+    },
+
+    async withdrawConsent(trx: Db, resident: Resident, kind: ConsentKind) {
+      await setConsentWithdrawn(trx, resident.id, kind, true);
+      await queryActiveConsents(trx, resident.id)
+        .where({kind})
+        .update({withdrawn_at: clock.now()});
+      for (const handler of handlers) {
+        await handler.onConsentWithdrawn?.(trx, resident, kind);
+      }
     },
 
     async logAccess(
@@ -41,7 +89,7 @@ export const createPrivacy = ({clock}: CoreServices) => {
       kind: AccessKind,
       description: LocalizedText,
     ) {
-      await trx('access_log').insert({
+      await queryAccessLog(trx).insert({
         user_id: userId,
         kind,
         description,
@@ -49,12 +97,15 @@ export const createPrivacy = ({clock}: CoreServices) => {
       });
     },
 
-    /** When one account is folded into another, its consents and log go along. */
-    async transferHistory(trx: Db, fromUserId: string, toUserId: string) {
+    /** Moves consents and access log entries when one account is merged into another. */
+    async transferHistory(trx: Db, sourceUserId: string, targetUserId: string) {
+      for (const {kind} of await queryActiveConsents(trx, sourceUserId)) {
+        await setConsentWithdrawn(trx, targetUserId, kind, false);
+      }
       for (const table of ['consents', 'access_log']) {
         await trx(table)
-          .where({user_id: fromUserId})
-          .update({user_id: toUserId});
+          .where({user_id: sourceUserId})
+          .update({user_id: targetUserId});
       }
     },
   };

@@ -1,7 +1,7 @@
 import {z} from 'zod';
+import {checkResult} from '../../domain/account/checkRules';
 import {rowId} from '../../domain/endpoint';
 import {LANGUAGES} from '../../domain/language';
-import {instant} from '../../domain/time';
 import {httpsUrl} from '../settings/fields';
 import type {Partners} from '../settings/partners';
 import {
@@ -12,21 +12,6 @@ import {
 
 const person = z.object({fullName: z.string(), idNumber: z.string()});
 const check = z.object({checkId: rowId});
-
-export const checkResult = z.discriminatedUnion('state', [
-  z.object({state: z.literal('open')}),
-  z.object({
-    state: z.literal('passed'),
-    by: z.enum(['face', 'counter']),
-    at: instant,
-  }),
-  z.object({
-    state: z.literal('failed'),
-    failure: z.enum(['face_mismatch', 'name_mismatch']),
-    at: instant,
-  }),
-]);
-export type CheckResult = z.infer<typeof checkResult>;
 
 export const toIdentityProvider = {
   openCheck: {
@@ -42,7 +27,7 @@ export const toIdentityProvider = {
   },
   checkResult: {
     type: 'check.query',
-    summary: 'How a check stands',
+    summary: 'The result of a check. An expired or unknown check is `open`',
     data: check,
     reply: checkResult,
   },
@@ -57,7 +42,7 @@ export const toIdentityProvider = {
 export const fromIdentityProvider = {
   checkChanged: {
     type: 'check.changed',
-    summary: 'A check has a result, which the server then asks for',
+    summary: 'A check has a result, which the server then queries',
     data: check,
     reply: z.object({}),
   },

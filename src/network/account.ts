@@ -1,5 +1,5 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import type {SignInRequest} from '../../domain/account/schemas';
+import type {IdentityStatus, SignInRequest} from '../../domain/account/schemas';
 import {SECOND} from '../../domain/time';
 import {selectNow} from '../shared/redux/clock';
 import {useAppSelector, useAppStore} from '../shared/redux/hooks';
@@ -10,6 +10,8 @@ import {
   signedIn,
   userRefreshed,
 } from '../shared/redux/session';
+import type {Api} from './api';
+import {getClientError} from './apiError';
 import {getItems, useApi, useIdempotentMutation} from './hooks';
 
 export const useRequestCode = () =>
@@ -22,19 +24,20 @@ export const useSignIn = () => {
   return useMutation({
     mutationFn: async (request: SignInRequest) => {
       const session = await api.account.signIn(request);
-      const last = store.getState().resident.user;
-      const isSomeoneElse = last !== undefined && last.id !== session.user.id;
-      if (isSomeoneElse) {
+      const previousUser = store.getState().resident.user;
+      const isDifferentUser =
+        previousUser !== undefined && previousUser.id !== session.user.id;
+      if (isDifferentUser) {
         store.dispatch(residentDataCleared());
       }
       store.dispatch(signedIn({...session, at: +selectNow(store.getState())}));
       void queryClient.invalidateQueries();
-      return {isSomeoneElse};
+      return {isDifferentUser};
     },
   });
 };
 
-/** Wipes the phone at once. Telling the server may fail, but the only copy of the token is gone. */
+/** Clears local data immediately. The request may fail, but the only copy of the token is gone. */
 export const useSignOut = () => {
   const api = useApi();
   const store = useAppStore();
@@ -44,21 +47,48 @@ export const useSignOut = () => {
   };
 };
 
-/** Also brings the user up to date when the check has changed how they stand. */
-export const useIdentityStatus = ({watch}: {watch: boolean}) => {
+const IDENTITY_KEY = ['identity'];
+const OPEN_CHECK_POLL_INTERVAL = 3 * SECOND;
+/** The service counter can complete a check at any time, and locks and moves end by themselves. */
+const IDLE_POLL_INTERVAL = 15 * SECOND;
+
+type LockableIdentityStatus = IdentityStatus & {unlockAt?: string};
+
+/** Converts a 423 response into a status, so that the lock stays visible between polls. */
+const fetchIdentityStatus = (api: Api): Promise<LockableIdentityStatus> =>
+  api.account.getIdentityStatus({}).catch((error: unknown) => {
+    const unlockAt = getClientError(error)?.unlockAt;
+    if (!unlockAt) {
+      throw error;
+    }
+    return {status: 'failed', unlockAt};
+  });
+
+const getPollInterval = (identity: IdentityStatus | undefined) => {
+  if (identity?.status === 'verified') {
+    return false;
+  }
+  return identity?.status === 'pending' && !identity.movesAt
+    ? OPEN_CHECK_POLL_INTERVAL
+    : IDLE_POLL_INTERVAL;
+};
+
+/** Also refreshes the stored user when the verification state has changed. */
+export const useIdentityStatus = () => {
   const api = useApi();
   const store = useAppStore();
   return useQuery({
-    queryKey: ['identity'],
+    queryKey: IDENTITY_KEY,
     queryFn: async () => {
-      const identity = await api.account.getIdentityStatus({});
+      const identity = await fetchIdentityStatus(api);
       if (identity.status !== selectUser(store.getState())?.verification) {
         store.dispatch(userRefreshed(await api.account.getCurrentUser({})));
       }
       return identity;
     },
+    enabled: useAppSelector(selectAccess) !== 'guest',
     gcTime: 0,
-    refetchInterval: watch && 3 * SECOND,
+    refetchInterval: ({state}) => getPollInterval(state.data),
   });
 };
 
@@ -66,8 +96,12 @@ export const useOpenCheck = () => {
   const queryClient = useQueryClient();
   return useIdempotentMutation(useApi().account.openCheck, {
     onSuccess: async () => {
-      await queryClient.cancelQueries({queryKey: ['identity']});
-      queryClient.setQueryData(['identity'], {status: 'pending'});
+      await queryClient.cancelQueries({queryKey: IDENTITY_KEY});
+      queryClient.setQueryData(IDENTITY_KEY, {status: 'pending'});
+    },
+    // A 409 or 423 response means that the cached status is out of date.
+    onError: () => {
+      void queryClient.invalidateQueries({queryKey: IDENTITY_KEY});
     },
   });
 };

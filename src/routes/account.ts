@@ -1,10 +1,12 @@
 import {defineRoute, type Route} from './route';
 
-/** Where the user was going. Without it the screen returns to the one beneath. */
-type OnTheWay = {next?: Route} | undefined;
+/** The route to open afterwards. Without it the screen returns to the previous one. */
+type NextRouteParams = {next?: Route} | undefined;
 
-export const SIGN_IN = defineRoute<OnTheWay>('SignIn', 'guest');
-export const VERIFY_IDENTITY = defineRoute<OnTheWay>(
+export const SIGN_IN = defineRoute<NextRouteParams>('SignIn', 'guest', {
+  consent: 'privacy_notice',
+});
+export const VERIFY_IDENTITY = defineRoute<NextRouteParams>(
   'VerifyIdentity',
   'visitor',
 );

@@ -8,17 +8,17 @@ import type {Route} from './route';
 
 const REDIRECTS: Record<number, Route> = {401: SIGN_IN, 403: VERIFY_IDENTITY};
 
-/** Opens Sign-in or Verify over the refused screen, which keeps its input for the return. */
+/** Opens Sign-in or Verify on top of the current screen, which stays mounted and keeps its input. */
 export const redirectOnAuthError = (
   navigation: NavigationContainerRef<ParamListBase>,
   error: unknown,
 ) => {
-  const detour = error instanceof ApiError && REDIRECTS[error.status];
+  const redirectRoute = error instanceof ApiError && REDIRECTS[error.status];
   if (
-    detour &&
+    redirectRoute &&
     navigation.isReady() &&
-    navigation.getCurrentRoute()?.name !== detour.name
+    navigation.getCurrentRoute()?.name !== redirectRoute.name
   ) {
-    navigation.navigate(detour.name);
+    navigation.navigate(redirectRoute.name);
   }
 };

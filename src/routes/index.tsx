@@ -7,21 +7,24 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {accountScreens} from '../screens/account';
+import {billScreens} from '../screens/bills';
+import {busScreens} from '../screens/buses';
 import {homeScreens} from '../screens/home';
 import {hospitalScreens} from '../screens/hospitals';
+import VisitReminders from '../screens/hospitals/VisitReminders';
+import {mailScreens} from '../screens/mail';
+import {matterScreens} from '../screens/matters';
+import {notificationScreens} from '../screens/notifications';
+import NotificationSync from '../screens/notifications/NotificationSync';
+import {paymentScreens} from '../screens/payments';
+import {privacyScreens} from '../screens/privacy';
+import ConsentGate from '../screens/privacy/ConsentGate';
+import {recordScreens} from '../screens/records';
+import {useAppSelector} from '../shared/redux/hooks';
 import {useDevices} from '../shared/services/devices';
 import {useTheme} from '../styles/ThemeProvider';
 import {HOME} from './home';
-import {matterScreens} from '../screens/matters';
-import {recordScreens} from '../screens/records';
-import {billScreens} from '../screens/bills';
-import {busScreens} from '../screens/buses';
-import {notificationScreens} from '../screens/notifications';
-import {privacyScreens} from '../screens/privacy';
-import {mailScreens} from '../screens/mail';
-import {paymentScreens} from '../screens/payments';
-import NotificationSync from '../screens/notifications/NotificationSync';
-import VisitReminders from '../screens/hospitals/VisitReminders';
+import {WELCOME} from './privacy';
 
 const SCREENS = [
   ...homeScreens,
@@ -37,7 +40,19 @@ const SCREENS = [
   ...paymentScreens,
 ];
 
-const Screens = createNativeStackNavigator();
+const Stack = createNativeStackNavigator();
+
+const STACK_SCREENS = SCREENS.map(({name, component, consent}) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={component}
+    layout={
+      consent &&
+      (({children}) => <ConsentGate kind={consent}>{children}</ConsentGate>)
+    }
+  />
+));
 
 interface Props {
   navigation: NavigationContainerRefWithCurrent<ParamListBase>;
@@ -46,6 +61,7 @@ interface Props {
 const Navigator = ({navigation}: Props) => {
   const {t} = useTranslation();
   const {dark, colors} = useTheme();
+  const isFirstRun = useAppSelector(state => !state.privacy.noticeAnswer);
   return (
     <NavigationContainer
       ref={navigation}
@@ -56,13 +72,11 @@ const Navigator = ({navigation}: Props) => {
         dark,
         colors: {...DefaultTheme.colors, background: colors.page},
       }}>
-      <Screens.Navigator
-        initialRouteName={HOME.name}
+      <Stack.Navigator
+        initialRouteName={isFirstRun ? WELCOME.name : HOME.name}
         screenOptions={{headerShown: false}}>
-        {SCREENS.map(entry => (
-          <Screens.Screen key={entry.name} {...entry} />
-        ))}
-      </Screens.Navigator>
+        {STACK_SCREENS}
+      </Stack.Navigator>
       <NotificationSync />
       <VisitReminders />
     </NavigationContainer>

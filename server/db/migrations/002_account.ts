@@ -30,7 +30,7 @@ export const up = (db: Knex) =>
       recipient_hash bytea not null,
       requester text not null,
       code_hash bytea not null,
-      tries integer not null default 0,
+      attempt_count integer not null default 0,
       used boolean not null default false,
       sent_at timestamptz not null
     );
@@ -40,18 +40,28 @@ export const up = (db: Knex) =>
       id uuid primary key,
       sequence bigint generated always as identity,
       user_id uuid not null references users on delete cascade,
+      phone_hash bytea not null,
       full_name text not null,
       id_hash bytea not null,
       id_encrypted bytea not null,
-      state text not null check (state in ('open', 'passed', 'failed', 'moving', 'dropped')),
+      state text not null check (state in ('open', 'passed', 'failed', 'moving', 'cancelled')),
       failure text,
       opened_at timestamptz not null,
-      failed_at timestamptz,
       moves_at timestamptz
     );
     create index on identity_checks (user_id, sequence);
     create index on identity_checks (id_hash);
+    create index on identity_checks (opened_at);
+
+    create table verification_failures (
+      check_id uuid primary key,
+      phone_hash bytea not null,
+      failed_at timestamptz not null
+    );
+    create index on verification_failures (phone_hash);
   `);
 
 export const down = (db: Knex) =>
-  db.raw('drop table identity_checks, one_time_codes, sessions, users');
+  db.raw(
+    'drop table verification_failures, identity_checks, one_time_codes, sessions, users',
+  );

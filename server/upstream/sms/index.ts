@@ -1,17 +1,17 @@
 import {z} from 'zod';
 import {encryptedUrl, httpsUrl, text} from '../../settings/fields';
-import {sendByKannel} from './kannel';
-import {sendBySmpp} from './smpp';
+import {createKannelSender} from './kannel';
+import {createSmppSender} from './smpp';
 
 export interface SmsSender {
-  /** Resolves once the provider has taken the message for a mainland mobile number. */
+  /** Resolves once the provider has accepted the message for a mainland mobile number. */
   send(mobile: string, text: string): Promise<void>;
 }
 
-const login = {SMS_USER: text, SMS_PASSWORD: text, SMS_SENDER: text};
+const credentials = {SMS_USER: text, SMS_PASSWORD: text, SMS_SENDER: text};
 
 export const smsSettings = z
-  .object(login)
+  .object(credentials)
   .and(
     z.discriminatedUnion(
       'SMS_PROVIDER',
@@ -35,9 +35,7 @@ export const smsSettings = z
 
 export type SmsAccount = z.output<typeof smsSettings>;
 
-const PROVIDERS = {smpp: sendBySmpp, kannel: sendByKannel};
+const SENDER_FACTORIES = {smpp: createSmppSender, kannel: createKannelSender};
 
-export const connectSms = (account: SmsAccount): SmsSender => ({
-  send: (mobile, message) =>
-    PROVIDERS[account.provider](account, `86${mobile}`, message),
-});
+export const connectSms = (account: SmsAccount): SmsSender =>
+  SENDER_FACTORIES[account.provider](account);

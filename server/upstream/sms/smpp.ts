@@ -1,83 +1,85 @@
-import {randomInt} from 'node:crypto';
-import smpp, {type Command, type Session} from 'smpp';
-import type {SmsAccount} from '.';
+import smpp, {type Command, type Pdu} from 'smpp';
+import type {SmsAccount, SmsSender} from '.';
 import {UPSTREAM_TIMEOUT} from '../upstreamError';
+import {buildSegments} from './smppSegments';
 
 const VERSION_3_4 = 0x34;
-const UCS2 = 0x08;
-const HAS_HEADER = 0x40;
-const INTERNATIONAL = {dest_addr_ton: 1, dest_addr_npi: 1};
+const INTERNATIONAL_NUMBER = {dest_addr_ton: 1, dest_addr_npi: 1};
 
-const UNITS_ALONE = 70;
-/** Up to 67 UTF-16 units, which leaves room for the header, never ending inside a surrogate pair. */
-const PART = /[^]{1,67}(?![\udc00-\udfff])/g;
+/** Opens a connection. A command that times out closes it, which fails every pending command. */
+const connectToSmsc = (url: string) => {
+  const session = smpp.connect({url, rejectUnauthorized: true});
+  const connectionFailure = new Promise<never>((_, reject) => {
+    session.on('error', reject);
+    session.on('close', () =>
+      reject(new Error('SMPP connection closed or timed out')),
+    );
+  });
+  session.on('enquire_link', (pdu: Pdu) => session.send(pdu.response()));
 
-const ucs2 = (text: string) => Buffer.from(text, 'utf16le').swap16();
+  const sendCommand = async (command: Command, fields: object) => {
+    const timer = setTimeout(() => session.destroy(), UPSTREAM_TIMEOUT);
+    const {command_status: status} = await Promise.race([
+      new Promise<Pdu>(resolve => session[command](fields, resolve)),
+      connectionFailure,
+    ]).finally(() => clearTimeout(timer));
+    if (status !== 0) {
+      throw new Error(`SMPP ${command} failed with status ${status}`);
+    }
+  };
 
-const shortMessages = (text: string) => {
-  if (text.length <= UNITS_ALONE) {
-    return [{short_message: ucs2(text)}];
-  }
-  const reference = randomInt(256);
-  return (text.match(PART) ?? []).map((part, index, parts) => ({
-    esm_class: HAS_HEADER,
-    short_message: Buffer.concat([
-      Buffer.from([5, 0, 3, reference, parts.length, index + 1]),
-      ucs2(part),
-    ]),
-  }));
+  return {sendCommand, close: () => session.destroy()};
 };
 
-const request = (session: Session, command: Command, fields: object) =>
-  new Promise<void>((resolve, reject) =>
-    session[command](fields, ({command_status: status}) =>
-      status === 0
-        ? resolve()
-        : reject(new Error(`SMPP ${command} failed with status ${status}`)),
-    ),
-  );
+type Connection = ReturnType<typeof connectToSmsc>;
 
-export const sendBySmpp = async (
-  account: SmsAccount,
-  internationalNumber: string,
-  text: string,
-): Promise<void> => {
-  const session = smpp.connect({url: account.url, rejectUnauthorized: true});
-
-  const converse = async () => {
-    await request(session, 'bind_transmitter', {
+const bindTransmitter = async (account: SmsAccount): Promise<Connection> => {
+  const connection = connectToSmsc(account.url);
+  try {
+    await connection.sendCommand('bind_transmitter', {
       system_id: account.user,
       password: account.password,
       interface_version: VERSION_3_4,
     });
-    for (const message of shortMessages(text)) {
-      await request(session, 'submit_sm', {
-        ...message,
-        ...INTERNATIONAL,
-        source_addr: account.sender,
-        destination_addr: internationalNumber,
-        data_coding: UCS2,
-      });
-    }
-  };
-
-  let deadline: ReturnType<typeof setTimeout> | undefined;
-  const broken = new Promise<never>((_, reject) => {
-    session.on('error', reject);
-    session.on('close', () => reject(new Error('The SMSC hung up')));
-    deadline = setTimeout(
-      () => reject(new Error('The SMSC did not answer')),
-      UPSTREAM_TIMEOUT,
-    );
-  });
-  try {
-    await Promise.race([converse(), broken]);
-    // The message is taken, so a failed goodbye must not make it be sent again.
-    await Promise.race([request(session, 'unbind', {}), broken]).catch(
-      () => {},
-    );
-  } finally {
-    clearTimeout(deadline);
-    session.destroy();
+    return connection;
+  } catch (error) {
+    connection.close();
+    throw error;
   }
+};
+
+const unbindTransmitter = (connection: Connection) =>
+  connection.sendCommand('unbind', {}).finally(connection.close);
+
+/** SMSCs limit the binds of one account, so concurrent messages share a bind until it is idle. */
+export const createSmppSender = (account: SmsAccount): SmsSender => {
+  let sharedBind: Promise<Connection> | undefined;
+  let previousUnbind = Promise.resolve();
+  let pendingCount = 0;
+
+  return {
+    async send(mobile, text) {
+      sharedBind ??= previousUnbind.then(() => bindTransmitter(account));
+      const bind = sharedBind;
+      pendingCount++;
+      try {
+        const connection = await bind;
+        for (const segment of buildSegments(text)) {
+          await connection.sendCommand('submit_sm', {
+            ...segment,
+            ...INTERNATIONAL_NUMBER,
+            source_addr: account.sender,
+            destination_addr: `86${mobile}`,
+          });
+        }
+      } finally {
+        pendingCount--;
+        if (pendingCount === 0) {
+          sharedBind = undefined;
+          // The SMSC has the message by now, so a failed unbind must not cause a resend.
+          previousUnbind = bind.then(unbindTransmitter).catch(() => {});
+        }
+      }
+    },
+  };
 };

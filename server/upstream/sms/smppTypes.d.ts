@@ -4,10 +4,15 @@ declare module 'smpp' {
 
   export type Command = 'bind_transmitter' | 'submit_sm' | 'unbind';
 
-  export type Session = EventEmitter & {destroy(): void} & Record<
-      Command,
-      (fields: object, onReply: (pdu: {command_status: number}) => void) => void
-    >;
+  export interface Pdu {
+    command_status: number;
+    response(): Pdu;
+  }
+
+  export type Session = EventEmitter & {
+    send(pdu: Pdu): boolean;
+    destroy(): void;
+  } & Record<Command, (fields: object, onResponse: (pdu: Pdu) => void) => void>;
 
   export function connect(options: {
     url: string;

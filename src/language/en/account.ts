@@ -43,7 +43,7 @@ export const account = {
       'Your ID number already has an account. We’ve told its phone number. Unless that number refuses, the account moves here on {{time}}.',
     counter: 'Can’t use the face check?',
     counterHelp:
-      'Take your ID card and this phone to {{counter}}, and the staff will finish the check for you. Questions: call {{hotline}}.',
+      'Take your ID card and this phone to {{counter}}, and the staff will finish the check for you.',
   },
   move: {
     warning:

@@ -46,7 +46,7 @@ export const account: Translation<typeof en.account> = {
       '您的身份证号已有账号，我们已通知原手机号。如对方未拒绝，账号将于 {{time}} 换绑到本号码。',
     counter: '无法完成人脸核验？',
     counterHelp:
-      '请带上身份证和这部手机，到{{counter}}，由工作人员为您完成认证。如有疑问请拨打 {{hotline}}。',
+      '请带上身份证和这部手机，到{{counter}}，由工作人员为您完成认证。',
   },
   move: {
     warning:

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import HotlineRow from '../../components/HotlineRow';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import {useRegion} from '../../network/home';
 
-/** For those who cannot use a face check. */
+/** Directs users who cannot complete a face check to the service counter. */
 const CounterHelp = () => {
   const {t} = useTranslation();
   const region = useRegion().data;
@@ -14,8 +15,11 @@ const CounterHelp = () => {
         title={t('account.verify.counter')}
         caption={t('account.verify.counterHelp', {
           counter: region.serviceCounter,
-          hotline: region.serviceHotline,
         })}
+      />
+      <HotlineRow
+        title={t('privacy.about.serviceHotline')}
+        phoneNumber={region.serviceHotline}
       />
     </Rows>
   ) : null;

@@ -33,7 +33,7 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
   });
   const requestCode = useRequestCode();
   const signIn = useSignIn();
-  const [removing, setRemoving] = useState(false);
+  const [isConfirmingRemoval, setConfirmingRemoval] = useState(false);
   const next = route.params?.next;
 
   const sendCode = async () => {
@@ -43,16 +43,16 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
       signIn.reset();
       requestCode.mutate({phone}, {onSuccess: () => form.setFocus('code')});
     } else {
-      // Submitting is what makes a field show its problem.
+      // A field shows its validation error only after a submit.
       await submit();
     }
   };
 
   const submit = form.handleSubmit(request =>
     signIn.mutate(request, {
-      onSuccess: ({isSomeoneElse}) => {
-        if (isSomeoneElse) {
-          // The screens beneath still hold the last person's input.
+      onSuccess: ({isDifferentUser}) => {
+        if (isDifferentUser) {
+          // The screens lower in the stack still hold the previous user's input.
           router.finishAt(next ?? HOME);
         } else if (next) {
           router.replace(next);
@@ -63,15 +63,13 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
     }),
   );
 
-  const codeProblem = getClientError(signIn.error)?.fields?.code;
+  const codeError = getClientError(signIn.error)?.fields?.code;
   return (
     <Screen
       title={t('account.signIn.title')}
       footer={
         <>
-          {!codeProblem && (
-            <ErrorBanner error={signIn.error} onRetry={submit} />
-          )}
+          {!codeError && <ErrorBanner error={signIn.error} onRetry={submit} />}
           <Button
             label={t('account.signIn.title')}
             busy={signIn.isPending}
@@ -104,7 +102,7 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
                 phone: maskMobile(requestCode.variables.phone),
               })
             }
-            error={codeProblem}
+            error={codeError}
             inputMode="numeric"
             autoComplete="one-time-code"
             onChangeText={signIn.reset}
@@ -115,11 +113,11 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
           <Button
             kind="plain"
             label={t('account.signIn.removeSaved')}
-            onPress={() => setRemoving(true)}
+            onPress={() => setConfirmingRemoval(true)}
           />
         )}
       </Page>
-      {removing && (
+      {isConfirmingRemoval && (
         <ConfirmDialog
           title={t('account.signIn.removeSavedQuestion')}
           text={t('account.wipeEffect')}
@@ -128,7 +126,7 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
             dispatch(residentDataCleared());
             router.finishAt(HOME);
           }}
-          onClose={() => setRemoving(false)}
+          onClose={() => setConfirmingRemoval(false)}
         />
       )}
     </Screen>

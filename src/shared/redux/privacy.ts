@@ -1,4 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {ConsentKind} from '../../../domain/privacy/schemas';
+import type {StoreState} from './store';
 
 type NoticeAnswer = 'agreed' | 'declined';
 
@@ -14,3 +16,12 @@ export const privacy = createSlice({
 });
 
 export const {noticeAnswered} = privacy.actions;
+
+/** Reads persisted state only, so it also works offline and without a session. */
+export const selectHasConsent = (
+  state: StoreState,
+  kind: ConsentKind,
+): boolean =>
+  kind === 'privacy_notice'
+    ? state.privacy.noticeAnswer === 'agreed'
+    : Boolean(state.resident.user?.consents.includes(kind));

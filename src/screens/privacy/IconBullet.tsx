@@ -1,0 +1,24 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Icon, {type IconName} from '../../components/Icon';
+import type {Theme} from '../../styles/theme';
+import {useStyles} from '../../styles/ThemeProvider';
+
+/** One sentence of a list, with an icon as its bullet. */
+const IconBullet = ({icon, text}: {icon: IconName; text: string}) => {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} color="brand" scale={0.9} />
+      <AppText style={styles.text}>{text}</AppText>
+    </View>
+  );
+};
+
+const createStyles = ({gap}: Theme) =>
+  StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'flex-start', gap},
+    text: {flex: 1},
+  });
+
+export default IconBullet;
