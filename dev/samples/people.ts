@@ -1,20 +1,24 @@
 import {computeCheckDigit} from '../../domain/account/idNumber';
-import type {LocalDate} from '../../domain/time';
+import {addDays, type LocalDate} from '../../domain/time';
 
-const digits = (length: number) =>
-  Array.from({length}, () => Math.floor(Math.random() * 10)).join('');
+const getRandomInteger = (exclusiveMax: number) =>
+  Math.floor(Math.random() * exclusiveMax);
 
-/** Well formed, but from a district that does not exist. */
+const generateDigits = (length: number) =>
+  Array.from({length}, () => getRandomInteger(10)).join('');
+
+/** A valid ID number from a nonexistent district. The range is wide enough to avoid collisions. */
 export const generateIdNumber = (
-  birthDate: LocalDate = `198${digits(1)}-06-1${digits(1)}`,
-  serial = digits(3),
-  district = `3399${digits(2)}`,
+  birthDate: LocalDate = addDays('1975-01-01', getRandomInteger(9000)),
+  serial = generateDigits(3),
+  district = `339${generateDigits(3)}`,
 ) => {
   const body = `${district}${birthDate.replace(/-/g, '')}${serial}`;
   return `${body}${computeCheckDigit(body)}`;
 };
 
-export const generatePhone = () => `139${digits(8)}`;
+export const generatePhone = () =>
+  `1${5 + getRandomInteger(5)}${generateDigits(9)}`;
 
 export const SAMPLE_PEOPLE = {
   daughter: {

@@ -4,12 +4,12 @@ import {
 } from '../../domain/account/codeRules';
 import {accountEndpoints as endpoints} from '../../domain/account/endpoints';
 import {HOUR} from '../../domain/time';
+import {getClientAddress} from '../http/clientAddress';
 import {formatSms} from '../notifications/notifier';
 import type {RateLimit} from '../rateLimiter';
 import type {Services} from '../services';
 import {fromIdentityProvider} from '../upstream/identityProvider';
 import {ignoreUpstreamError} from '../upstream/upstreamError';
-import {getClientNetwork} from './clientNetwork';
 import {createCodes} from './codes';
 import {createIdentity} from './identity';
 import {createMoves} from './moves';
@@ -39,7 +39,7 @@ export const mountAccount = (services: Services, sessions: Sessions) => {
   const networkCodeLimit = createNetworkCodeLimit(settings.codesPerAddressHour);
 
   api.addRoute(endpoints.requestCode, async ({phone}, {req, language}) => {
-    const requester = getClientNetwork(req);
+    const requester = getClientAddress(req);
     await rateLimiter.consume(networkCodeLimit, requester);
     await codes.sendCode({recipient: phone, requester}, code =>
       sms.send(phone, formatSms(formatSignInMessage(code), language)),
@@ -48,7 +48,7 @@ export const mountAccount = (services: Services, sessions: Sessions) => {
   });
 
   api.addRoute(endpoints.signIn, async ({phone, code}, {req, language}) => {
-    const requester = getClientNetwork(req);
+    const requester = getClientAddress(req);
     await codes.redeemCode({recipient: phone, requester}, code);
     const {token, userId} = await signIn(phone, language);
     const {user} = await readProfile(services, userId, language);
