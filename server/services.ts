@@ -14,7 +14,7 @@ import type {Vault} from './vault';
 import type {BusSettings} from './settings/buses';
 import type {MailSender} from './upstream/mail';
 
-/** What an entry point hands to the server. */
+/** The dependencies that an entry point injects. */
 export interface ServerDependencies {
   settings: Settings;
   busFeeds: BusSettings;
@@ -22,7 +22,8 @@ export interface ServerDependencies {
   log: Log;
   upstream: Upstream;
   sms: SmsSender;
-  mail: MailSender;
+  /** Undefined if the deployment has no mail server. */
+  mail: MailSender | undefined;
 }
 
 export interface CoreServices extends ServerDependencies {
@@ -31,7 +32,7 @@ export interface CoreServices extends ServerDependencies {
   jobs: Jobs;
 }
 
-/** What every area is built from. */
+/** The services available to every area. */
 export interface Services extends CoreServices {
   api: Api;
   rateLimiter: RateLimiter;

@@ -29,10 +29,13 @@ export interface RequestContext<Caller = VerifiedResident> {
   req: Request;
 }
 
+/** A GET handler that caches its serialised JSON can return that Buffer. */
 type Handler<C extends Endpoint> = (
   input: z.output<C['input']>,
   context: RequestContext<ResidentByAccess[C['access']]>,
-) => Promise<z.output<C['output']>>;
+) => Promise<
+  z.output<C['output']> | (C['method'] extends 'get' ? Buffer : never)
+>;
 
 interface Options {
   /** Replaces the JSON parser, for uploads. */
@@ -131,8 +134,8 @@ export const createApi = (
           : runHandler());
 
         res.status(endpoint.status ?? 200);
-        if (endpoint.produces) {
-          res.type(endpoint.produces).send(reply);
+        if (endpoint.produces || Buffer.isBuffer(reply)) {
+          res.type(endpoint.produces ?? 'application/json').send(reply);
         } else {
           res.json(reply);
         }
