@@ -31,14 +31,16 @@ const Banner = ({
   edgeToEdge,
 }: Props) => {
   const styles = useStyles(createStyles);
-  const isNews = tone !== 'info';
-  useAnnouncement(isNews ? text : undefined);
+  const isAlert = tone !== 'info';
+  useAnnouncement(isAlert ? text : undefined);
   return (
     <Inset tone={tone} style={[styles.banner, edgeToEdge && styles.edgeToEdge]}>
       <View style={styles.message}>
-        <Icon name={icon} color={tone} scale={0.9} />
+        <View style={styles.icon}>
+          <Icon name={icon} color={tone} scale={0.9} />
+        </View>
         <AppText
-          role={isNews ? 'alert' : undefined}
+          role={isAlert ? 'alert' : undefined}
           color={tone}
           style={styles.text}>
           {text}
@@ -49,11 +51,12 @@ const Banner = ({
   );
 };
 
-const createStyles = ({gutter}: Theme) =>
+const createStyles = ({gutter, type}: Theme) =>
   StyleSheet.create({
     banner: {gap: 10},
     edgeToEdge: {borderRadius: 0, paddingHorizontal: gutter},
     message: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+    icon: {minHeight: type.body.lineHeight, justifyContent: 'center'},
     text: {flex: 1},
   });
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {Theme} from '../styles/theme';
-import {useStyles} from '../styles/ThemeProvider';
+import {useStyles, useTheme} from '../styles/ThemeProvider';
 import Loading from './Loading';
 import {
   QueryFallback,
@@ -20,13 +20,13 @@ interface Props<Item> {
   empty: StateCardProps;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
-  /** Neighbours with the same title share one card under it. */
+  /** Adjacent items with the same `title` are grouped into one card. */
   sectionOf?(item: Item): {title: string; note?: string};
   errorText?: string;
   children(item: Item): ReactNode;
 }
 
-/** A virtualised list drawn from one answer, with its loading, empty, offline and error states. */
+/** A virtualised list that renders one query, with its loading, empty, offline and error states. */
 const QueryList = <Item extends {id: string}>({
   query,
   items,
@@ -37,16 +37,18 @@ const QueryList = <Item extends {id: string}>({
   children,
 }: Props<Item>) => {
   const styles = useStyles(createStyles);
+  // In the compact layout a fixed banner would cover most of the list, so it scrolls with the header.
+  const {isCompact} = useTheme();
   const rows = getVisibleData(query) === undefined ? undefined : items;
 
   const renderRow = ({item, index}: {item: Item; index: number}) => {
     const section = sectionOf?.(item);
-    const isApartFrom = (other?: Item) =>
-      !other || sectionOf?.(other).title !== section?.title;
-    const first = isApartFrom(rows?.[index - 1]);
-    const last = isApartFrom(rows?.[index + 1]);
+    const isSectionBoundary = (adjacentItem?: Item) =>
+      !adjacentItem || sectionOf?.(adjacentItem).title !== section?.title;
+    const first = isSectionBoundary(rows?.[index - 1]);
+    const last = isSectionBoundary(rows?.[index + 1]);
     return (
-      <View style={[styles.spaced, last && styles.aboveNext]}>
+      <View style={[styles.spaced, last && styles.bottomMargin]}>
         {first && section && <SectionTitle {...section} />}
         <RowSlice first={first} last={last}>
           {children(item)}
@@ -55,10 +57,10 @@ const QueryList = <Item extends {id: string}>({
     );
   };
 
-  const mayLoadMore = query.hasNextPage && !query.error;
+  const canLoadMore = query.hasNextPage && !query.error;
   return (
     <>
-      <StaleDataBanner query={query} />
+      {!isCompact && <StaleDataBanner query={query} />}
       <FlatList
         tabIndex={0}
         data={rows}
@@ -68,11 +70,16 @@ const QueryList = <Item extends {id: string}>({
         contentContainerStyle={styles.content}
         refreshControl={usePullToRefresh(query)}
         onEndReached={() =>
-          mayLoadMore && !query.isFetching && query.fetchNextPage?.()
+          canLoadMore && !query.isFetching && query.fetchNextPage?.()
         }
         ListHeaderComponent={
-          header ? (
-            <View style={[styles.spaced, styles.aboveNext]}>{header}</View>
+          header || isCompact ? (
+            <View style={[styles.spaced, styles.bottomMargin]}>
+              {isCompact && (
+                <StaleDataBanner query={query} edgeToEdge={false} />
+              )}
+              {header}
+            </View>
           ) : null
         }
         ListEmptyComponent={
@@ -82,7 +89,7 @@ const QueryList = <Item extends {id: string}>({
             <QueryFallback query={query} errorText={errorText} />
           )
         }
-        ListFooterComponent={mayLoadMore ? <Loading /> : null}
+        ListFooterComponent={canLoadMore ? <Loading /> : null}
       />
     </>
   );
@@ -92,7 +99,7 @@ const createStyles = ({gutter, gap}: Theme) =>
   StyleSheet.create({
     content: {padding: gutter},
     spaced: {gap},
-    aboveNext: {marginBottom: gap},
+    bottomMargin: {marginBottom: gap},
   });
 
 export default QueryList;

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useTheme} from '../styles/ThemeProvider';
 import Page from './Page';
 import {
   QueryFallback,
@@ -14,13 +15,16 @@ interface Props<Data> {
   children(data: Data): ReactNode;
 }
 
-/** A page drawn from one answer, with its loading, offline, error and refresh states. */
+/** A page that renders one query, with its loading, offline, error and refresh states. */
 const QueryPage = <Data,>({query, errorText, children}: Props<Data>) => {
   const data = getVisibleData(query);
+  // In the compact layout a fixed banner would cover most of the page, so it scrolls with the content.
+  const {isCompact} = useTheme();
   return (
     <>
-      <StaleDataBanner query={query} />
+      {!isCompact && <StaleDataBanner query={query} />}
       <Page refreshControl={usePullToRefresh(query)}>
+        {isCompact && <StaleDataBanner query={query} edgeToEdge={false} />}
         {data === undefined ? (
           <QueryFallback query={query} errorText={errorText} />
         ) : (

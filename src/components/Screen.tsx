@@ -95,11 +95,19 @@ const createStyles = ({colors, gutter, gap}: Theme) =>
       alignItems: 'center',
       paddingBottom: 4,
       paddingRight: 4,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderBottomColor: colors.line,
       backgroundColor: colors.card,
     },
     fill: {flex: 1},
     // With large text the footer scrolls, so that it never covers the whole page.
-    footer: {flexGrow: 0, maxHeight: '55%', backgroundColor: colors.card},
+    footer: {
+      flexGrow: 0,
+      maxHeight: '55%',
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.line,
+      backgroundColor: colors.card,
+    },
     footerContent: {gap: 8, paddingVertical: gap, paddingHorizontal: gutter},
     footerInset: {backgroundColor: colors.card},
   });

@@ -50,7 +50,13 @@ export const QueryFallback = ({
 };
 
 /** Warns that the visible data could not be refetched. */
-export const StaleDataBanner = ({query}: {query: Query<unknown>}) => {
+export const StaleDataBanner = ({
+  query,
+  edgeToEdge = true,
+}: {
+  query: Query<unknown>;
+  edgeToEdge?: boolean;
+}) => {
   const {t} = useTranslation();
   const online = useOnline();
   if (getVisibleData(query) === undefined) {
@@ -59,7 +65,7 @@ export const StaleDataBanner = ({query}: {query: Query<unknown>}) => {
   if (!online) {
     return (
       <Banner
-        edgeToEdge
+        edgeToEdge={edgeToEdge}
         tone="warning"
         icon="cloud-off-outline"
         text={t('common.offlineSaved')}
@@ -68,7 +74,7 @@ export const StaleDataBanner = ({query}: {query: Query<unknown>}) => {
   }
   return query.error && !query.isFetching ? (
     <Banner
-      edgeToEdge
+      edgeToEdge={edgeToEdge}
       tone="warning"
       icon="cloud-alert-outline"
       text={t('common.unavailable')}

@@ -114,7 +114,7 @@ export const createTheme = ({
     gap: 12,
     radius: {card: 10, control: 8},
     touch: elder ? 60 : 48,
-    icon: elder ? 30 : 24,
+    icon: type.body.fontSize >= 20 ? 30 : 24,
     shadow: '0 2px 4px rgba(16, 40, 52, 0.08)',
   };
 };

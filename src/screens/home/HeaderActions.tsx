@@ -14,6 +14,22 @@ import {useStyles, useTheme} from '../../styles/ThemeProvider';
 
 const MAX_BADGE_COUNT = 9;
 
+/** An enlarged number would cover an unlabelled icon, so a dot replaces it. */
+const CountBadge = ({count}: {count: number}) => {
+  const styles = useStyles(createStyles);
+  const {elder, textScale} = useTheme();
+  if (!elder && textScale > 1) {
+    return <View style={styles.dot} />;
+  }
+  return (
+    <View style={styles.badge}>
+      <AppText kind="label" color="onBadge" align="center">
+        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+};
+
 interface HeaderButtonProps {
   icon: IconName;
   label: string;
@@ -39,15 +55,7 @@ const HeaderButton = ({
       style={[styles.button, elder && styles.labelledButton]}>
       <View style={styles.iconWithBadge}>
         <Icon name={icon} color="onHeader" scale={elder ? 0.9 : 1.15} />
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <AppText kind="label" color="onBadge" align="center">
-              {badgeCount > MAX_BADGE_COUNT
-                ? `${MAX_BADGE_COUNT}+`
-                : badgeCount}
-            </AppText>
-          </View>
-        )}
+        {badgeCount > 0 && <CountBadge count={badgeCount} />}
       </View>
       {elder && (
         <AppText kind="label" color="onHeader">
@@ -111,6 +119,15 @@ const createStyles = ({colors, elder, radius, touch, type}: Theme) =>
       backgroundColor: colors.headerControl,
     },
     iconWithBadge: {flexDirection: 'row', alignItems: 'center'},
+    dot: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      width: 16,
+      height: 16,
+      borderRadius: 8,
+      backgroundColor: colors.badge,
+    },
     badge: {
       top: elder ? 0 : -9,
       marginLeft: elder ? 2 : -11,

@@ -31,7 +31,11 @@ const Shortcuts = () => {
             onPress={() => router.open(FEATURES[id].route)}
             style={styles.cell}>
             <Icon name={FEATURES[id].icon} color="action" scale={1.15} />
-            <AppText kind="caption" color="text" align="center">
+            <AppText
+              kind="caption"
+              color="text"
+              align="center"
+              style={styles.label}>
               {t(`home.features.${id}`)}
             </AppText>
           </Touchable>
@@ -41,12 +45,13 @@ const Shortcuts = () => {
   );
 };
 
-const createStyles = ({type}: Theme) =>
+const createStyles = ({textScale, type}: Theme) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 4},
+    label: {maxWidth: type.caption.fontSize * 5},
     cell: {
       flexGrow: 1,
-      flexBasis: type.caption.fontSize > 14 ? '50%' : '25%',
+      flexBasis: textScale > 1 ? '50%' : '25%',
       alignItems: 'center',
       gap: 6,
       paddingHorizontal: 4,

@@ -41,7 +41,7 @@ export const TileGrid = () => {
             style={isWide ? styles.wideCell : styles.narrowCell}>
             <Card style={styles.gridCard}>
               <IconBadge icon={icon} tone={tone} />
-              <View>
+              <View style={styles.gridText}>
                 <AppText kind="strong">{t(`home.tiles.${area}`)}</AppText>
                 {isWide && (
                   <AppText kind="caption">
@@ -80,7 +80,7 @@ export const TileList = () => {
   });
 };
 
-const createStyles = ({gap, type}: Theme) =>
+const createStyles = ({gap, isCompact, type}: Theme) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap},
     wideCell: {
@@ -93,7 +93,14 @@ const createStyles = ({gap, type}: Theme) =>
       flexBasis: '25%',
       minWidth: type.strong.fontSize * 5.4,
     },
-    gridCard: {flexGrow: 1, gap: 8, padding: 14, paddingRight: 6},
+    gridCard: {
+      flexGrow: 1,
+      flexDirection: isCompact ? 'row' : 'column',
+      gap: 8,
+      padding: 14,
+      paddingRight: 6,
+    },
+    gridText: {flexShrink: 1},
     listCard: {flexDirection: 'row', alignItems: 'center', paddingVertical: 10},
     listText: {flex: 1},
   });

@@ -1,4 +1,7 @@
-import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, renderAsync, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
@@ -15,10 +18,15 @@ const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 
 const FormScreen = ({navigation, route}) => {
-  const {discardDialog, leaveWithoutConfirmation} = useDiscardConfirmation(route.params.hasUnsavedInput);
+  const {discardDialog, leaveWithoutConfirmation} = useDiscardConfirmation(
+    route.params.hasUnsavedInput,
+  );
   return (
     <>
-      <Button label="Save" onPress={() => leaveWithoutConfirmation(navigation.goBack)} />
+      <Button
+        label="Save"
+        onPress={() => leaveWithoutConfirmation(navigation.goBack)}
+      />
       {discardDialog}
     </>
   );

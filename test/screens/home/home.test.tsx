@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Dimensions} from 'react-native';
 import {unavailable} from '../../../src/network/apiError';
-import {advanceTimers, renderApp, tapControl, typeText} from '../../support/renderApp';
+import {
+  advanceTimers,
+  renderApp,
+  tapControl,
+  typeText,
+} from '../../support/renderApp';
 
 const SEARCH_LABEL = 'Search services, doctors, bus lines';
 
@@ -77,7 +82,9 @@ describe('search', () => {
 
     await searchFor('关怀版');
 
-    expect(await screen.findByText('Service temporarily unavailable')).toBeVisible();
+    expect(
+      await screen.findByText('Service temporarily unavailable'),
+    ).toBeVisible();
     expect(screen.getByRole('button', {name: 'Elder mode'})).toBeVisible();
   });
 
@@ -86,13 +93,18 @@ describe('search', () => {
 
     await searchFor('28');
 
-    expect(await screen.findByText(/^Some results couldn’t be loaded/)).toBeVisible();
+    expect(
+      await screen.findByText(/^Some results couldn’t be loaded/),
+    ).toBeVisible();
     expect(screen.queryByText('Nothing found')).toBeNull();
   });
 
   test('offline, the previous query’s hits are not shown for a new query', async () => {
     const hit = {kind: 'busLine', id: '28', title: 'Line 28', subtitle: ''};
-    const app = await renderWithSearch(async () => ({items: [hit], partial: false}));
+    const app = await renderWithSearch(async () => ({
+      items: [hit],
+      partial: false,
+    }));
     await searchFor('28');
     await screen.findByText('Line 28');
     await app.phone.setOnline(false);
@@ -117,6 +129,8 @@ describe('search', () => {
     await searchFor('亲情版');
     await advanceTimers(100);
 
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('1 result', {queue: true});
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('1 result', {queue: true});
   });
 });
