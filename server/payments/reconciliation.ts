@@ -10,7 +10,7 @@ import {
 } from '../../domain/time';
 import {prepareStatement} from '../db/statements';
 import type {Services} from '../services';
-import {STATEMENT_PAGE_SIZE, type StatementEntry} from '../upstream/bank';
+import type {StatementEntry} from '../upstream/bank';
 import {
   COMPARED_COLUMNS,
   findDiscrepancy,
@@ -22,6 +22,7 @@ import {
   queryDiscrepancies,
   queryReconciliations,
   RECONCILE_JOB,
+  saveDiscrepancies,
   type DiscrepancyRow,
 } from './reconciliationRows';
 import type {Refunds} from './refunds';
@@ -102,17 +103,16 @@ export const scheduleReconciliation = (
       const kind = findDiscrepancy(entry, payment, {date, isRepeated});
       if (kind) {
         const isRepaired = await repairDiscrepancy(kind, entry);
-        await queryDiscrepancies(db)
-          .insert({
+        await saveDiscrepancies(db, [
+          {
             statement_date: date,
             order_no: entry.orderNo,
             kind,
             bank_fen: entry.amountFen,
             ledger_fen: payment?.amount_fen ?? 0,
             is_repaired: isRepaired,
-          })
-          .onConflict()
-          .ignore();
+          },
+        ]);
       }
     }
   };
@@ -137,11 +137,7 @@ export const scheduleReconciliation = (
         ledger_fen: payment.amount_fen,
         is_repaired: false,
       }));
-    await db.batchInsert(
-      'reconciliation_discrepancies',
-      discrepancies,
-      STATEMENT_PAGE_SIZE,
-    );
+    await saveDiscrepancies(db, discrepancies);
   };
 
   const reconcileStatement = async (date: LocalDate) => {
@@ -188,8 +184,6 @@ export const scheduleReconciliation = (
       await reconcileJob.enqueue(
         trx,
         rows.map(row => row.statement_date),
-        // A due time keeps a backlog off the workers that run urgent jobs immediately.
-        clock.now(),
       );
     }),
   );

@@ -26,3 +26,12 @@ export const queryReconciliations = (db: Db) =>
 
 export const queryDiscrepancies = (db: Db) =>
   db<DiscrepancyRow>('reconciliation_discrepancies');
+
+/** Keeps existing rows, so a discrepancy that an operator resolved stays resolved. */
+export const saveDiscrepancies = (db: Db, rows: DiscrepancyRow[]) =>
+  db.raw(
+    `insert into reconciliation_discrepancies
+     select * from json_populate_recordset(cast(null as reconciliation_discrepancies), ?)
+     on conflict do nothing`,
+    [JSON.stringify(rows)],
+  );

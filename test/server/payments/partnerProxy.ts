@@ -1,0 +1,73 @@
+import {text} from 'node:stream/consumers';
+import {listenOnLoopback} from '../../../dev/fakeServer/listen';
+import {setUpServer} from '../../support/backends';
+
+const FORWARDED_HEADERS = /^(content-type|webhook-)/;
+
+/**
+ * Starts a server whose messages to the fake `partnerId` pass through a loopback proxy. The proxy
+ * records them and lets a test replace the reply. An interceptor that throws resets the connection.
+ */
+export const setUpServerWithProxy = partnerId => {
+  const environment = {};
+  const messages = [];
+  const interceptors = new Map();
+  let listener;
+
+  const handleRequest = async (req, res) => {
+    const body = await text(req);
+    const message = JSON.parse(body);
+    messages.push(message);
+    const forward = async () => {
+      const response = await fetch(
+        `${stack.backOfficeUrl}/systems/${partnerId}`,
+        {
+          method: 'POST',
+          headers: Object.entries(req.headers).filter(([name]) =>
+            FORWARDED_HEADERS.test(name),
+          ),
+          body,
+        },
+      );
+      res.statusCode = response.status;
+      return response.json();
+    };
+    const interceptor = interceptors.get(message.type);
+    const reply = await (interceptor
+      ? interceptor(forward, message.data)
+      : forward());
+    res.end(JSON.stringify(reply));
+  };
+
+  beforeAll(async () => {
+    listener = await listenOnLoopback(0, (req, res) =>
+      handleRequest(req, res).catch(() => res.destroy()),
+    );
+    environment[`${partnerId.toUpperCase()}_URL`] = listener.url;
+  });
+  const stack = setUpServer(environment);
+  afterEach(() => interceptors.clear());
+  afterAll(() => listener.close());
+
+  const proxy = {
+    intercept: (type, interceptor) => interceptors.set(type, interceptor),
+
+    interceptOnce: (type, interceptor) =>
+      interceptors.set(type, (...args) => {
+        interceptors.delete(type);
+        return interceptor(...args);
+      }),
+
+    restore: type => interceptors.delete(type),
+
+    getMessages: type =>
+      messages.filter(message => message.type === type).map(({data}) => data),
+  };
+  return {stack, proxy};
+};
+
+/** An interceptor that lets the partner process the message and then drops its reply. */
+export const dropReply = async forward => {
+  await forward();
+  throw new Error('Reply dropped');
+};
