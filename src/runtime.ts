@@ -6,17 +6,20 @@ import {createListenerMiddleware} from '@reduxjs/toolkit';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
+import {MINUTE} from '../domain/time';
 import {createI18n} from './language/i18n';
 import type {Api} from './network/api';
-import {createQueryClient, createPersistOptions} from './network/queryClient';
+import {createOfflineCache} from './network/offlineCache';
+import {createQueryClient} from './network/queryClient';
 import {withSession} from './network/sessionApi';
 import {redirectOnAuthError} from './routes/authRedirect';
 import {selectLanguage} from './shared/redux/preferences';
-import {residentDataCleared, selectCanShowCache} from './shared/redux/session';
+import {selectHasConsent} from './shared/redux/privacy';
+import {residentDataCleared} from './shared/redux/session';
 import {createStore, type StoreState} from './shared/redux/store';
 import type {Devices} from './shared/services/devices';
 
-/** The long-lived objects behind one running app, wired to each other. */
+/** Creates and connects the objects that live as long as the app. */
 export const createRuntime = (api: Api, devices: Devices) => {
   const listener = createListenerMiddleware<StoreState>();
   const store = createStore(devices.storage, listener.middleware);
@@ -25,21 +28,25 @@ export const createRuntime = (api: Api, devices: Devices) => {
   const queryClient = createQueryClient(error =>
     redirectOnAuthError(navigation, error),
   );
-  const persistOptions = createPersistOptions(devices.storage);
+  const offlineCache = createOfflineCache(queryClient, store, devices.storage);
 
   listener.startListening({
     actionCreator: residentDataCleared,
-    effect: async () => {
-      queryClient.clear();
-      await persistOptions.persister.removeClient();
-    },
+    effect: offlineCache.clearAll,
+  });
+
+  listener.startListening({
+    predicate: (_, state, previousState) =>
+      selectHasConsent(previousState, 'health_data') &&
+      !selectHasConsent(state, 'health_data'),
+    effect: offlineCache.resetPersisted,
   });
 
   listener.startListening({
     predicate: (_, state) => selectLanguage(state) !== i18n.language,
     effect: async () => {
       await i18n.changeLanguage(selectLanguage(store.getState()));
-      // The server words its answers too.
+      // Server responses are localised too.
       await queryClient.invalidateQueries();
     },
   });
@@ -51,25 +58,27 @@ export const createRuntime = (api: Api, devices: Devices) => {
     i18n,
     navigation,
     queryClient,
-    persistOptions,
+    persistOptions: offlineCache.persistOptions,
+    clearExpiredCache: offlineCache.clearExpired,
 
-    async clearExpiredCache() {
-      if (!selectCanShowCache(store.getState())) {
-        await persistOptions.persister.removeClient();
-      }
-    },
-
-    /** Tells React Query when the phone is online and the app in front. */
+    /** Forwards connectivity, focus and elapsed time to the caches. Returns the unsubscribe function. */
     subscribeToDeviceState() {
-      const stopWatching = devices.watchConnection(online =>
-        onlineManager.setOnline(online),
-      );
-      const focus = AppState.addEventListener('change', state =>
-        focusManager.setFocused(state === 'active'),
-      );
+      const stopWatchingConnection = devices.watchConnection(isOnline => {
+        onlineManager.setOnline(isOnline);
+        if (!isOnline) {
+          offlineCache.clearUnauthenticatedErrors();
+        }
+      });
+      const focusSubscription = AppState.addEventListener('change', state => {
+        // Timers do not run while the app is suspended.
+        void offlineCache.clearExpired();
+        focusManager.setFocused(state === 'active');
+      });
+      const expiryTimer = setInterval(offlineCache.clearExpired, MINUTE);
       return () => {
-        stopWatching();
-        focus.remove();
+        stopWatchingConnection();
+        focusSubscription.remove();
+        clearInterval(expiryTimer);
       };
     },
   };

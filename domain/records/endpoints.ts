@@ -1,3 +1,97 @@
-import type {EndpointGroup} from '../endpoint';
+import {z} from 'zod';
+import {
+  byId,
+  createListSchema,
+  noContent,
+  noInput,
+  type EndpointGroup,
+} from '../endpoint';
+import {
+  medicalInsurance,
+  newVehicle,
+  providentFund,
+  recordId,
+  socialInsurance,
+  spendDetail,
+  vehicle,
+  violationList,
+  violationReport,
+} from './schemas';
 
-export const recordEndpoints = {} as const satisfies EndpointGroup;
+export const recordEndpoints = {
+  getSocialInsurance: {
+    summary: 'All social insurance contributions, newest first',
+    method: 'get',
+    path: '/records/social-insurance',
+    access: 'verified',
+    input: noInput,
+    output: socialInsurance,
+  },
+  getMedicalInsurance: {
+    summary: 'The medical insurance balance and all spending, newest first',
+    method: 'get',
+    path: '/records/medical-insurance',
+    access: 'verified',
+    consent: 'health_data',
+    input: noInput,
+    output: medicalInsurance,
+  },
+  getSpendDetail: {
+    summary: 'The line items and payers of one medical spending entry',
+    method: 'get',
+    path: '/records/medical-insurance/spending/:id',
+    access: 'verified',
+    consent: 'health_data',
+    input: z.object({id: recordId}),
+    output: spendDetail,
+  },
+  getProvidentFund: {
+    summary: 'The provident fund balance and each employer’s deposits',
+    method: 'get',
+    path: '/records/provident-fund',
+    access: 'verified',
+    input: noInput,
+    output: providentFund,
+  },
+  getViolationReport: {
+    summary: 'The violations of every saved vehicle',
+    method: 'get',
+    path: '/records/violations',
+    access: 'verified',
+    input: noInput,
+    output: violationReport,
+  },
+  listVehicles: {
+    summary: 'The resident’s saved vehicles',
+    method: 'get',
+    path: '/vehicles',
+    access: 'verified',
+    input: noInput,
+    output: createListSchema(vehicle),
+  },
+  addVehicle: {
+    summary: 'Save a vehicle whose plate and VIN the traffic authority matches',
+    method: 'post',
+    path: '/vehicles',
+    access: 'verified',
+    input: newVehicle,
+    output: vehicle,
+    status: 201,
+  },
+  removeVehicle: {
+    summary: 'Remove a saved vehicle',
+    method: 'delete',
+    path: '/vehicles/:id',
+    access: 'verified',
+    input: byId,
+    ...noContent,
+  },
+  listViolations: {
+    summary: 'One saved vehicle’s violations, newest first',
+    method: 'get',
+    path: '/vehicles/:id/violations',
+    access: 'verified',
+    input: byId,
+    output: violationList,
+  },
+} as const satisfies EndpointGroup;

@@ -1,12 +1,11 @@
-import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
-import type {PersistQueryClientProviderProps} from '@tanstack/react-query-persist-client';
-import type {KeyValueStorage} from '../shared/services/devices';
 
 interface Meta extends Record<string, unknown> {
-  /** Kept on the phone, to show at once and offline. */
+  /** The data is stored on the phone, to render immediately and offline. */
   persisted?: boolean;
-  /** Runs unasked, so a refusal must not send anyone to Sign-in or Verify. */
+  /** The stored data is read when first used, not at startup. Set by `useOnDemandQuery`. */
+  restoreOnDemand?: boolean;
+  /** The user did not start the request, so a 401 or 403 must not redirect. */
   background?: boolean;
 }
 
@@ -17,49 +16,35 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Spread into a query whose answer is kept on the phone. */
+/** Options for a query whose data is stored on the phone and restored at startup. */
 export const PERSISTED = {meta: {persisted: true}, gcTime: Infinity};
 
-export const createQueryClient = (onRefused: (error: unknown) => void) =>
+/** The query `[RESTORATION_KEY, ...queryKey]` hydrates `queryKey` from storage. */
+export const RESTORATION_KEY = 'restoration';
+
+export const createQueryClient = (
+  onForegroundError: (error: unknown) => void,
+) =>
   new QueryClient({
     defaultOptions: {
-      // A failure shows at once, with its own retry button.
+      // A failure is displayed immediately, with a retry button.
       queries: {retry: false},
-      // Offline, a change fails now instead of being sent unwatched later.
+      // An offline mutation fails immediately instead of being queued.
       mutations: {networkMode: 'always'},
     },
     queryCache: new QueryCache({
       onError: (error, query) => {
-        // One answer can serve both a screen and Home's background reading.
+        // One query can have both foreground and background observers.
         if (query.observers.some(({options}) => !options.meta?.background)) {
-          onRefused(error);
+          onForegroundError(error);
         }
       },
     }),
     mutationCache: new MutationCache({
       onError: (error, _input, _context, {meta}) => {
         if (!meta?.background) {
-          onRefused(error);
+          onForegroundError(error);
         }
       },
     }),
   });
-
-export const createPersistOptions = (
-  storage: KeyValueStorage,
-): PersistQueryClientProviderProps['persistOptions'] => ({
-  persister: createAsyncStoragePersister({
-    storage,
-    key: 'linban.answers',
-    throttleTime: 250,
-  }),
-  // Their age is judged by the session and the server's clock, not by the phone's.
-  maxAge: Infinity,
-  hydrateOptions: {defaultOptions: {queries: PERSISTED}},
-  dehydrateOptions: {
-    // A failed refresh must not drop the last good answer.
-    shouldDehydrateQuery: ({meta, state}) =>
-      Boolean(meta?.persisted) && state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-  },
-});

@@ -7,10 +7,10 @@ import type {StoreState} from './store';
 
 export const signedIn = createAction<NewSession & {at: number}>('signedIn');
 
-/** Whatever the phone keeps about a resident must go when this is dispatched. */
-export const residentDataCleared = createAction('residentForgotten');
+/** Every slice and cache that holds personal data resets on this action. */
+export const residentDataCleared = createAction('residentDataCleared');
 
-/** The token, which is never saved. */
+/** The session token, which is never persisted. */
 export const session = createSlice({
   name: 'session',
   initialState: {} as {token?: string},
@@ -21,7 +21,7 @@ export const session = createSlice({
       .addCase(residentDataCleared, () => ({})),
 });
 
-/** Who last signed in, saved so that their records still open offline. */
+/** The last user to sign in, persisted so that their cached records open offline. */
 export const resident = createSlice({
   name: 'resident',
   initialState: {signedInAt: 0} as {user?: User; signedInAt: number},
@@ -49,7 +49,12 @@ export const selectUser = (state: StoreState): User | undefined =>
 export const selectAccess = (state: StoreState): Access =>
   getAccessLevel(selectUser(state));
 
-/** Saved records outlive a cold start, but not the session that fetched them. */
+/** The age is absolute, so a phone clock set far into the past cannot keep the cache indefinitely. */
+export const selectIsCacheExpired = (state: StoreState): boolean =>
+  state.resident.user !== undefined &&
+  Math.abs(+selectNow(state) - state.resident.signedInAt) >= SESSION_LIFETIME;
+
+/** Cached records survive a cold start, but not the lifetime of the session that fetched them. */
 export const selectCanShowCache = (state: StoreState): boolean =>
   state.resident.user?.verification === 'verified' &&
-  +selectNow(state) < state.resident.signedInAt + SESSION_LIFETIME;
+  !selectIsCacheExpired(state);
