@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {OPEN_STATUSES} from '../../domain/matters/timeline';
 import {formatMoney} from '../../domain/money';
 import {joinCaption} from '../../src/shared/utils/joinCaption';
-import {useBackOfficeMutation, useBackOfficeQuery} from '../preview/backOfficeHooks';
+import {
+  useBackOfficeMutation,
+  useBackOfficeQuery,
+} from '../preview/backOfficeHooks';
 import {decisionStatus, portalBackOffice, type CaseSummary} from './backOffice';
 import {SAMPLE_MATTERS} from './samples';
 
@@ -23,14 +26,28 @@ const CaseItem = ({officeCase}: {officeCase: CaseSummary}) => {
     <li>
       <b>{matter?.name.en}</b> {referenceNo}
       <small>
-        {joinCaption(status.replace('_', ' '), `${fileIds.length} files`, paidFen > 0 && `${formatMoney(paidFen)} paid`)}
+        {joinCaption(
+          status.replace('_', ' '),
+          `${fileIds.length} files`,
+          paidFen > 0 && `${formatMoney(paidFen)} paid`,
+        )}
       </small>
       <div className="controls">
-        <input aria-label="Office comments" placeholder="Comments" value={comments} onChange={event => setComments(event.target.value)} />
-        <select aria-label="Material to ask for" value={materialId} onChange={event => setMaterialId(event.target.value)}>
+        <input
+          aria-label="Office comments"
+          placeholder="Comments"
+          value={comments}
+          onChange={event => setComments(event.target.value)}
+        />
+        <select
+          aria-label="Material to ask for"
+          value={materialId}
+          onChange={event => setMaterialId(event.target.value)}>
           <option value="">Any material</option>
           {matter?.materials.map(({id, name}) => (
-            <option key={id} value={id}>{name.en}</option>
+            <option key={id} value={id}>
+              {name.en}
+            </option>
           ))}
         </select>
       </div>
@@ -40,7 +57,12 @@ const CaseItem = ({officeCase}: {officeCase: CaseSummary}) => {
             key={decision}
             disabled={decision === status}
             onClick={() => {
-              decideCase({applicationId, status: decision, comments, materialIds: [materialId]});
+              decideCase({
+                applicationId,
+                status: decision,
+                comments,
+                materialIds: [materialId],
+              });
               setComments('');
             }}>
             {DECISION_LABELS[decision]}
@@ -57,7 +79,9 @@ const PortalPanel = () => {
   return (
     <section>
       <h2>Government portal</h2>
-      {openCases.length === 0 && <small>No application is waiting for a decision.</small>}
+      {openCases.length === 0 && (
+        <small>No application is waiting for a decision.</small>
+      )}
       <ul>
         {openCases.map(officeCase => (
           <CaseItem key={officeCase.applicationId} officeCase={officeCase} />

@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import type {Page} from '../../domain/endpoint';
-import {statusChange, type ApplicationStatus} from '../../domain/matters/applicationSchemas';
+import {
+  statusChange,
+  type ApplicationStatus,
+} from '../../domain/matters/applicationSchemas';
 import type {Answers} from '../../domain/matters/formSchema';
 import {defineBackOfficeEndpoint} from '../backOffice/endpoint';
 
@@ -18,10 +21,16 @@ export interface CaseSummary {
 export const decisionStatus = statusChange.shape.status.exclude(['withdrawn']);
 
 export const portalBackOffice = {
-  getSampleAnswers: defineBackOfficeEndpoint<Answers>('get', '/sample-answers/:matterId')({matterId: z.string()}),
+  getSampleAnswers: defineBackOfficeEndpoint<Answers>(
+    'get',
+    '/sample-answers/:matterId',
+  )({matterId: z.string()}),
   listCases: defineBackOfficeEndpoint<Page<CaseSummary>>('get', '/cases')({}),
   /** Replies with the status afterwards, which is unchanged if the case had already ended. */
-  decideCase: defineBackOfficeEndpoint<{status: ApplicationStatus}>('post', '/decisions')({
+  decideCase: defineBackOfficeEndpoint<{status: ApplicationStatus}>(
+    'post',
+    '/decisions',
+  )({
     applicationId: z.string(),
     status: decisionStatus,
     comments: z.string().optional(),

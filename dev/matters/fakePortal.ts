@@ -12,32 +12,49 @@ const POLL_INTERVAL = 20;
 export const mountFakePortal = (fakeServer: FakeServer) => {
   const portal = fakeServer.createPartner('portal', 'portal');
   const server = portal.createClient(fromPortal);
-  const office = createOffice(fakeServer, fakeServer.createPersistentMap<OfficeCase>('portal cases'));
+  const office = createOffice(
+    fakeServer,
+    fakeServer.createPersistentMap<OfficeCase>('portal cases'),
+  );
 
   /** A job delivers submissions, so a scripted decision can arrive before its application. */
   const waitForDelivery = async (applicationId: string) => {
     const deadline = Date.now() + DELIVERY_TIMEOUT;
-    while (office.getCase(applicationId).status === 'draft' && Date.now() < deadline) {
+    while (
+      office.getCase(applicationId).status === 'draft' &&
+      Date.now() < deadline
+    ) {
       await sleep(POLL_INTERVAL);
     }
   };
 
   portal.handleMessage(toPortal.uploadFile, ({applicationId, fileId}) => {
     const {fileIds} = office.getCase(applicationId);
-    office.updateCase(applicationId, {fileIds: [...new Set([...fileIds, fileId])]});
+    office.updateCase(applicationId, {
+      fileIds: [...new Set([...fileIds, fileId])],
+    });
     return {};
   });
-  portal.handleMessage(toPortal.submitApplication, (submission, {shouldReject}) =>
-    office.receiveSubmission(submission, shouldReject),
+  portal.handleMessage(
+    toPortal.submitApplication,
+    (submission, {shouldReject}) =>
+      office.receiveSubmission(submission, shouldReject),
   );
-  portal.handleMessage(toPortal.withdrawApplication, ({applicationId}, {shouldReject}) =>
-    office.withdrawCase(applicationId, shouldReject),
+  portal.handleMessage(
+    toPortal.withdrawApplication,
+    ({applicationId}, {shouldReject}) =>
+      office.withdrawCase(applicationId, shouldReject),
   );
-  portal.handleMessage(toPortal.queryApplication, ({applicationId}) => office.getCase(applicationId));
-  portal.handleMessage(toPortal.reportFeePayment, ({applicationId, amountFen}) => {
-    office.updateCase(applicationId, {paidFen: amountFen});
-    return {};
-  });
+  portal.handleMessage(toPortal.queryApplication, ({applicationId}) =>
+    office.getCase(applicationId),
+  );
+  portal.handleMessage(
+    toPortal.reportFeePayment,
+    ({applicationId, amountFen}) => {
+      office.updateCase(applicationId, {paidFen: amountFen});
+      return {};
+    },
+  );
 
   fakeServer.addRoute(portalBackOffice.decideCase, async decision => {
     const {applicationId, notices} = decision;
@@ -52,7 +69,10 @@ export const mountFakePortal = (fakeServer: FakeServer) => {
 
   return {
     async publish() {
-      await server.publishCatalogue({revision: Date.now(), matters: SAMPLE_MATTERS});
+      await server.publishCatalogue({
+        revision: Date.now(),
+        matters: SAMPLE_MATTERS,
+      });
     },
   };
 };

@@ -10,9 +10,17 @@ import {
 import {createCatalogue} from '../../domain/matters/catalogue';
 import type {matterEndpoints} from '../../domain/matters/endpoints';
 import type {Answers} from '../../domain/matters/formSchema';
-import {createImageTooLargeError, createUnreadableImageError, MAX_IMAGE_BYTES} from '../../domain/matters/images';
+import {
+  createImageTooLargeError,
+  createUnreadableImageError,
+  MAX_IMAGE_BYTES,
+} from '../../domain/matters/images';
 import {localizeMatter} from '../../domain/matters/localization';
-import {findReusableInput, selectListedAttachments, selectReusedAttachments} from '../../domain/matters/reuse';
+import {
+  findReusableInput,
+  selectListedAttachments,
+  selectReusedAttachments,
+} from '../../domain/matters/reuse';
 import {
   getFeeQuote,
   requireRemovableAttachment,
@@ -22,7 +30,12 @@ import {
   validateSubmission,
   validateSupplement,
 } from '../../domain/matters/rules';
-import {appendSubmission, getLatestSequence, getStatus, getSubmissions} from '../../domain/matters/timeline';
+import {
+  appendSubmission,
+  EDITABLE_STATUSES, getLatestSequence,
+  getStatus,
+  getSubmissions,
+} from '../../domain/matters/timeline';
 import {toRegionalDate} from '../../domain/time';
 import type {RequestOptions} from '../../src/network/api';
 import type {Handlers, Memory, MemoryRequestContext} from '../memory/memory';
@@ -35,7 +48,8 @@ import {SAMPLE_MATTERS} from './samples';
 const catalogue = createCatalogue(SAMPLE_MATTERS);
 
 const isAwaitingResident = (record: ApplicationRecord) =>
-  ['draft', 'supplement_requested'].includes(getStatus(record.timeline)) || getFeeStatus(record) === 'unpaid';
+  EDITABLE_STATUSES.includes(getStatus(record.timeline)) ||
+  getFeeStatus(record) === 'unpaid';
 
 /** Keeps a reference to `file` without decoding it. The size of a `LocalFile` is unknown. */
 const referenceFile = (file: RequestOptions['file']) => {
@@ -51,28 +65,42 @@ const referenceFile = (file: RequestOptions['file']) => {
   return {fileUrl: URL.createObjectURL(file), sizeBytes: file.size};
 };
 
-export const createMemoryMatters = (memory: Memory, payments: MemoryPayments): Handlers<typeof matterEndpoints> => {
+export const createMemoryMatters = (
+  memory: Memory,
+  payments: MemoryPayments,
+): Handlers<typeof matterEndpoints> => {
   const store = createApplicationStore(memory, payments);
   const office = createOffice(memory);
 
   /** A handler that applies `mutate` to the caller's application and replies with the result. */
   const createMutationHandler =
-    <Input extends {id: string}>(mutate: (record: ApplicationRecord, input: Input, context: MemoryRequestContext) => unknown) =>
+    <Input extends {id: string}>(
+      mutate: (
+        record: ApplicationRecord,
+        input: Input,
+        context: MemoryRequestContext,
+      ) => unknown,
+    ) =>
     async (input: Input, context: MemoryRequestContext) => {
       const record = store.getRecord(input.id, context.user);
       await mutate(record, input, context);
       return serializeApplicationDetail(record, context.language);
     };
 
-  const updateDraft = createMutationHandler<{id: string; formData?: Answers}>((record, {formData}) => {
-    requireStatus(record, 'draft');
-    record.answers = formData ?? record.answers;
-    record.updatedAt = memory.clock.now();
-  });
+  const updateDraft = createMutationHandler<{id: string; formData?: Answers}>(
+    (record, {formData}) => {
+      requireStatus(record, 'draft');
+      record.answers = formData ?? record.answers;
+      record.updatedAt = memory.clock.now();
+    },
+  );
 
   const submitRecord = (record: ApplicationRecord, shouldReject: boolean) => {
     record.attachments.forEach(attachment => (attachment.submitted = true));
-    store.saveTimeline(record, appendSubmission(record.timeline, memory.clock.now()));
+    store.saveTimeline(
+      record,
+      appendSubmission(record.timeline, memory.clock.now()),
+    );
     const {changes} = office.receiveSubmission(
       {
         applicationId: record.id,
@@ -86,11 +114,16 @@ export const createMemoryMatters = (memory: Memory, payments: MemoryPayments): H
     store.applyStatusChanges(record, changes);
   };
 
-  memory.search.addSource('guest', async (query, language) => catalogue.findSearchHits(query, language));
+  memory.search.addSource('guest', async (query, language) =>
+    catalogue.findSearchHits(query, language),
+  );
 
   memory.addRoute(portalBackOffice.decideCase, decision => {
     const {status, changes} = office.decideCase(decision);
-    store.applyStatusChanges(requireFound(store.records.get(decision.applicationId)), changes);
+    store.applyStatusChanges(
+      requireFound(store.records.get(decision.applicationId)),
+      changes,
+    );
     return {status};
   });
 
@@ -107,10 +140,15 @@ export const createMemoryMatters = (memory: Memory, payments: MemoryPayments): H
   return {
     listMatters: (request, {language}) => catalogue.getPage(request, language),
 
-    getMatter: ({id}, {language}) => localizeMatter(catalogue.getMatter(id), language),
+    getMatter: ({id}, {language}) =>
+      localizeMatter(catalogue.getMatter(id), language),
 
     getReusableInput: ({id}, {user, language}) =>
-      findReusableInput(catalogue.getMatter(id), store.listRecords(user).filter(({timeline}) => timeline.length > 0), language),
+      findReusableInput(
+        catalogue.getMatter(id),
+        store.listRecords(user).filter(({timeline}) => timeline.length > 0),
+        language,
+      ),
 
     listApplications: ({status, awaiting}, {user, language}) => ({
       items: store
@@ -120,7 +158,8 @@ export const createMemoryMatters = (memory: Memory, payments: MemoryPayments): H
         .map(record => serializeApplication(record, language)),
     }),
 
-    getApplication: ({id}, {user, language}) => serializeApplicationDetail(store.getRecord(id, user), language),
+    getApplication: ({id}, {user, language}) =>
+      serializeApplicationDetail(store.getRecord(id, user), language),
 
     createDraft({id = memory.generateId(), matterId, formData}, context) {
       if (!store.records.has(id)) {
@@ -141,7 +180,10 @@ export const createMemoryMatters = (memory: Memory, payments: MemoryPayments): H
       requireStatus(source, 'rejected', 'withdrawn');
       const draft = store.insertDraft(memory.generateId(), user, source.matter);
       draft.answers = source.answers;
-      store.addAttachments(draft, selectListedAttachments(source, draft.matter));
+      store.addAttachments(
+        draft,
+        selectListedAttachments(source, draft.matter),
+      );
       return serializeApplicationDetail(draft, language);
     },
 
@@ -154,24 +196,38 @@ export const createMemoryMatters = (memory: Memory, payments: MemoryPayments): H
 
     getAttachmentPreview({id, attachmentId}, {user}) {
       const {attachments} = store.getRecord(id, user);
-      return {uri: requireFound(attachments.find(attachment => attachment.id === attachmentId)).fileUrl};
+      return {
+        uri: requireFound(
+          attachments.find(attachment => attachment.id === attachmentId),
+        ).fileUrl,
+      };
     },
 
     deleteAttachment({id, attachmentId}, {user}) {
       const record = store.getRecord(id, user);
       requireRemovableAttachment(record, attachmentId);
-      record.attachments = record.attachments.filter(attachment => attachment.id !== attachmentId);
+      record.attachments = record.attachments.filter(
+        attachment => attachment.id !== attachmentId,
+      );
     },
 
-    reuseMaterial: createMutationHandler((record, {materialId, sourceApplicationId}, {user}) => {
-      const source = store.getRecord(sourceApplicationId, user);
-      store.addAttachments(record, selectReusedAttachments(record, source, materialId));
-    }),
+    reuseMaterial: createMutationHandler(
+      (record, {materialId, sourceApplicationId}, {user}) => {
+        const source = store.getRecord(sourceApplicationId, user);
+        store.addAttachments(
+          record,
+          selectReusedAttachments(record, source, materialId),
+        );
+      },
+    ),
 
     // There is no job queue here, so a portal outage fails the request instead of delaying delivery.
     submitApplication: createMutationHandler(async record => {
       const {shouldReject} = await memory.applyFault('portal');
-      record.answers = validateSubmission(record, toRegionalDate(memory.clock.now()));
+      record.answers = validateSubmission(
+        record,
+        toRegionalDate(memory.clock.now()),
+      );
       submitRecord(record, shouldReject);
     }),
 

@@ -1,20 +1,32 @@
 import {requireFound} from '../../domain/errors';
-import type {ApplicationRecord, AttachmentRecord} from '../../domain/matters/applicationRecord';
+import type {
+  ApplicationRecord,
+  AttachmentRecord,
+} from '../../domain/matters/applicationRecord';
 import type {StatusChange} from '../../domain/matters/applicationSchemas';
 import type {MatterDefinition} from '../../domain/matters/matterSchemas';
 import {requireDraftCapacity} from '../../domain/matters/rules';
-import {getStatus, insertStatusChange, isUnsuccessful, type Timeline} from '../../domain/matters/timeline';
+import {
+  getStatus,
+  insertStatusChange,
+  isUnsuccessful,
+  type Timeline,
+} from '../../domain/matters/timeline';
 import {createStatusNotification} from '../../server/matters/notifications';
 import type {Memory, MemoryUser} from '../memory/memory';
 import type {MemoryPayments} from '../payments/memory';
 
 /** The in-memory Api's applications. */
-export const createApplicationStore = (memory: Memory, payments: MemoryPayments) => {
+export const createApplicationStore = (
+  memory: Memory,
+  payments: MemoryPayments,
+) => {
   const records = new Map<string, ApplicationRecord>();
   let lastSequence = 0;
 
   /** Newest first. */
-  const listRecords = (user: MemoryUser) => [...records.values()].filter(({userId}) => userId === user.id).reverse();
+  const listRecords = (user: MemoryUser) =>
+    [...records.values()].filter(({userId}) => userId === user.id).reverse();
 
   const saveTimeline = (record: ApplicationRecord, timeline: Timeline) => {
     const latestEvent = timeline.at(-1);
@@ -37,10 +49,15 @@ export const createApplicationStore = (memory: Memory, payments: MemoryPayments)
     listRecords,
     saveTimeline,
 
-    getRecord: (id: string, user: MemoryUser) => requireFound(listRecords(user).find(record => record.id === id)),
+    getRecord: (id: string, user: MemoryUser) =>
+      requireFound(listRecords(user).find(record => record.id === id)),
 
     insertDraft(id: string, user: MemoryUser, matter: MatterDefinition) {
-      requireDraftCapacity(listRecords(user).filter(({timeline}) => getStatus(timeline) === 'draft').length);
+      requireDraftCapacity(
+        listRecords(user).filter(
+          ({timeline}) => getStatus(timeline) === 'draft',
+        ).length,
+      );
       const record: ApplicationRecord = {
         id,
         sequence: ++lastSequence,
@@ -55,9 +72,16 @@ export const createApplicationStore = (memory: Memory, payments: MemoryPayments)
       return record;
     },
 
-    addAttachments(record: ApplicationRecord, attachments: Omit<AttachmentRecord, 'id' | 'submitted'>[]) {
+    addAttachments(
+      record: ApplicationRecord,
+      attachments: Omit<AttachmentRecord, 'id' | 'submitted'>[],
+    ) {
       for (const attachment of attachments) {
-        record.attachments.push({...attachment, id: memory.generateId(), submitted: false});
+        record.attachments.push({
+          ...attachment,
+          id: memory.generateId(),
+          submitted: false,
+        });
       }
     },
 

@@ -1,4 +1,8 @@
-import type {Answer, Answers, FieldDefinition} from '../../domain/matters/formSchema';
+import type {
+  Answer,
+  Answers,
+  FieldDefinition,
+} from '../../domain/matters/formSchema';
 import {getVisibleFields} from '../../domain/matters/formValidation';
 import type {MatterDefinition} from '../../domain/matters/matterSchemas';
 import {addDays, type LocalDate} from '../../domain/time';
@@ -27,7 +31,10 @@ const TEXT_BY_KEY: Record<string, string> = {
   subject: '语文',
 };
 
-const createSampleAnswer = (field: FieldDefinition, today: LocalDate): Answer => {
+const createSampleAnswer = (
+  field: FieldDefinition,
+  today: LocalDate,
+): Answer => {
   const firstOption = field.options?.[0]?.value ?? '';
   switch (field.type) {
     case 'text':
@@ -51,8 +58,13 @@ const createSampleAnswer = (field: FieldDefinition, today: LocalDate): Answer =>
 };
 
 /** Valid, normalized answers for every visible field of `matter`. */
-export const createSampleAnswers = ({formSchema: {fields}}: MatterDefinition, today: LocalDate): Answers => {
+export const createSampleAnswers = (
+  {formSchema: {fields}}: MatterDefinition,
+  today: LocalDate,
+): Answers => {
   const answerFields = (subset: FieldDefinition[]) =>
-    Object.fromEntries(subset.map(field => [field.key, createSampleAnswer(field, today)]));
+    Object.fromEntries(
+      subset.map(field => [field.key, createSampleAnswer(field, today)]),
+    );
   return answerFields(getVisibleFields(fields, answerFields(fields)));
 };

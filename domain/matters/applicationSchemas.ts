@@ -32,7 +32,9 @@ export const statusChange = z.object({
     .max(20)
     .optional(),
   /** For an approval: what was granted and how to collect it. */
-  result: z.object({title: catalogueText, collection: catalogueText}).optional(),
+  result: z
+    .object({title: catalogueText, collection: catalogueText})
+    .optional(),
 });
 export type StatusChange = z.infer<typeof statusChange>;
 

@@ -70,7 +70,8 @@ export const matterEndpoints = {
     output: matter,
   },
   getReusableInput: {
-    summary: 'Answers and materials from earlier applications that fit a matter',
+    summary:
+      'Answers and materials from earlier applications that fit a matter',
     method: 'get',
     path: '/matters/:id/reusable-input',
     access: 'verified',
@@ -142,7 +143,8 @@ export const matterEndpoints = {
     status: 201,
   },
   getAttachmentPreview: {
-    summary: 'An attachment as a data URI, which a phone does not cache on disk',
+    summary:
+      'An attachment as a data URI, which a phone does not cache on disk',
     method: 'get',
     path: '/applications/:id/attachments/:attachmentId/preview',
     access: 'verified',
@@ -158,7 +160,8 @@ export const matterEndpoints = {
     ...noContent,
   },
   reuseMaterial: {
-    summary: 'Copy a material’s images from an earlier application into a draft',
+    summary:
+      'Copy a material’s images from an earlier application into a draft',
     method: 'post',
     path: '/applications/:id/reused-materials',
     access: 'verified',

@@ -13,7 +13,7 @@ import type {ApplicationStatus} from './applicationSchemas';
 import type {Answers} from './formSchema';
 import {validateAnswers} from './formValidation';
 import type {MaterialDefinition} from './matterSchemas';
-import {canWithdraw, getStatus, OPEN_STATUSES} from './timeline';
+import {canWithdraw, EDITABLE_STATUSES, getStatus, OPEN_STATUSES} from './timeline';
 
 export const MAX_DRAFTS = 50;
 export const MAX_ATTACHMENTS = 30;
@@ -70,7 +70,7 @@ export const resolveUploadMaterial = (
   record: ApplicationRecord,
   materialName: string,
 ): MaterialDefinition => {
-  requireStatus(record, 'draft', 'supplement_requested');
+  requireStatus(record, ...EDITABLE_STATUSES);
   // A requested material comes first, in case its name duplicates one of the matter's.
   const material = [
     ...getRequestedMaterials(record),
@@ -101,7 +101,7 @@ export const requireRemovableAttachment = (
   const attachment = requireFound(
     record.attachments.find(({id}) => id === attachmentId),
   );
-  requireStatus(record, 'draft', 'supplement_requested');
+  requireStatus(record, ...EDITABLE_STATUSES);
   if (!canRemoveAttachment(attachment, record.attachments.length)) {
     throw new AppError(409, 'attachment_submitted', {
       en: 'This photo has already been sent to the office.',

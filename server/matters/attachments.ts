@@ -55,7 +55,10 @@ const parseMultipart = multer({
 
 const parseUpload: RequestHandler = (req, res, next) =>
   parseMultipart(req, res, (error: unknown) => {
-    if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    if (
+      error instanceof multer.MulterError &&
+      error.code === 'LIMIT_FILE_SIZE'
+    ) {
       next(createImageTooLargeError());
     } else {
       next(error || !req.file ? createUnreadableImageError() : undefined);

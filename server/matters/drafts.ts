@@ -59,7 +59,8 @@ export const mountDrafts = (
     trx: Db,
     key: DraftKey,
     {language}: RequestContext,
-  ) => serializeApplicationDetail(await repository.getRecord(trx, key), language);
+  ) =>
+    serializeApplicationDetail(await repository.getRecord(trx, key), language);
 
   const insertDraft = async (
     trx: Db,

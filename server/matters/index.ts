@@ -4,7 +4,10 @@ import {
   serializeApplicationDetail,
 } from '../../domain/matters/applicationRecord';
 import {matterEndpoints as endpoints} from '../../domain/matters/endpoints';
-import {findReusableInput, REUSE_HISTORY_SIZE} from '../../domain/matters/reuse';
+import {
+  findReusableInput,
+  REUSE_HISTORY_SIZE,
+} from '../../domain/matters/reuse';
 import {paginateNewestFirst} from '../db/pagination';
 import type {Payments} from '../payments';
 import type {Services} from '../services';

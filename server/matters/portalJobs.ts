@@ -22,11 +22,15 @@ export const definePortalJobs = (
     const deadline = addMilliseconds(clock.now(), UPLOAD_TIME_BUDGET);
     while (clock.now() < deadline) {
       const file:
-        | {id: string; material_id: string; image_encrypted: Buffer}
-        | undefined = await db('attachments')
-        .where({application_id: applicationId, submitted: true, delivered: false})
-        .orderBy('sequence')
-        .first('id', 'material_id', 'image_encrypted');
+        {id: string; material_id: string; image_encrypted: Buffer} | undefined =
+        await db('attachments')
+          .where({
+            application_id: applicationId,
+            submitted: true,
+            delivered: false,
+          })
+          .orderBy('sequence')
+          .first('id', 'material_id', 'image_encrypted');
       if (!file) {
         return true;
       }
@@ -54,7 +58,9 @@ export const definePortalJobs = (
       answeredSequence: latestSubmission.sequence,
       referenceNo: requireFound(getReferenceNumber(record)),
       matterId: record.matter.id,
-      applicant: JSON.parse(vault.decrypt(requireFound(row.applicant_encrypted))),
+      applicant: JSON.parse(
+        vault.decrypt(requireFound(row.applicant_encrypted)),
+      ),
       formData: record.answers,
       fileIds: record.attachments
         .filter(({submitted}) => submitted)

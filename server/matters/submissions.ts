@@ -55,7 +55,10 @@ export const mountSubmissions = (
 
   api.addRoute(endpoints.submitApplication, ({id}, {resident, language}) =>
     db.transaction(async trx => {
-      const draft = await repository.lockRecord(trx, {id, user_id: resident.id});
+      const draft = await repository.lockRecord(trx, {
+        id,
+        user_id: resident.id,
+      });
       requireStatus(draft, 'draft');
       const version = await requirePublishedVersion(trx, draft.matter.id);
       const record = {...draft, matter: version.definition};
@@ -85,7 +88,10 @@ export const mountSubmissions = (
 
   api.addRoute(endpoints.supplementApplication, ({id}, {resident, language}) =>
     db.transaction(async trx => {
-      const record = await repository.lockRecord(trx, {id, user_id: resident.id});
+      const record = await repository.lockRecord(trx, {
+        id,
+        user_id: resident.id,
+      });
       validateSupplement(record);
       const submitted = await recordSubmission(trx, record);
       return serializeApplicationDetail(submitted, language);

@@ -1,13 +1,43 @@
 import {defineField, defineMaterial} from './builders';
 
-export const ID_CARD = defineMaterial('id-card', '身份证|ID card', '正反两面|Front and back');
-export const HOUSEHOLD_REGISTER = defineMaterial('household-register', '户口簿|Household register', '首页和本人页|The first page and your own page');
-export const PORTRAIT = defineMaterial('portrait', '证件照|ID photo', '近期白底免冠照|Recent, without a hat, on a white background');
-export const PROOF_OF_ADDRESS = defineMaterial('proof-of-address', '居住证明|Proof of address', '租赁合同或不动产权证，须含签字页|A lease or title deed, with the signature page');
-export const BANK_CARD = defineMaterial('bank-card', '银行卡|Bank card', '有卡号的一面|The side with the card number');
-export const BUSINESS_LICENCE = defineMaterial('business-licence', '营业执照|Business licence');
-export const BIRTH_CERTIFICATE = defineMaterial('birth-certificate', '出生医学证明|Birth certificate');
-export const MEDICAL_RECORDS = defineMaterial('medical-records', '病历资料|Medical records', '加盖医院印章的诊断证明或出院小结|A diagnosis or discharge summary with the hospital’s stamp');
+export const ID_CARD = defineMaterial(
+  'id-card',
+  '身份证|ID card',
+  '正反两面|Front and back',
+);
+export const HOUSEHOLD_REGISTER = defineMaterial(
+  'household-register',
+  '户口簿|Household register',
+  '首页和本人页|The first page and your own page',
+);
+export const PORTRAIT = defineMaterial(
+  'portrait',
+  '证件照|ID photo',
+  '近期白底免冠照|Recent, without a hat, on a white background',
+);
+export const PROOF_OF_ADDRESS = defineMaterial(
+  'proof-of-address',
+  '居住证明|Proof of address',
+  '租赁合同或不动产权证，须含签字页|A lease or title deed, with the signature page',
+);
+export const BANK_CARD = defineMaterial(
+  'bank-card',
+  '银行卡|Bank card',
+  '有卡号的一面|The side with the card number',
+);
+export const BUSINESS_LICENCE = defineMaterial(
+  'business-licence',
+  '营业执照|Business licence',
+);
+export const BIRTH_CERTIFICATE = defineMaterial(
+  'birth-certificate',
+  '出生医学证明|Birth certificate',
+);
+export const MEDICAL_RECORDS = defineMaterial(
+  'medical-records',
+  '病历资料|Medical records',
+  '加盖医院印章的诊断证明或出院小结|A diagnosis or discharge summary with the hospital’s stamp',
+);
 
 export const ADDRESS_FIELDS = [
   defineField('district', 'single_choice', '所在区|District', {
@@ -49,16 +79,38 @@ export const DELIVERY_FIELDS = [
   }),
 ];
 
-export const EMPLOYER = defineField('employer', 'text', '工作单位|Employer', {reusable: true});
-
-export const CHILD_FIELDS = [
-  defineField('childName', 'text', '孩子姓名|Child’s name', {section: '孩子信息|Your child'}),
-  defineField('childBirthDate', 'date', '出生日期|Date of birth', {dateRange: 'past'}),
-  defineField('childSex', 'single_choice', '性别|Sex', {options: {female: '女|Girl', male: '男|Boy'}}),
-];
-
-export const REPLACEMENT_REASON = defineField('replacementReason', 'single_choice', '申请原因|Reason', {
-  options: {lost: '遗失|Lost', damaged: '损坏|Damaged', expiring: '即将到期|Expiring'},
+export const EMPLOYER = defineField('employer', 'text', '工作单位|Employer', {
+  reusable: true,
 });
 
-export const REMARKS = defineField('remarks', 'long_text', '其他说明|Anything else', {required: false, maxLength: 500});
+export const CHILD_FIELDS = [
+  defineField('childName', 'text', '孩子姓名|Child’s name', {
+    section: '孩子信息|Your child',
+  }),
+  defineField('childBirthDate', 'date', '出生日期|Date of birth', {
+    dateRange: 'past',
+  }),
+  defineField('childSex', 'single_choice', '性别|Sex', {
+    options: {female: '女|Girl', male: '男|Boy'},
+  }),
+];
+
+export const REPLACEMENT_REASON = defineField(
+  'replacementReason',
+  'single_choice',
+  '申请原因|Reason',
+  {
+    options: {
+      lost: '遗失|Lost',
+      damaged: '损坏|Damaged',
+      expiring: '即将到期|Expiring',
+    },
+  },
+);
+
+export const REMARKS = defineField(
+  'remarks',
+  'long_text',
+  '其他说明|Anything else',
+  {required: false, maxLength: 500},
+);
