@@ -32,7 +32,8 @@ import {
 } from '../../domain/matters/rules';
 import {
   appendSubmission,
-  EDITABLE_STATUSES, getLatestSequence,
+  EDITABLE_STATUSES,
+  getLatestSequence,
   getStatus,
   getSubmissions,
 } from '../../domain/matters/timeline';

@@ -13,7 +13,12 @@ import type {ApplicationStatus} from './applicationSchemas';
 import type {Answers} from './formSchema';
 import {validateAnswers} from './formValidation';
 import type {MaterialDefinition} from './matterSchemas';
-import {canWithdraw, EDITABLE_STATUSES, getStatus, OPEN_STATUSES} from './timeline';
+import {
+  canWithdraw,
+  EDITABLE_STATUSES,
+  getStatus,
+  OPEN_STATUSES,
+} from './timeline';
 
 export const MAX_DRAFTS = 50;
 export const MAX_ATTACHMENTS = 30;

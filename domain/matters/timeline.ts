@@ -18,7 +18,10 @@ export const OPEN_STATUSES: ApplicationStatus[] = [
 ];
 
 /** The statuses in which the resident can add and remove photos. */
-export const EDITABLE_STATUSES: ApplicationStatus[] = ['draft', 'supplement_requested'];
+export const EDITABLE_STATUSES: ApplicationStatus[] = [
+  'draft',
+  'supplement_requested',
+];
 
 /** True for an application that ended without approval. Its fee is refunded and it can be copied. */
 export const isUnsuccessful = (status: ApplicationStatus): boolean =>

@@ -1,5 +1,8 @@
 import {useQueryClient} from '@tanstack/react-query';
-import type {ApplicationDetail, Attachment} from '../../domain/matters/applicationSchemas';
+import type {
+  ApplicationDetail,
+  Attachment,
+} from '../../domain/matters/applicationSchemas';
 import {ApiError} from './apiError';
 import {useApi} from './hooks';
 
@@ -49,10 +52,16 @@ export const useApplicationCache = () => {
     setApplication,
     invalidateLists,
 
-    updateAttachments(id: string, update: (attachments: Attachment[]) => Attachment[]) {
+    updateAttachments(
+      id: string,
+      update: (attachments: Attachment[]) => Attachment[],
+    ) {
       const application = getApplication(id);
       if (application) {
-        writeApplication({...application, attachments: update(application.attachments)});
+        writeApplication({
+          ...application,
+          attachments: update(application.attachments),
+        });
       }
     },
 

@@ -1,6 +1,9 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {MAX_PAGE_ROWS} from '../../domain/endpoint';
-import type {ApplicationDetail, ApplicationStatus} from '../../domain/matters/applicationSchemas';
+import type {
+  ApplicationDetail,
+  ApplicationStatus,
+} from '../../domain/matters/applicationSchemas';
 import type {Answers} from '../../domain/matters/formSchema';
 import {EDITABLE_STATUSES, OPEN_STATUSES} from '../../domain/matters/timeline';
 import {RESULT_POLL_INTERVAL} from '../../domain/payments/rules';
@@ -8,8 +11,19 @@ import {SECOND} from '../../domain/time';
 import {localChangesCleared} from '../shared/redux/drafts';
 import {useAppSelector, useAppStore} from '../shared/redux/hooks';
 import {selectAccess} from '../shared/redux/session';
-import {APPLICATION_LISTS_KEY, getApplicationKey, ignoreNotFound, useApplicationCache, type DraftReference} from './applicationCache';
-import {getItems, useApi, useIdempotentMutation, usePaginatedQuery} from './hooks';
+import {
+  APPLICATION_LISTS_KEY,
+  getApplicationKey,
+  ignoreNotFound,
+  useApplicationCache,
+  type DraftReference,
+} from './applicationCache';
+import {
+  getItems,
+  useApi,
+  useIdempotentMutation,
+  usePaginatedQuery,
+} from './hooks';
 
 const STATUS_POLL_INTERVAL = 30 * SECOND;
 
@@ -30,7 +44,11 @@ export const useApplicationsAwaitingResident = () => {
   const api = useApi();
   return useQuery({
     queryKey: [...APPLICATION_LISTS_KEY, 'awaitingResident'],
-    queryFn: () => api.matters.listApplications({awaiting: 'resident', limit: MAX_PAGE_ROWS}),
+    queryFn: () =>
+      api.matters.listApplications({
+        awaiting: 'resident',
+        limit: MAX_PAGE_ROWS,
+      }),
     select: getItems,
     enabled: useAppSelector(selectAccess) === 'verified',
     meta: {background: true},
@@ -45,9 +63,14 @@ export const useApplication = (id: string, {isNew = false} = {}) => {
   return useQuery<ApplicationDetail | null>({
     queryKey: getApplicationKey(id),
     queryFn: async () => {
-      const application = await api.matters.getApplication({id}).catch(ignoreNotFound);
+      const application = await api.matters
+        .getApplication({id})
+        .catch(ignoreNotFound);
       const previous = cache.getApplication(id);
-if (application?.status !== previous?.status || application?.feeStatus !== previous?.feeStatus) {
+      if (
+        application?.status !== previous?.status ||
+        application?.feeStatus !== previous?.feeStatus
+      ) {
         cache.invalidateLists();
       }
       // Another phone, or a request whose reply was lost, may have submitted it.
@@ -58,11 +81,15 @@ if (application?.status !== previous?.status || application?.feeStatus !== previ
     },
     initialData: isNew ? null : undefined,
     refetchOnMount: !isNew,
-    refetchInterval: ({state: {data, error}}) => (data && !error ? getRefetchInterval(data) : false),
+    refetchInterval: ({state: {data, error}}) =>
+      data && !error ? getRefetchInterval(data) : false,
   });
 };
 
-export const useSaveDraft = ({id, matterId}: DraftReference, {background = false} = {}) => {
+export const useSaveDraft = (
+  {id, matterId}: DraftReference,
+  {background = false} = {},
+) => {
   const api = useApi();
   const cache = useApplicationCache();
   return useMutation({
@@ -99,7 +126,11 @@ export const useDeleteDraft = (id: string) => {
 };
 
 const useApplicationMutation = (
-  name: 'submitApplication' | 'supplementApplication' | 'withdrawApplication' | 'copyApplication',
+  name:
+    | 'submitApplication'
+    | 'supplementApplication'
+    | 'withdrawApplication'
+    | 'copyApplication',
 ) => {
   const store = useAppStore();
   const cache = useApplicationCache();
@@ -112,10 +143,14 @@ const useApplicationMutation = (
   });
 };
 
-export const useSubmitApplication = () => useApplicationMutation('submitApplication');
+export const useSubmitApplication = () =>
+  useApplicationMutation('submitApplication');
 
-export const useSupplementApplication = () => useApplicationMutation('supplementApplication');
+export const useSupplementApplication = () =>
+  useApplicationMutation('supplementApplication');
 
-export const useWithdrawApplication = () => useApplicationMutation('withdrawApplication');
+export const useWithdrawApplication = () =>
+  useApplicationMutation('withdrawApplication');
 
-export const useCopyApplication = () => useApplicationMutation('copyApplication');
+export const useCopyApplication = () =>
+  useApplicationMutation('copyApplication');

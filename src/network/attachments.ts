@@ -6,14 +6,23 @@ import {useAppSelector, useAppStore} from '../shared/redux/hooks';
 import {selectAccess} from '../shared/redux/session';
 import {useDevices} from '../shared/services/devices';
 import {useOnline} from '../shared/utils/useOnline';
-import {ignoreNotFound, useApplicationCache, type DraftReference} from './applicationCache';
+import {
+  ignoreNotFound,
+  useApplicationCache,
+  type DraftReference,
+} from './applicationCache';
 import {useApi} from './hooks';
 
-export const useAttachmentPreview = (applicationId: string, attachmentId: string, size: 'thumbnail' | 'full') => {
+export const useAttachmentPreview = (
+  applicationId: string,
+  attachmentId: string,
+  size: 'thumbnail' | 'full',
+) => {
   const api = useApi();
   return useQuery({
     queryKey: ['attachment', attachmentId, size],
-    queryFn: () => api.matters.getAttachmentPreview({id: applicationId, attachmentId, size}),
+    queryFn: () =>
+      api.matters.getAttachmentPreview({id: applicationId, attachmentId, size}),
     staleTime: Infinity,
   });
 };
@@ -40,7 +49,8 @@ export const usePhotoUpload = (photo: PendingPhoto) => {
   const access = useAppSelector(selectAccess);
   const [progress, setProgress] = useState(0);
 
-  const isRemoved = () => !store.getState().drafts.pendingPhotos.includes(photo);
+  const isRemoved = () =>
+    !store.getState().drafts.pendingPhotos.includes(photo);
 
   const {mutate: upload, error} = useMutation({
     // Parallel uploads would share a slow connection and all reach the request timeout.
@@ -82,9 +92,12 @@ export const useDeleteAttachment = (id: string) => {
   const api = useApi();
   const cache = useApplicationCache();
   return useMutation({
-    mutationFn: (attachmentId: string) => api.matters.deleteAttachment({id, attachmentId}).catch(ignoreNotFound),
+    mutationFn: (attachmentId: string) =>
+      api.matters.deleteAttachment({id, attachmentId}).catch(ignoreNotFound),
     onSuccess: (_, attachmentId) =>
-      cache.updateAttachments(id, attachments => attachments.filter(attachment => attachment.id !== attachmentId)),
+      cache.updateAttachments(id, attachments =>
+        attachments.filter(attachment => attachment.id !== attachmentId),
+      ),
   });
 };
 
@@ -95,7 +108,11 @@ export const useReuseMaterial = (draft: DraftReference) => {
     scope: {id: 'photo upload'},
     mutationFn: async ({materialId, sourceApplicationId}: ReusableMaterial) => {
       await cache.ensureDraftOnServer(draft);
-      return api.matters.reuseMaterial({id: draft.id, materialId, sourceApplicationId});
+      return api.matters.reuseMaterial({
+        id: draft.id,
+        materialId,
+        sourceApplicationId,
+      });
     },
     onSuccess: cache.setApplication,
   });

@@ -1,4 +1,10 @@
-import {keepPreviousData, useInfiniteQuery, useQuery, useQueryClient, type InfiniteData} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import type {CataloguePage} from '../../domain/matters/endpoints';
 import {MINUTE} from '../../domain/time';
 import {getItems, useApi} from './hooks';
@@ -14,7 +20,8 @@ export const useMatters = (filter: {q: string; departmentId?: string}) => {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: ['matters', filter],
-    queryFn: ({pageParam}) => api.matters.listMatters({...filter, cursor: pageParam}),
+    queryFn: ({pageParam}) =>
+      api.matters.listMatters({...filter, cursor: pageParam}),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,

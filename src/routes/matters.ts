@@ -8,8 +8,14 @@ export const APPLICATION_FORM = defineRoute<{
   draftId?: string;
   startNew?: boolean;
 }>('ApplicationForm', 'verified');
-export const REVIEW_APPLICATION = defineRoute<{id: string}>('ReviewApplication', 'verified');
+export const REVIEW_APPLICATION = defineRoute<{id: string}>(
+  'ReviewApplication',
+  'verified',
+);
 export const MY_APPLICATIONS = defineRoute('MyApplications', 'verified');
 export const APPLICATION = defineRoute<{id: string}>('Application', 'verified');
 export const SUPPLEMENT = defineRoute<{id: string}>('Supplement', 'verified');
-export const PAY_MATTER_FEE = defineRoute<{id: string}>('PayMatterFee', 'verified');
+export const PAY_MATTER_FEE = defineRoute<{id: string}>(
+  'PayMatterFee',
+  'verified',
+);

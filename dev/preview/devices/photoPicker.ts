@@ -1,6 +1,10 @@
 import {requireFound} from '../../../domain/errors';
 import {compressImage} from '../../../domain/matters/images';
-import {storePhotos, type PhotoPicker, type PhotoSource} from '../../../src/shared/services/photoPicker';
+import {
+  storePhotos,
+  type PhotoPicker,
+  type PhotoSource,
+} from '../../../src/shared/services/photoPicker';
 
 /** Cache Storage survives a reload, as a phone's files survive a restart. */
 const CACHE_NAME = 'draft-photos';
@@ -19,7 +23,10 @@ const storePhoto = async (file: File) => {
   const bitmap = await createImageBitmap(file);
   const jpeg = await compressImage(bitmap, ({maxEdge, quality}) => {
     const scale = maxEdge / Math.max(bitmap.width, bitmap.height);
-    const canvas = new OffscreenCanvas(bitmap.width * scale, bitmap.height * scale);
+    const canvas = new OffscreenCanvas(
+      bitmap.width * scale,
+      bitmap.height * scale,
+    );
     const context = requireFound(canvas.getContext('2d'));
     context.fillStyle = 'white';
     context.fillRect(0, 0, canvas.width, canvas.height);
@@ -32,7 +39,8 @@ const storePhoto = async (file: File) => {
 };
 
 export const photoPicker: PhotoPicker = {
-  pickPhotos: async (source, maxCount) => storePhotos((await chooseFiles(source)).slice(0, maxCount), storePhoto),
+  pickPhotos: async (source, maxCount) =>
+    storePhotos((await chooseFiles(source)).slice(0, maxCount), storePhoto),
 
   async loadPhoto(photoId) {
     const file = await requireFound(await caches.match(photoId)).blob();

@@ -52,7 +52,8 @@ export const matters = {
     viewApplication: 'View application',
     delete: 'Delete draft',
     deleteQuestion: 'Delete this draft?',
-    deleteEffect: 'Its answers and photos will be deleted. Nothing has been sent to the office or paid.',
+    deleteEffect:
+      'Its answers and photos will be deleted. Nothing has been sent to the office or paid.',
   },
   photos: {
     count_one: '{{count}} photo',
@@ -67,17 +68,21 @@ export const matters = {
     tapHelp: 'Tap a photo to check or remove it.',
     required: 'Add at least one photo.',
     uploading: 'Uploading {{percent}}%',
-    waitingForConnection: 'Saved on this phone. It will upload when you reconnect.',
+    waitingForConnection:
+      'Saved on this phone. It will upload when you reconnect.',
     stillUploading: 'Wait for this upload to finish, or remove the photo.',
     notUploaded: 'Not uploaded yet',
     remove: 'Remove photo',
     removeQuestion: 'Remove this photo?',
     removeEffect: 'It won’t be sent to the office.',
-    limitReached: 'An application can have {{max}} photos. Remove one to add another.',
+    limitReached:
+      'An application can have {{max}} photos. Remove one to add another.',
     expired: 'Photos are deleted a year after the application ends',
     failure: {
-      camera_denied: 'Allow the camera in Settings, or choose a photo from your album.',
-      unavailable: 'That couldn’t be opened on this phone. Try the other button.',
+      camera_denied:
+        'Allow the camera in Settings, or choose a photo from your album.',
+      unavailable:
+        'That couldn’t be opened on this phone. Try the other button.',
       unreadable: 'A photo couldn’t be read. Take it again or choose another.',
     },
     openSettings: 'Open Settings',
@@ -86,8 +91,10 @@ export const matters = {
     title: 'Check and submit',
     edit: 'Make changes',
     submit: 'Submit',
-    feeNotice: 'You pay the {{amount}} fee after submitting. It is refunded if you withdraw or are rejected.',
-    declaration: 'By submitting, you confirm that this is true and agree to send it, with your name, ID number and mobile, to: {{department}}.',
+    feeNotice:
+      'You pay the {{amount}} fee after submitting. It is refunded if you withdraw or are rejected.',
+    declaration:
+      'By submitting, you confirm that this is true and agree to send it, with your name, ID number and mobile, to: {{department}}.',
   },
   list: {
     title: 'My applications',
@@ -112,15 +119,18 @@ export const matters = {
     addMore: 'Add more',
     supplement: 'Supplement',
     applyAgain: 'Apply again',
-    applyAgainHelp: 'If you apply again, your answers and photos are filled in for you.',
+    applyAgainHelp:
+      'If you apply again, your answers and photos are filled in for you.',
     feeDue: '{{amount}} to pay',
     feeDueHelp: 'Refunded if you withdraw or are rejected',
     feePaid: '{{amount}} paid',
     viewReceipt: 'View receipt',
     withdraw: 'Withdraw',
     withdrawQuestion: 'Withdraw this application?',
-    withdrawEffect: 'The office will stop handling it. This can’t be undone. You won’t be charged.',
-    withdrawRefundEffect: 'The office will stop handling it. This can’t be undone. Your {{amount}} will be refunded.',
+    withdrawEffect:
+      'The office will stop handling it. This can’t be undone. You won’t be charged.',
+    withdrawRefundEffect:
+      'The office will stop handling it. This can’t be undone. Your {{amount}} will be refunded.',
   },
   supplement: {
     title: 'Add material',

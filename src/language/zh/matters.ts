@@ -87,7 +87,8 @@ export const matters: Translation<typeof en.matters> = {
     edit: '返回修改',
     submit: '提交申请',
     feeNotice: '提交后需缴费 {{amount}}。撤回或未通过的，全额退还。',
-    declaration: '提交即表示您确认以上内容属实，并同意连同姓名、身份证号和手机号一并发送至{{department}}。',
+    declaration:
+      '提交即表示您确认以上内容属实，并同意连同姓名、身份证号和手机号一并发送至{{department}}。',
   },
   list: {
     title: '我的办件',
@@ -120,7 +121,8 @@ export const matters: Translation<typeof en.matters> = {
     withdraw: '撤回申请',
     withdrawQuestion: '撤回这份申请？',
     withdrawEffect: '撤回后将停止办理，且无法恢复。不会收取费用。',
-    withdrawRefundEffect: '撤回后将停止办理，且无法恢复。已缴的 {{amount}} 将原路退回。',
+    withdrawRefundEffect:
+      '撤回后将停止办理，且无法恢复。已缴的 {{amount}} 将原路退回。',
   },
   supplement: {
     title: '补充材料',

@@ -16,10 +16,21 @@ const ApplicantCard = () => {
       <>
         <SectionTitle title={t('matters.applicant.title')} />
         <Card>
-          <LabeledValue label={t('matters.applicant.name')} value={maskName(user.realName ?? '')} />
-          <LabeledValue label={t('matters.applicant.idNumber')} value={user.idNumberMasked} />
-          <LabeledValue label={t('matters.applicant.phone')} value={maskMobile(user.phone)} />
-          <AppText kind="caption" color="good">{t('matters.applicant.help')}</AppText>
+          <LabeledValue
+            label={t('matters.applicant.name')}
+            value={maskName(user.realName ?? '')}
+          />
+          <LabeledValue
+            label={t('matters.applicant.idNumber')}
+            value={user.idNumberMasked}
+          />
+          <LabeledValue
+            label={t('matters.applicant.phone')}
+            value={maskMobile(user.phone)}
+          />
+          <AppText kind="caption" color="good">
+            {t('matters.applicant.help')}
+          </AppText>
         </Card>
       </>
     )

@@ -41,13 +41,20 @@ export const MaterialList = ({application}: Props) => {
   const materials = application.materials
     .map(material => ({
       ...material,
-      attachments: application.attachments.filter(({materialId}) => materialId === material.id),
+      attachments: application.attachments.filter(
+        ({materialId}) => materialId === material.id,
+      ),
     }))
     .filter(({requested, attachments}) => requested || attachments.length > 0);
 
   if (materials.length === 0) {
-    const wasPurged = isFinal(application.status) && application.matter.materials.length > 0;
-    return wasPurged && <AppText kind="caption">{t('matters.photos.expired')}</AppText>;
+    const wasPurged =
+      isFinal(application.status) && application.matter.materials.length > 0;
+    return (
+      wasPurged && (
+        <AppText kind="caption">{t('matters.photos.expired')}</AppText>
+      )
+    );
   }
   return (
     <>
@@ -60,8 +67,15 @@ export const MaterialList = ({application}: Props) => {
             tone={requested ? 'warning' : 'action'}
             title={name}
             caption={t('matters.photos.count', {count: attachments.length})}
-            trailing={requested && <Chip tone="warning" label={t('matters.application.addMore')} />}>
-            <AttachmentGrid applicationId={application.id} attachments={attachments} />
+            trailing={
+              requested && (
+                <Chip tone="warning" label={t('matters.application.addMore')} />
+              )
+            }>
+            <AttachmentGrid
+              applicationId={application.id}
+              attachments={attachments}
+            />
           </Row>
         ))}
       </Rows>

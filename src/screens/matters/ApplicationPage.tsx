@@ -25,7 +25,10 @@ const ApplicationPage = ({query, children}: Props) => {
           <StateCard
             icon="file-question-outline"
             title={t('matters.application.notFound')}
-            action={{label: t('matters.list.title'), onPress: () => router.finishAt(MY_APPLICATIONS)}}
+            action={{
+              label: t('matters.list.title'),
+              onPress: () => router.finishAt(MY_APPLICATIONS),
+            }}
           />
         )
       }

@@ -12,8 +12,19 @@ import {joinCaption} from '../../shared/utils/joinCaption';
 import {CATEGORY_ICONS, STATUS_TONES} from './appearance';
 
 /** A draft that exists only on this phone has just the `DraftHeader` fields. */
-const ApplicationRow = ({application}: {application: DraftHeader & Partial<Application>}) => {
-  const {id, matterId, status = 'draft', referenceNo, updatedAt, feeFen = 0} = application;
+const ApplicationRow = ({
+  application,
+}: {
+  application: DraftHeader & Partial<Application>;
+}) => {
+  const {
+    id,
+    matterId,
+    status = 'draft',
+    referenceNo,
+    updatedAt,
+    feeFen = 0,
+  } = application;
   const {t} = useTranslation();
   const formatDate = useDateFormat();
   const router = useRouter();
@@ -22,16 +33,29 @@ const ApplicationRow = ({application}: {application: DraftHeader & Partial<Appli
       icon={CATEGORY_ICONS[application.category]}
       title={application.matterName}
       caption={joinCaption(
-        referenceNo && t('matters.application.referenceNo', {number: referenceNo}),
-        updatedAt ? formatDate(updatedAt, 'fullDate') : t('matters.list.localDraft'),
+        referenceNo &&
+          t('matters.application.referenceNo', {number: referenceNo}),
+        updatedAt
+          ? formatDate(updatedAt, 'fullDate')
+          : t('matters.list.localDraft'),
       )}
       onPress={() =>
-        status === 'draft' ? router.open(APPLICATION_FORM, {matterId, draftId: id}) : router.open(APPLICATION, {id})
+        status === 'draft'
+          ? router.open(APPLICATION_FORM, {matterId, draftId: id})
+          : router.open(APPLICATION, {id})
       }>
       <View style={styles.chips}>
-        <Chip tone={STATUS_TONES[status]} label={t(`matters.status.${status}`)} />
+        <Chip
+          tone={STATUS_TONES[status]}
+          label={t(`matters.status.${status}`)}
+        />
         {application.feeStatus === 'unpaid' && (
-          <Chip tone="warning" label={t('matters.application.feeDue', {amount: formatMoney(feeFen)})} />
+          <Chip
+            tone="warning"
+            label={t('matters.application.feeDue', {
+              amount: formatMoney(feeFen),
+            })}
+          />
         )}
       </View>
     </Row>

@@ -36,15 +36,23 @@ const SummaryCard = ({application}: {application: ApplicationDetail}) => {
       <View>
         <AppText kind="heading">{application.matterName}</AppText>
         <AppText selectable kind="caption">
-          {joinCaption(application.department, referenceNo && t('matters.application.referenceNo', {number: referenceNo}))}
+          {joinCaption(
+            application.department,
+            referenceNo &&
+              t('matters.application.referenceNo', {number: referenceNo}),
+          )}
         </AppText>
       </View>
       {isWithOffice && (
         <Inset accessible>
           {dueDate ? (
             <>
-              <AppText kind="caption" align="center">{t('matters.application.dueDate')}</AppText>
-              <AppText kind="title" align="center">{formatDate(dueDate, 'fullDate')}</AppText>
+              <AppText kind="caption" align="center">
+                {t('matters.application.dueDate')}
+              </AppText>
+              <AppText kind="title" align="center">
+                {formatDate(dueDate, 'fullDate')}
+              </AppText>
             </>
           ) : (
             <AppText>{t('matters.application.awaitingAcceptance')}</AppText>
@@ -54,10 +62,14 @@ const SummaryCard = ({application}: {application: ApplicationDetail}) => {
       {result && (
         <>
           <Inset tone="good">
-            <AppText kind="strong" color="good">{result.title}</AppText>
+            <AppText kind="strong" color="good">
+              {result.title}
+            </AppText>
           </Inset>
           <View accessible>
-            <AppText kind="caption">{t('matters.application.collection')}</AppText>
+            <AppText kind="caption">
+              {t('matters.application.collection')}
+            </AppText>
             <AppText selectable>{result.collection}</AppText>
           </View>
         </>

@@ -13,7 +13,11 @@ const TITLE_KEYS = {
   refunded: 'payments.refund.refunded',
 } as const;
 
-const FeeRow = ({application: {id, feeFen, feeStatus, paymentId}}: {application: Application}) => {
+const FeeRow = ({
+  application: {id, feeFen, feeStatus, paymentId},
+}: {
+  application: Application;
+}) => {
   const {t} = useTranslation();
   const router = useRouter();
   const amount = formatMoney(feeFen);

@@ -7,7 +7,12 @@ import {useStyles} from '../../styles/ThemeProvider';
 const FilterStrip = ({children}: PropsWithChildren) => {
   const styles = useStyles(createStyles);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.content}>
       {children}
     </ScrollView>
   );

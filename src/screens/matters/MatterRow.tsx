@@ -9,7 +9,13 @@ import {MATTER} from '../../routes/matters';
 import {useRouter} from '../../routes/useRouter';
 import {CATEGORY_ICONS} from './appearance';
 
-const MatterRow = ({matter, showDepartment}: {matter: Matter; showDepartment: boolean}) => {
+const MatterRow = ({
+  matter,
+  showDepartment,
+}: {
+  matter: Matter;
+  showDepartment: boolean;
+}) => {
   const {t} = useTranslation();
   const router = useRouter();
   return (
@@ -19,11 +25,15 @@ const MatterRow = ({matter, showDepartment}: {matter: Matter; showDepartment: bo
       caption={showDepartment ? matter.department : undefined}
       onPress={() => router.open(MATTER, {id: matter.id})}>
       <View style={styles.facts}>
-        <AppText kind="caption">{t('matters.workingDays', {count: matter.limitDays})}</AppText>
+        <AppText kind="caption">
+          {t('matters.workingDays', {count: matter.limitDays})}
+        </AppText>
         <Chip
           centered
           tone={matter.fullyOnline ? 'good' : 'warning'}
-          label={t(matter.fullyOnline ? 'matters.fullyOnline' : 'matters.officeVisit')}
+          label={t(
+            matter.fullyOnline ? 'matters.fullyOnline' : 'matters.officeVisit',
+          )}
         />
       </View>
     </Row>
@@ -31,7 +41,13 @@ const MatterRow = ({matter, showDepartment}: {matter: Matter; showDepartment: bo
 };
 
 const styles = StyleSheet.create({
-  facts: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4},
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
 });
 
 export default memo(MatterRow);

@@ -30,18 +30,33 @@ const MatterDetails = ({matter}: {matter: Matter}) => {
   return (
     <>
       <BadgeCard icon={CATEGORY_ICONS[matter.category]}>
-        {matter.fullyOnline && <Chip centered tone="good" label={t('matters.fullyOnline')} />}
+        {matter.fullyOnline && (
+          <Chip centered tone="good" label={t('matters.fullyOnline')} />
+        )}
         <View>
-          <AppText kind="heading" align="center">{matter.name}</AppText>
-          <AppText kind="caption" align="center">{matter.department}</AppText>
+          <AppText kind="heading" align="center">
+            {matter.name}
+          </AppText>
+          <AppText kind="caption" align="center">
+            {matter.department}
+          </AppText>
         </View>
         <AppText align="center">{matter.summary}</AppText>
         <OfficeVisitBanner matter={matter} />
         <Inset accessible>
-          <AppText kind="title" align="center">{t('matters.workingDays', {count: matter.limitDays})}</AppText>
-          <AppText kind="caption" align="center">{t('matters.matter.limit')}</AppText>
+          <AppText kind="title" align="center">
+            {t('matters.workingDays', {count: matter.limitDays})}
+          </AppText>
+          <AppText kind="caption" align="center">
+            {t('matters.matter.limit')}
+          </AppText>
         </Inset>
-        <LabeledValue label={t('matters.fee')} value={matter.feeFen > 0 ? formatMoney(matter.feeFen) : t('common.free')} />
+        <LabeledValue
+          label={t('matters.fee')}
+          value={
+            matter.feeFen > 0 ? formatMoney(matter.feeFen) : t('common.free')
+          }
+        />
       </BadgeCard>
       {matter.requirements.length > 0 && (
         <>
@@ -75,7 +90,9 @@ const MatterScreen = ({route}: ScreenProps<typeof MATTER>) => {
   const {t} = useTranslation();
   const router = useRouter();
   const query = useMatter(matterId);
-  const hasDraft = useDrafts().drafts.some(draft => draft.matterId === matterId);
+  const hasDraft = useDrafts().drafts.some(
+    draft => draft.matterId === matterId,
+  );
   return (
     <Screen
       title={t('matters.matter.title')}
@@ -83,16 +100,26 @@ const MatterScreen = ({route}: ScreenProps<typeof MATTER>) => {
         getVisibleData(query) && (
           <ButtonRow>
             {hasDraft && (
-              <Button kind="secondary" label={t('matters.matter.startNew')} onPress={() => router.open(APPLICATION_FORM, {matterId, startNew: true})} />
+              <Button
+                kind="secondary"
+                label={t('matters.matter.startNew')}
+                onPress={() =>
+                  router.open(APPLICATION_FORM, {matterId, startNew: true})
+                }
+              />
             )}
             <Button
-              label={t(hasDraft ? 'matters.continueDraft' : 'matters.matter.apply')}
+              label={t(
+                hasDraft ? 'matters.continueDraft' : 'matters.matter.apply',
+              )}
               onPress={() => router.open(APPLICATION_FORM, {matterId})}
             />
           </ButtonRow>
         )
       }>
-      <QueryPage query={query}>{matter => <MatterDetails matter={matter} />}</QueryPage>
+      <QueryPage query={query}>
+        {matter => <MatterDetails matter={matter} />}
+      </QueryPage>
     </Screen>
   );
 };

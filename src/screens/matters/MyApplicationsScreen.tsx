@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
-import {applicationStatus, type ApplicationStatus} from '../../../domain/matters/applicationSchemas';
+import {
+  applicationStatus,
+  type ApplicationStatus,
+} from '../../../domain/matters/applicationSchemas';
 import Choices from '../../components/Choices';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
@@ -21,7 +24,10 @@ const MyApplicationsScreen = () => {
   const query = useApplications(status);
   const applications = query.data ?? [];
   const includesDrafts = !status || status === 'draft';
-  const localOnlyDrafts = useAppSelector(selectLocalDrafts, shallowEqual).filter(
+  const localOnlyDrafts = useAppSelector(
+    selectLocalDrafts,
+    shallowEqual,
+  ).filter(
     draft => includesDrafts && !applications.some(({id}) => id === draft.id),
   );
   const items = [...localOnlyDrafts, ...applications];
@@ -30,13 +36,20 @@ const MyApplicationsScreen = () => {
     ? {
         icon: 'filter-off-outline',
         title: t('matters.list.noMatch'),
-        action: {kind: 'secondary', label: t('matters.list.showAll'), onPress: () => setStatus(undefined)},
+        action: {
+          kind: 'secondary',
+          label: t('matters.list.showAll'),
+          onPress: () => setStatus(undefined),
+        },
       }
     : {
         icon: 'clipboard-text-outline',
         title: t('matters.list.empty'),
         text: t('matters.list.emptyHelp'),
-        action: {label: t('matters.list.browse'), onPress: () => router.backTo(SERVICE_CATALOGUE)},
+        action: {
+          label: t('matters.list.browse'),
+          onPress: () => router.backTo(SERVICE_CATALOGUE),
+        },
       };
 
   return (
@@ -50,10 +63,12 @@ const MyApplicationsScreen = () => {
             <FilterStrip>
               <Choices
                 label={t('matters.list.filter')}
-                options={[undefined, ...applicationStatus.options].map(value => ({
-                  value,
-                  label: t(value ? `matters.status.${value}` : 'common.all'),
-                }))}
+                options={[undefined, ...applicationStatus.options].map(
+                  value => ({
+                    value,
+                    label: t(value ? `matters.status.${value}` : 'common.all'),
+                  }),
+                )}
                 value={status}
                 onChange={setStatus}
               />

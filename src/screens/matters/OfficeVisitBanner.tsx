@@ -5,7 +5,11 @@ import Banner from '../../components/Banner';
 const OfficeVisitBanner = ({matter}: {matter: Matter}) => {
   const {t} = useTranslation();
   return matter.fullyOnline ? null : (
-    <Banner tone="warning" icon="office-building-marker-outline" text={t('matters.officeVisitNotice', {address: matter.officeAddress})} />
+    <Banner
+      tone="warning"
+      icon="office-building-marker-outline"
+      text={t('matters.officeVisitNotice', {address: matter.officeAddress})}
+    />
   );
 };
 

@@ -14,7 +14,9 @@ const PayMatterFeeScreen = ({route}: ScreenProps<typeof PAY_MATTER_FEE>) => {
     router.backTo(APPLICATION, {id});
   };
 
-  return <PaymentFlow purpose="matter_fee" refId={id} onPaid={showApplication} />;
+  return (
+    <PaymentFlow purpose="matter_fee" refId={id} onPaid={showApplication} />
+  );
 };
 
 export default PayMatterFeeScreen;

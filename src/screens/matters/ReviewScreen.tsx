@@ -45,8 +45,16 @@ const ReviewScreen = ({route}: ScreenProps<typeof REVIEW_APPLICATION>) => {
           <>
             <ErrorBanner error={error} onRetry={submitApplication} />
             <ButtonRow>
-              <Button kind="secondary" label={t('matters.review.edit')} onPress={router.back} />
-              <Button label={t('matters.review.submit')} busy={isPending} onPress={submitApplication} />
+              <Button
+                kind="secondary"
+                label={t('matters.review.edit')}
+                onPress={router.back}
+              />
+              <Button
+                label={t('matters.review.submit')}
+                busy={isPending}
+                onPress={submitApplication}
+              />
             </ButtonRow>
           </>
         )
@@ -55,16 +63,29 @@ const ReviewScreen = ({route}: ScreenProps<typeof REVIEW_APPLICATION>) => {
         {application => (
           <>
             <Rows>
-              <Row icon={CATEGORY_ICONS[application.category]} title={application.matterName} caption={application.department} />
+              <Row
+                icon={CATEGORY_ICONS[application.category]}
+                title={application.matterName}
+                caption={application.department}
+              />
             </Rows>
             <OfficeVisitBanner matter={application.matter} />
             {application.feeFen > 0 && (
-              <Banner tone="info" text={t('matters.review.feeNotice', {amount: formatMoney(application.feeFen)})} />
+              <Banner
+                tone="info"
+                text={t('matters.review.feeNotice', {
+                  amount: formatMoney(application.feeFen),
+                })}
+              />
             )}
             <ApplicantCard />
             <AnswerList application={application} />
             <MaterialList application={application} />
-            <AppText kind="caption">{t('matters.review.declaration', {department: application.department})}</AppText>
+            <AppText kind="caption">
+              {t('matters.review.declaration', {
+                department: application.department,
+              })}
+            </AppText>
           </>
         )}
       </ApplicationPage>

@@ -24,7 +24,11 @@ const ServiceCatalogueScreen = () => {
 
   const header = (
     <>
-      <SearchField label={t('matters.catalogue.search')} value={searchText} onChange={setSearchText} />
+      <SearchField
+        label={t('matters.catalogue.search')}
+        value={searchText}
+        onChange={setSearchText}
+      />
       {!isSearching && (
         <Rows>
           <Row
@@ -42,7 +46,10 @@ const ServiceCatalogueScreen = () => {
             label={t('matters.catalogue.department')}
             options={[
               {value: undefined, label: t('common.all')},
-              ...query.data.departments.map(({id, name}) => ({value: id, label: name})),
+              ...query.data.departments.map(({id, name}) => ({
+                value: id,
+                label: name,
+              })),
             ]}
             value={departmentId}
             onChange={setDepartmentId}
@@ -58,7 +65,9 @@ const ServiceCatalogueScreen = () => {
         query={query}
         items={query.data?.matters}
         header={header}
-        sectionOf={isSearching ? undefined : matter => ({title: matter.department})}
+        sectionOf={
+          isSearching ? undefined : matter => ({title: matter.department})
+        }
         empty={{
           icon: 'file-search-outline',
           title: t('matters.catalogue.noMatch'),

@@ -18,7 +18,10 @@ const StatusTimeline = ({timeline}: {timeline: TimelineEntry[]}) => {
   const {colors, tints} = useTheme();
   const formatDate = useDateFormat();
 
-  const renderEntry = ({status, at, comments}: TimelineEntry, index: number) => {
+  const renderEntry = (
+    {status, at, comments}: TimelineEntry,
+    index: number,
+  ) => {
     const tone = STATUS_TONES[status];
     const isOldest = index === 0;
     const isNewest = index === timeline.length - 1;
@@ -26,13 +29,22 @@ const StatusTimeline = ({timeline}: {timeline: TimelineEntry[]}) => {
     return (
       <View key={index} accessible style={styles.entry}>
         <View style={styles.markerColumn}>
-          <View style={[styles.marker, isNewest && {backgroundColor: tints[tone]}]}>
-            <View style={[styles.dot, isNewest && {backgroundColor: colors[tone]}]} />
+          <View
+            style={[styles.marker, isNewest && {backgroundColor: tints[tone]}]}>
+            <View
+              style={[styles.dot, isNewest && {backgroundColor: colors[tone]}]}
+            />
           </View>
           {!isOldest && <View style={styles.connector} />}
         </View>
         <View style={[styles.text, !isOldest && styles.spaced]}>
-          <AppText kind="strong">{t(isResubmission ? 'matters.application.resubmitted' : `matters.status.${status}`)}</AppText>
+          <AppText kind="strong">
+            {t(
+              isResubmission
+                ? 'matters.application.resubmitted'
+                : `matters.status.${status}`,
+            )}
+          </AppText>
           <AppText kind="caption">{formatDate(at, 'fullMoment')}</AppText>
           {comments ? (
             <Inset tone={isNewest ? tone : 'secondary'} style={styles.comments}>
@@ -51,8 +63,16 @@ const createStyles = ({colors, gap, gutter, type}: Theme) =>
   StyleSheet.create({
     card: {gap: 0},
     entry: {flexDirection: 'row', gap},
-    markerColumn: {alignItems: 'center', paddingTop: (type.strong.lineHeight - MARKER_SIZE) / 2},
-    marker: {width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: MARKER_SIZE, padding: 4},
+    markerColumn: {
+      alignItems: 'center',
+      paddingTop: (type.strong.lineHeight - MARKER_SIZE) / 2,
+    },
+    marker: {
+      width: MARKER_SIZE,
+      height: MARKER_SIZE,
+      borderRadius: MARKER_SIZE,
+      padding: 4,
+    },
     dot: {flex: 1, borderRadius: MARKER_SIZE, backgroundColor: colors.brand},
     connector: {flex: 1, width: 2, backgroundColor: colors.line},
     text: {flex: 1, gap: 2},

@@ -9,7 +9,10 @@ import Inset from '../../components/Inset';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import StateCard from '../../components/StateCard';
-import {useApplication, useSupplementApplication} from '../../network/applications';
+import {
+  useApplication,
+  useSupplementApplication,
+} from '../../network/applications';
 import type {SUPPLEMENT} from '../../routes/matters';
 import type {ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
@@ -26,17 +29,31 @@ interface Props {
 
 const SupplementForm = ({application, resubmission, onResubmit}: Props) => {
   const {t} = useTranslation();
-  const requestedMaterials = application.materials.filter(({requested}) => requested);
-  const materials = [...requestedMaterials, ...application.materials.filter(({requested}) => !requested)];
-  const photos = useMaterialPhotos(application, application.attachments, requestedMaterials);
+  const requestedMaterials = application.materials.filter(
+    ({requested}) => requested,
+  );
+  const materials = [
+    ...requestedMaterials,
+    ...application.materials.filter(({requested}) => !requested),
+  ];
+  const photos = useMaterialPhotos(
+    application,
+    application.attachments,
+    requestedMaterials,
+  );
   const [hasAttempted, setHasAttempted] = useState(false);
 
   const getValidationError = () => {
     const invalidMaterial = materials.find(photos.getError);
     if (invalidMaterial) {
-      return joinCaption(invalidMaterial.name, photos.getError(invalidMaterial));
+      return joinCaption(
+        invalidMaterial.name,
+        photos.getError(invalidMaterial),
+      );
     }
-    const hasNewPhoto = application.attachments.some(({submitted}) => !submitted);
+    const hasNewPhoto = application.attachments.some(
+      ({submitted}) => !submitted,
+    );
     return hasNewPhoto ? undefined : t('matters.supplement.addAnyPhoto');
   };
   const validationError = getValidationError();
@@ -53,18 +70,35 @@ const SupplementForm = ({application, resubmission, onResubmit}: Props) => {
       title={t('matters.supplement.title')}
       footer={
         <>
-          {hasAttempted && validationError && <Banner tone="bad" text={validationError} />}
-          <ErrorBanner error={resubmission.error} onRetry={validateAndResubmit} />
-          <Button label={t('matters.supplement.resubmit')} busy={resubmission.isPending} onPress={validateAndResubmit} />
+          {hasAttempted && validationError && (
+            <Banner tone="bad" text={validationError} />
+          )}
+          <ErrorBanner
+            error={resubmission.error}
+            onRetry={validateAndResubmit}
+          />
+          <Button
+            label={t('matters.supplement.resubmit')}
+            busy={resubmission.isPending}
+            onPress={validateAndResubmit}
+          />
         </>
       }>
       <Page>
         <Inset accessible tone="warning">
-          <AppText kind="label" color="warning">{t('matters.supplement.request')}</AppText>
-          <AppText>{application.comments ?? t('matters.supplement.defaultRequest')}</AppText>
+          <AppText kind="label" color="warning">
+            {t('matters.supplement.request')}
+          </AppText>
+          <AppText>
+            {application.comments ?? t('matters.supplement.defaultRequest')}
+          </AppText>
         </Inset>
         {materials.map(material => (
-          <MaterialEditor key={material.id} material={material} photos={photos} />
+          <MaterialEditor
+            key={material.id}
+            material={material}
+            photos={photos}
+          />
         ))}
       </Page>
     </Screen>
@@ -91,7 +125,10 @@ const SupplementScreen = ({route}: ScreenProps<typeof SUPPLEMENT>) => {
           <StateCard
             icon="file-check-outline"
             title={t('matters.supplement.closed')}
-            action={{label: t('matters.form.viewApplication'), onPress: router.back}}
+            action={{
+              label: t('matters.form.viewApplication'),
+              onPress: router.back,
+            }}
           />
         )}
       </ApplicationPage>

@@ -7,12 +7,21 @@ import Button, {type ButtonProps} from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {ErrorBanner} from '../../components/errorStates';
-import {useCopyApplication, useWithdrawApplication} from '../../network/applications';
-import {APPLICATION_FORM, PAY_MATTER_FEE, SUPPLEMENT} from '../../routes/matters';
+import {
+  useCopyApplication,
+  useWithdrawApplication,
+} from '../../network/applications';
+import {
+  APPLICATION_FORM,
+  PAY_MATTER_FEE,
+  SUPPLEMENT,
+} from '../../routes/matters';
 import {useRouter} from '../../routes/useRouter';
 
 /** `dialog` is separate from `footer`, so that a rejected withdrawal keeps its message after the button disappears. */
-export const useApplicationActions = (application?: ApplicationDetail | null) => {
+export const useApplicationActions = (
+  application?: ApplicationDetail | null,
+) => {
   const {t} = useTranslation();
   const router = useRouter();
   const withdrawal = useWithdrawApplication();
@@ -25,17 +34,33 @@ export const useApplicationActions = (application?: ApplicationDetail | null) =>
   const {id, matterId, status, feeStatus, canWithdraw} = application;
   const amount = formatMoney(application.feeFen);
   const applyAgain = () =>
-    copy.mutate({id}, {onSuccess: draft => router.open(APPLICATION_FORM, {matterId, draftId: draft.id})});
+    copy.mutate(
+      {id},
+      {
+        onSuccess: draft =>
+          router.open(APPLICATION_FORM, {matterId, draftId: draft.id}),
+      },
+    );
 
   const getPrimaryAction = (): ButtonProps | undefined => {
     if (status === 'supplement_requested') {
-      return {label: t('matters.application.supplement'), onPress: () => router.open(SUPPLEMENT, {id})};
+      return {
+        label: t('matters.application.supplement'),
+        onPress: () => router.open(SUPPLEMENT, {id}),
+      };
     }
     if (feeStatus === 'unpaid') {
-      return {label: t('payments.pay', {amount}), onPress: () => router.open(PAY_MATTER_FEE, {id})};
+      return {
+        label: t('payments.pay', {amount}),
+        onPress: () => router.open(PAY_MATTER_FEE, {id}),
+      };
     }
     if (isUnsuccessful(status)) {
-      return {label: t('matters.application.applyAgain'), busy: copy.isPending, onPress: applyAgain};
+      return {
+        label: t('matters.application.applyAgain'),
+        busy: copy.isPending,
+        onPress: applyAgain,
+      };
     }
   };
   const primaryAction = getPrimaryAction();
@@ -45,7 +70,13 @@ export const useApplicationActions = (application?: ApplicationDetail | null) =>
       <>
         <ErrorBanner error={copy.error} onRetry={applyAgain} />
         <ButtonRow>
-          {canWithdraw && <Button kind="danger" label={t('matters.application.withdraw')} onPress={() => setIsConfirming(true)} />}
+          {canWithdraw && (
+            <Button
+              kind="danger"
+              label={t('matters.application.withdraw')}
+              onPress={() => setIsConfirming(true)}
+            />
+          )}
           {primaryAction && <Button {...primaryAction} />}
         </ButtonRow>
       </>
@@ -53,7 +84,11 @@ export const useApplicationActions = (application?: ApplicationDetail | null) =>
     dialog: isConfirming && (
       <ConfirmDialog
         title={t('matters.application.withdrawQuestion')}
-        text={feeStatus === 'paid' ? t('matters.application.withdrawRefundEffect', {amount}) : t('matters.application.withdrawEffect')}
+        text={
+          feeStatus === 'paid'
+            ? t('matters.application.withdrawRefundEffect', {amount})
+            : t('matters.application.withdrawEffect')
+        }
         confirmLabel={t('matters.application.withdraw')}
         onConfirm={() => withdrawal.mutateAsync({id})}
         onClose={() => setIsConfirming(false)}

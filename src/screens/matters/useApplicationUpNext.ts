@@ -43,16 +43,18 @@ export const useApplicationUpNext = (): UpNextItem[] => {
       onPress: () => router.open(APPLICATION, {id}),
     }));
 
-  const draftItems = drafts.slice(0, 1).map(({id, matterId, matterName}): UpNextItem => ({
-    id: `draft ${id}`,
-    kind: 'draft',
-    icon: 'file-edit-outline',
-    tone: 'action',
-    title: matterName,
-    caption: t('matters.upNext.draft'),
-    actionLabel: t('matters.continueDraft'),
-    onPress: () => router.open(APPLICATION_FORM, {matterId, draftId: id}),
-  }));
+  const draftItems = drafts
+    .slice(0, 1)
+    .map(({id, matterId, matterName}): UpNextItem => ({
+      id: `draft ${id}`,
+      kind: 'draft',
+      icon: 'file-edit-outline',
+      tone: 'action',
+      title: matterName,
+      caption: t('matters.upNext.draft'),
+      actionLabel: t('matters.continueDraft'),
+      onPress: () => router.open(APPLICATION_FORM, {matterId, draftId: id}),
+    }));
 
   return [...supplementItems, ...feeItems, ...draftItems];
 };

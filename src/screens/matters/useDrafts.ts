@@ -6,7 +6,8 @@ import {useCanShowPersonalData} from '../../shared/utils/useCanShowPersonalData'
 
 /** The drafts with changes on this phone, then the others on the server. Empty for a guest. */
 export const useDrafts = () => {
-  const {data: applications = [], isLoading} = useApplicationsAwaitingResident();
+  const {data: applications = [], isLoading} =
+    useApplicationsAwaitingResident();
   const localDrafts = useAppSelector(selectLocalDrafts, shallowEqual);
   const serverDrafts = applications.filter(({status}) => status === 'draft');
   const draftsById = new Map<string, DraftHeader>(

@@ -5,7 +5,10 @@ import {residentDataCleared} from './session';
 import type {StoreState} from './store';
 
 /** Enough to list and reopen a draft that may not exist on the server yet. */
-export type DraftHeader = Pick<Application, 'id' | 'matterId' | 'matterName' | 'category'>;
+export type DraftHeader = Pick<
+  Application,
+  'id' | 'matterId' | 'matterName' | 'category'
+>;
 
 /** A photo that is stored on the phone and not yet uploaded. */
 export interface PendingPhoto {
@@ -24,11 +27,21 @@ interface DraftsState {
   pendingPhotos: PendingPhoto[];
 }
 
-const initialState: DraftsState = {headers: [], unsavedAnswers: {}, pendingPhotos: []};
+const initialState: DraftsState = {
+  headers: [],
+  unsavedAnswers: {},
+  pendingPhotos: [],
+};
 
-const getChangedDrafts = ({headers, unsavedAnswers, pendingPhotos}: DraftsState) =>
+const getChangedDrafts = ({
+  headers,
+  unsavedAnswers,
+  pendingPhotos,
+}: DraftsState) =>
   headers.filter(
-    ({id}) => unsavedAnswers[id] || pendingPhotos.some(photo => photo.applicationId === id),
+    ({id}) =>
+      unsavedAnswers[id] ||
+      pendingPhotos.some(photo => photo.applicationId === id),
   );
 
 export const drafts = createSlice({
@@ -36,11 +49,20 @@ export const drafts = createSlice({
   initialState,
   reducers: {
     draftOpened: (state, {payload: header}: PayloadAction<DraftHeader>) => {
-      state.headers = [header, ...getChangedDrafts(state).filter(({id}) => id !== header.id)];
+      state.headers = [
+        header,
+        ...getChangedDrafts(state).filter(({id}) => id !== header.id),
+      ];
     },
-    answerChanged: (state, {payload}: PayloadAction<{draftId: string; key: string; answer: Answer}>) => {
+    answerChanged: (
+      state,
+      {payload}: PayloadAction<{draftId: string; key: string; answer: Answer}>,
+    ) => {
       const {draftId, key, answer} = payload;
-      state.unsavedAnswers[draftId] = {...state.unsavedAnswers[draftId], [key]: answer};
+      state.unsavedAnswers[draftId] = {
+        ...state.unsavedAnswers[draftId],
+        [key]: answer,
+      };
     },
     draftSaved: (state, {payload: draftId}: PayloadAction<string>) => {
       delete state.unsavedAnswers[draftId];
@@ -49,22 +71,37 @@ export const drafts = createSlice({
       state.pendingPhotos.push(...payload);
     },
     photoRemoved: (state, {payload: photoId}: PayloadAction<string>) => {
-      state.pendingPhotos = state.pendingPhotos.filter(({id}) => id !== photoId);
+      state.pendingPhotos = state.pendingPhotos.filter(
+        ({id}) => id !== photoId,
+      );
     },
     localChangesCleared: (state, {payload: id}: PayloadAction<string>) => {
       delete state.unsavedAnswers[id];
       state.headers = state.headers.filter(header => header.id !== id);
-      state.pendingPhotos = state.pendingPhotos.filter(photo => photo.applicationId !== id);
+      state.pendingPhotos = state.pendingPhotos.filter(
+        photo => photo.applicationId !== id,
+      );
     },
   },
-  extraReducers: cases => cases.addCase(residentDataCleared, () => initialState),
+  extraReducers: cases =>
+    cases.addCase(residentDataCleared, () => initialState),
 });
 
-export const {draftOpened, answerChanged, draftSaved, photosAdded, photoRemoved, localChangesCleared} = drafts.actions;
+export const {
+  draftOpened,
+  answerChanged,
+  draftSaved,
+  photosAdded,
+  photoRemoved,
+  localChangesCleared,
+} = drafts.actions;
 
 /** Drafts with input that only this phone has. Returns a new array, so compare with `shallowEqual`. */
-export const selectLocalDrafts = (state: StoreState) => getChangedDrafts(state.drafts);
+export const selectLocalDrafts = (state: StoreState) =>
+  getChangedDrafts(state.drafts);
 
 /** Returns a new array, so compare with `shallowEqual`. */
 export const selectPendingPhotos = (state: StoreState, applicationId: string) =>
-  state.drafts.pendingPhotos.filter(photo => photo.applicationId === applicationId);
+  state.drafts.pendingPhotos.filter(
+    photo => photo.applicationId === applicationId,
+  );

@@ -10,7 +10,8 @@ export const registerPhotoCleanup = (
 ) => {
   listener.startListening({
     predicate: (_, state, previousState) =>
-      state.drafts.pendingPhotos.length < previousState.drafts.pendingPhotos.length,
+      state.drafts.pendingPhotos.length <
+      previousState.drafts.pendingPhotos.length,
     effect: async (_, {getState, getOriginalState}) => {
       const remainingIds = getState().drafts.pendingPhotos.map(({id}) => id);
       await Promise.all(

@@ -24,14 +24,22 @@ const ChoiceAnswer = ({field, label, control, onChange}: AnswerProps) => {
   if (field.type !== 'multiple_choice') {
     return (
       <Field label={label} hint={field.hint} error={error}>
-        <Choices<Answer> label={label} options={options} value={input.value} onChange={setAnswer} />
+        <Choices<Answer>
+          label={label}
+          options={options}
+          value={input.value}
+          onChange={setAnswer}
+        />
       </Field>
     );
   }
 
   const selectedValues = Array.isArray(input.value) ? input.value : [];
   return (
-    <Field label={label} hint={field.hint ?? t('matters.form.multipleHint')} error={error}>
+    <Field
+      label={label}
+      hint={field.hint ?? t('matters.form.multipleHint')}
+      error={error}>
       <View role="group" aria-label={label}>
         {field.options?.map(option => (
           <ToggleRow
@@ -40,7 +48,11 @@ const ChoiceAnswer = ({field, label, control, onChange}: AnswerProps) => {
             label={option.label}
             checked={selectedValues.includes(option.value)}
             onChange={isChecked =>
-              setAnswer(isChecked ? [...selectedValues, option.value] : selectedValues.filter(value => value !== option.value))
+              setAnswer(
+                isChecked
+                  ? [...selectedValues, option.value]
+                  : selectedValues.filter(value => value !== option.value),
+              )
             }
           />
         ))}

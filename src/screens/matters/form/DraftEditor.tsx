@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import type {ApplicationDetail, ReusableInput} from '../../../../domain/matters/applicationSchemas';
+import type {
+  ApplicationDetail,
+  ReusableInput,
+} from '../../../../domain/matters/applicationSchemas';
 import type {Matter} from '../../../../domain/matters/matterSchemas';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
@@ -37,10 +40,20 @@ const DraftEditor = ({id, matter, application, reusableInput}: Props) => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const router = useRouter();
-  const draft = useDraftForm(id, matter, {...reusableInput?.formData, ...application?.formData});
-  const photos = useMaterialPhotos({id, matterId: matter.id}, application?.attachments, materials);
-  const {scrollRef, contentRef, registerAnchor, scrollToAnchor} = useScrollToAnchor();
-  const {discardDialog, leaveWithoutConfirmation} = useDiscardConfirmation(draft.hasUnsavedIdNumber);
+  const draft = useDraftForm(id, matter, {
+    ...reusableInput?.formData,
+    ...application?.formData,
+  });
+  const photos = useMaterialPhotos(
+    {id, matterId: matter.id},
+    application?.attachments,
+    materials,
+  );
+  const {scrollRef, contentRef, registerAnchor, scrollToAnchor} =
+    useScrollToAnchor();
+  const {discardDialog, leaveWithoutConfirmation} = useDiscardConfirmation(
+    draft.hasUnsavedIdNumber,
+  );
   const [lastAction, setLastAction] = useState<'save' | 'review'>();
   const isSaveConfirmed = lastAction === 'save' && draft.isSaved;
   useAnnouncement(isSaveConfirmed ? t('matters.form.saved') : undefined);
@@ -73,16 +86,25 @@ const DraftEditor = ({id, matter, application, reusableInput}: Props) => {
 
   const footer = (
     <>
-      <ErrorBanner error={draft.saveError} onRetry={lastAction === 'review' ? openReview : saveDraft} />
+      <ErrorBanner
+        error={draft.saveError}
+        onRetry={lastAction === 'review' ? openReview : saveDraft}
+      />
       <ButtonRow>
         <Button
           kind="secondary"
           icon={isSaveConfirmed ? 'check' : undefined}
-          label={t(isSaveConfirmed ? 'matters.form.saved' : 'matters.form.saveDraft')}
+          label={t(
+            isSaveConfirmed ? 'matters.form.saved' : 'matters.form.saveDraft',
+          )}
           busy={draft.isSaving && lastAction === 'save'}
           onPress={saveDraft}
         />
-        <Button label={t('matters.form.review')} busy={draft.isSaving && lastAction === 'review'} onPress={openReview} />
+        <Button
+          label={t('matters.form.review')}
+          busy={draft.isSaving && lastAction === 'review'}
+          onPress={openReview}
+        />
       </ButtonRow>
     </>
   );
@@ -90,20 +112,37 @@ const DraftEditor = ({id, matter, application, reusableInput}: Props) => {
   return (
     <Screen
       title={matter.name}
-      action={<DeleteDraftButton id={id} onDeleted={() => leaveWithoutConfirmation(router.back)} />}
+      action={
+        <DeleteDraftButton
+          id={id}
+          onDeleted={() => leaveWithoutConfirmation(router.back)}
+        />
+      }
       footer={footer}>
       <Page ref={scrollRef}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <ApplicantCard />
-          <FormSections fields={fields} control={draft.form.control} onChange={draft.recordChange} registerAnchor={registerAnchor} />
-          {materials.length > 0 && <SectionTitle title={t('matters.materials')} />}
+          <FormSections
+            fields={fields}
+            control={draft.form.control}
+            onChange={draft.recordChange}
+            registerAnchor={registerAnchor}
+          />
+          {materials.length > 0 && (
+            <SectionTitle title={t('matters.materials')} />
+          )}
           {materials.map(material => (
-            <View key={material.id} ref={view => registerAnchor(`material ${material.id}`, view)} collapsable={false}>
+            <View
+              key={material.id}
+              ref={view => registerAnchor(`material ${material.id}`, view)}
+              collapsable={false}>
               <MaterialEditor
                 material={material}
                 photos={photos}
                 showError={lastAction === 'review'}
-                reusable={reusableInput?.materials.find(({materialId}) => materialId === material.id)}
+                reusable={reusableInput?.materials.find(
+                  ({materialId}) => materialId === material.id,
+                )}
               />
             </View>
           ))}

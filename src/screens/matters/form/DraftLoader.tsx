@@ -13,7 +13,11 @@ import DeleteDraftButton from './DeleteDraftButton';
 import DraftEditor from './DraftEditor';
 
 /** Loads what the editor needs, then keeps it mounted through any later refetch or error. */
-const DraftLoader = ({id, matterId, isNew}: DraftReference & {isNew: boolean}) => {
+const DraftLoader = ({
+  id,
+  matterId,
+  isNew,
+}: DraftReference & {isNew: boolean}) => {
   const {t} = useTranslation();
   const router = useRouter();
   const applicationQuery = useApplication(id, {isNew});
@@ -24,7 +28,8 @@ const DraftLoader = ({id, matterId, isNew}: DraftReference & {isNew: boolean}) =
   const application = applicationQuery.data;
   const matter = application?.matter ?? matterQuery.data;
   // Without the server's answers, saving would overwrite them with blanks.
-  const hasCurrentAnswers = application !== undefined && !applicationQuery.isFetching;
+  const hasCurrentAnswers =
+    application !== undefined && !applicationQuery.isFetching;
   if (!isLoaded && hasCurrentAnswers && !reusableQuery.isLoading) {
     setIsLoaded(true);
   }
@@ -36,19 +41,33 @@ const DraftLoader = ({id, matterId, isNew}: DraftReference & {isNew: boolean}) =
           <StateCard
             icon="file-check-outline"
             title={t('matters.form.alreadySubmitted')}
-            action={{label: t('matters.form.viewApplication'), onPress: () => router.replace(APPLICATION, {id})}}
+            action={{
+              label: t('matters.form.viewApplication'),
+              onPress: () => router.replace(APPLICATION, {id}),
+            }}
           />
         </Page>
       </Screen>
     );
   }
   if (isLoaded && matter) {
-    return <DraftEditor id={id} matter={matter} application={application} reusableInput={reusableQuery.data} />;
+    return (
+      <DraftEditor
+        id={id}
+        matter={matter}
+        application={application}
+        reusableInput={reusableQuery.data}
+      />
+    );
   }
   return (
-    <Screen title={t('matters.form.title')} action={!isNew && <DeleteDraftButton id={id} onDeleted={router.back} />}>
+    <Screen
+      title={t('matters.form.title')}
+      action={!isNew && <DeleteDraftButton id={id} onDeleted={router.back} />}>
       <Page>
-        <QueryFallback query={applicationQuery.error ? applicationQuery : matterQuery} />
+        <QueryFallback
+          query={applicationQuery.error ? applicationQuery : matterQuery}
+        />
       </Page>
     </Screen>
   );

@@ -3,7 +3,10 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Answers, FormField} from '../../../../domain/matters/formSchema';
-import {getVisibleFields, isChoiceField} from '../../../../domain/matters/formValidation';
+import {
+  getVisibleFields,
+  isChoiceField,
+} from '../../../../domain/matters/formValidation';
 import Card from '../../../components/Card';
 import SectionTitle from '../../../components/SectionTitle';
 import ChoiceAnswer from './ChoiceAnswer';
@@ -32,15 +35,26 @@ const FormSections = ({fields, control, onChange, registerAnchor}: Props) => {
   const {t} = useTranslation();
   const visibleKeys = useWatch({
     control,
-    compute: (answers: Answers) => getVisibleFields(fields, answers).map(({key}) => key),
+    compute: (answers: Answers) =>
+      getVisibleFields(fields, answers).map(({key}) => key),
   });
 
   const renderField = (field: FormField) => {
     const AnswerInput = isChoiceField(field) ? ChoiceAnswer : TextAnswer;
-    const label = field.required ? field.label : t('matters.form.optional', {label: field.label});
+    const label = field.required
+      ? field.label
+      : t('matters.form.optional', {label: field.label});
     return (
-      <View key={field.key} ref={view => registerAnchor(field.key, view)} collapsable={false}>
-        <AnswerInput field={field} label={label} control={control} onChange={onChange} />
+      <View
+        key={field.key}
+        ref={view => registerAnchor(field.key, view)}
+        collapsable={false}>
+        <AnswerInput
+          field={field}
+          label={label}
+          control={control}
+          onChange={onChange}
+        />
       </View>
     );
   };

@@ -1,6 +1,10 @@
 import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useForm, type Resolver} from 'react-hook-form';
-import type {Answer, Answers, FormField} from '../../../../domain/matters/formSchema';
+import type {
+  Answer,
+  Answers,
+  FormField,
+} from '../../../../domain/matters/formSchema';
 import {validateAnswers} from '../../../../domain/matters/formValidation';
 import type {Matter} from '../../../../domain/matters/matterSchemas';
 import {redactAnswer} from '../../../../domain/matters/redaction';
@@ -8,13 +12,21 @@ import {SECOND, toRegionalDate} from '../../../../domain/time';
 import {useLanguage} from '../../../language/useLanguage';
 import {useSaveDraft} from '../../../network/applications';
 import {selectNow} from '../../../shared/redux/clock';
-import {answerChanged, draftOpened, draftSaved} from '../../../shared/redux/drafts';
+import {
+  answerChanged,
+  draftOpened,
+  draftSaved,
+} from '../../../shared/redux/drafts';
 import {useAppStore} from '../../../shared/redux/hooks';
 
 const AUTOSAVE_INTERVAL = 4 * SECOND;
 
 /** Form state for one draft. Each change is stored on the phone, and `save` stores all answers on the server. */
-export const useDraftForm = (draftId: string, matter: Matter, savedAnswers: Answers) => {
+export const useDraftForm = (
+  draftId: string,
+  matter: Matter,
+  savedAnswers: Answers,
+) => {
   const {id: matterId, name: matterName, category} = matter;
   const {fields} = matter.formSchema;
   const store = useAppStore();
@@ -26,14 +38,29 @@ export const useDraftForm = (draftId: string, matter: Matter, savedAnswers: Answ
 
   const resolver: Resolver<Answers> = values => {
     const today = toRegionalDate(selectNow(store.getState()));
-    const errors = Object.entries(validateAnswers(fields, values, today).errors);
+    const errors = Object.entries(
+      validateAnswers(fields, values, today).errors,
+    );
     return {
       values: {},
-      errors: Object.fromEntries(errors.map(([key, message]) => [key, {type: 'validate', message: message[language]}])),
+      errors: Object.fromEntries(
+        errors.map(([key, message]) => [
+          key,
+          {type: 'validate', message: message[language]},
+        ]),
+      ),
     };
   };
-  const [defaultValues] = useState(() => ({...savedAnswers, ...store.getState().drafts.unsavedAnswers[draftId]}));
-  const form = useForm<Answers>({defaultValues, resolver, mode: 'all', shouldFocusError: false});
+  const [defaultValues] = useState(() => ({
+    ...savedAnswers,
+    ...store.getState().drafts.unsavedAnswers[draftId],
+  }));
+  const form = useForm<Answers>({
+    defaultValues,
+    resolver,
+    mode: 'all',
+    shouldFocusError: false,
+  });
 
   useEffect(() => {
     store.dispatch(draftOpened({id: draftId, matterId, matterName, category}));
@@ -42,7 +69,9 @@ export const useDraftForm = (draftId: string, matter: Matter, savedAnswers: Answ
   const recordChange = useCallback(
     (field: FormField, answer: Answer) => {
       const redactedAnswer = redactAnswer(field, answer);
-      store.dispatch(answerChanged({draftId, key: field.key, answer: redactedAnswer}));
+      store.dispatch(
+        answerChanged({draftId, key: field.key, answer: redactedAnswer}),
+      );
       setIsSaved(false);
       if (redactedAnswer !== answer) {
         setHasUnsavedIdNumber(true);
@@ -61,8 +90,12 @@ export const useDraftForm = (draftId: string, matter: Matter, savedAnswers: Answ
         // Answers typed while the request was in flight are still unsaved.
         const currentAnswers = form.getValues();
         fields
-          .filter(({key}) => String(currentAnswers[key]) !== String(sentAnswers[key]))
-          .forEach(field => recordChange(field, currentAnswers[field.key] ?? null));
+          .filter(
+            ({key}) => String(currentAnswers[key]) !== String(sentAnswers[key]),
+          )
+          .forEach(field =>
+            recordChange(field, currentAnswers[field.key] ?? null),
+          );
         onSaved?.();
       },
     });

@@ -13,7 +13,11 @@ export const useScrollToAnchor = () => {
 
   const scrollToAnchor = (key: string) => {
     if (contentRef.current) {
-      anchors.current.get(key)?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({y}));
+      anchors.current
+        .get(key)
+        ?.measureLayout(contentRef.current, (_x, y) =>
+          scrollRef.current?.scrollTo({y}),
+        );
     }
   };
 

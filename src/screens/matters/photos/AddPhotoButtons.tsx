@@ -17,12 +17,19 @@ const SOURCES = [
   {source: 'library', icon: 'image-multiple-outline'},
 ] as const;
 
-const AddPhotoButtons = ({material, photos: {application, remainingCount}}: {material: Material; photos: MaterialPhotos}) => {
+const AddPhotoButtons = ({
+  material,
+  photos: {application, remainingCount},
+}: {
+  material: Material;
+  photos: MaterialPhotos;
+}) => {
   const {t} = useTranslation();
   const store = useAppStore();
   const {photoPicker} = useDevices();
   const pickPhotos = useMutation({
-    mutationFn: (source: PhotoSource) => photoPicker.pickPhotos(source, remainingCount),
+    mutationFn: (source: PhotoSource) =>
+      photoPicker.pickPhotos(source, remainingCount),
     onSuccess: ({photoIds}) => {
       const pendingPhotos = photoIds.map(id => ({
         id,
@@ -37,7 +44,12 @@ const AddPhotoButtons = ({material, photos: {application, remainingCount}}: {mat
   const failure = pickPhotos.error ? 'unavailable' : pickPhotos.data?.failure;
 
   if (remainingCount <= 0) {
-    return <Banner tone="info" text={t('matters.photos.limitReached', {max: MAX_ATTACHMENTS})} />;
+    return (
+      <Banner
+        tone="info"
+        text={t('matters.photos.limitReached', {max: MAX_ATTACHMENTS})}
+      />
+    );
   }
   return (
     <>
@@ -48,7 +60,9 @@ const AddPhotoButtons = ({material, photos: {application, remainingCount}}: {mat
             kind="secondary"
             icon={icon}
             label={t(`matters.photos.${source}`)}
-            accessibilityLabel={t(`matters.photos.${source}For`, {material: material.name})}
+            accessibilityLabel={t(`matters.photos.${source}For`, {
+              material: material.name,
+            })}
             busy={pickPhotos.isPending && pickPhotos.variables === source}
             onPress={() => pickPhotos.mutate(source)}
           />
@@ -58,7 +72,14 @@ const AddPhotoButtons = ({material, photos: {application, remainingCount}}: {mat
         <Banner
           tone="warning"
           text={t(`matters.photos.failure.${failure}`)}
-          action={failure === 'camera_denied' ? {label: t('matters.photos.openSettings'), onPress: () => Linking.openSettings()} : undefined}
+          action={
+            failure === 'camera_denied'
+              ? {
+                  label: t('matters.photos.openSettings'),
+                  onPress: () => Linking.openSettings(),
+                }
+              : undefined
+          }
         />
       )}
     </>

@@ -8,7 +8,11 @@ import PhotoDialog, {type PhotoProps} from './PhotoDialog';
 import Thumbnail from './Thumbnail';
 
 const AttachmentTile = (photo: PhotoProps) => {
-  const {data} = useAttachmentPreview(photo.applicationId, photo.attachmentId, 'thumbnail');
+  const {data} = useAttachmentPreview(
+    photo.applicationId,
+    photo.attachmentId,
+    'thumbnail',
+  );
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View>
@@ -36,7 +40,10 @@ const AttachmentGrid = ({applicationId, attachments, canRemove}: Props) => {
             key={attachment.id}
             applicationId={applicationId}
             attachmentId={attachment.id}
-            title={t('matters.photos.numbered', {material: attachment.materialName, number: index + 1})}
+            title={t('matters.photos.numbered', {
+              material: attachment.materialName,
+              number: index + 1,
+            })}
             isRemovable={canRemove?.(attachment)}
           />
         ))}

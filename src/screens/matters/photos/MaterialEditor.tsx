@@ -23,7 +23,8 @@ interface Props {
 
 const MaterialEditor = ({material, photos, showError, reusable}: Props) => {
   const {t} = useTranslation();
-  const isForMaterial = ({materialId}: {materialId: string}) => materialId === material.id;
+  const isForMaterial = ({materialId}: {materialId: string}) =>
+    materialId === material.id;
   const attachments = photos.attachments.filter(isForMaterial);
   const pendingPhotos = photos.pendingPhotos.filter(isForMaterial);
   const hasNewAttachment = attachments.some(({submitted}) => !submitted);
@@ -35,17 +36,25 @@ const MaterialEditor = ({material, photos, showError, reusable}: Props) => {
       <View style={styles.header}>
         <View style={styles.title}>
           <AppText kind="strong">{material.name}</AppText>
-          {material.hint ? <AppText kind="caption">{material.hint}</AppText> : null}
+          {material.hint ? (
+            <AppText kind="caption">{material.hint}</AppText>
+          ) : null}
         </View>
         {hasNewAttachment && <Icon name="check-circle" color="good" />}
       </View>
-      {material.requested && !hasNewAttachment && <Chip tone="warning" label={t('matters.application.addMore')} />}
+      {material.requested && !hasNewAttachment && (
+        <Chip tone="warning" label={t('matters.application.addMore')} />
+      )}
       <AttachmentGrid
         applicationId={photos.application.id}
         attachments={attachments}
-        canRemove={attachment => canRemoveAttachment(attachment, photos.attachments.length)}
+        canRemove={attachment =>
+          canRemoveAttachment(attachment, photos.attachments.length)
+        }
       />
-      {hasNewAttachment && <AppText kind="caption">{t('matters.photos.tapHelp')}</AppText>}
+      {hasNewAttachment && (
+        <AppText kind="caption">{t('matters.photos.tapHelp')}</AppText>
+      )}
       {pendingPhotos.map(photo => (
         <PendingPhotoRow key={photo.id} photo={photo} />
       ))}
@@ -53,7 +62,11 @@ const MaterialEditor = ({material, photos, showError, reusable}: Props) => {
         <ReuseButton draft={photos.application} reusable={reusable} />
       )}
       <AddPhotoButtons material={material} photos={photos} />
-      {error ? <AppText role="alert" kind="caption" color="bad">{error}</AppText> : null}
+      {error ? (
+        <AppText role="alert" kind="caption" color="bad">
+          {error}
+        </AppText>
+      ) : null}
     </Card>
   );
 };

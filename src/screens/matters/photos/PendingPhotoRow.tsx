@@ -5,7 +5,10 @@ import AppText from '../../../components/AppText';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import {ErrorBanner} from '../../../components/errorStates';
 import IconButton from '../../../components/IconButton';
-import {usePendingPhotoPreview, usePhotoUpload} from '../../../network/attachments';
+import {
+  usePendingPhotoPreview,
+  usePhotoUpload,
+} from '../../../network/attachments';
 import {photoRemoved, type PendingPhoto} from '../../../shared/redux/drafts';
 import {useAppStore} from '../../../shared/redux/hooks';
 import {useOnline} from '../../../shared/utils/useOnline';
@@ -19,7 +22,11 @@ const UploadProgress = ({progress}: {progress: number}) => {
   const percent = Math.round(progress * 100);
   const label = t('matters.photos.uploading', {percent});
   return (
-    <View accessible role="progressbar" aria-label={label} style={styles.status}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      style={styles.status}>
       <AppText kind="caption">{label}</AppText>
       <View style={styles.track}>
         <View style={[styles.bar, {width: `${percent}%`}]} />
@@ -44,10 +51,19 @@ const PendingPhotoRow = ({photo}: {photo: PendingPhoto}) => {
           <UploadProgress progress={progress} />
         ) : (
           <AppText kind="caption" color="warning" style={styles.status}>
-            {t(isOnline ? 'matters.photos.notUploaded' : 'matters.photos.waitingForConnection')}
+            {t(
+              isOnline
+                ? 'matters.photos.notUploaded'
+                : 'matters.photos.waitingForConnection',
+            )}
           </AppText>
         )}
-        <IconButton icon="close" color="secondary" label={t('matters.photos.remove')} onPress={() => setIsConfirming(true)} />
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('matters.photos.remove')}
+          onPress={() => setIsConfirming(true)}
+        />
       </View>
       {isOnline && <ErrorBanner error={error} onRetry={retry} />}
       {isConfirming && (
@@ -69,7 +85,12 @@ const createStyles = ({colors, gap}: Theme) =>
   StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'center', gap},
     status: {flex: 1, gap: 6},
-    track: {height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.line},
+    track: {
+      height: 6,
+      borderRadius: 3,
+      overflow: 'hidden',
+      backgroundColor: colors.line,
+    },
     bar: {height: '100%', backgroundColor: colors.brand},
   });
 

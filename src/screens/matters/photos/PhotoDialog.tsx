@@ -5,7 +5,10 @@ import ButtonRow from '../../../components/ButtonRow';
 import Dialog from '../../../components/Dialog';
 import {ErrorBanner} from '../../../components/errorStates';
 import {QueryFallback} from '../../../components/queryStates';
-import {useAttachmentPreview, useDeleteAttachment} from '../../../network/attachments';
+import {
+  useAttachmentPreview,
+  useDeleteAttachment,
+} from '../../../network/attachments';
 import {useAppSelector} from '../../../shared/redux/hooks';
 import {selectAccess} from '../../../shared/redux/session';
 
@@ -17,7 +20,13 @@ export interface PhotoProps {
 }
 
 /** Shows a photo at full size. Removal is offered only here, so it always follows a look at the photo. */
-const PhotoDialog = ({applicationId, attachmentId, title, isRemovable, onClose}: PhotoProps & {onClose(): void}) => {
+const PhotoDialog = ({
+  applicationId,
+  attachmentId,
+  title,
+  isRemovable,
+  onClose,
+}: PhotoProps & {onClose(): void}) => {
   const {t} = useTranslation();
   const preview = useAttachmentPreview(applicationId, attachmentId, 'full');
   const {mutate, error, isPending} = useDeleteAttachment(applicationId);
@@ -31,20 +40,34 @@ const PhotoDialog = ({applicationId, attachmentId, title, isRemovable, onClose}:
     <Dialog title={title} onClose={onClose}>
       <View style={styles.frame}>
         {preview.data ? (
-          <Image aria-label={title} source={preview.data} resizeMode="contain" style={StyleSheet.absoluteFill} />
+          <Image
+            aria-label={title}
+            source={preview.data}
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <QueryFallback query={preview} />
         )}
       </View>
       <ErrorBanner error={error} onRetry={removePhoto} />
       <ButtonRow>
-        {isRemovable && <Button kind="danger" label={t('matters.photos.remove')} busy={isPending} onPress={removePhoto} />}
+        {isRemovable && (
+          <Button
+            kind="danger"
+            label={t('matters.photos.remove')}
+            busy={isPending}
+            onPress={removePhoto}
+          />
+        )}
         <Button label={t('common.close')} onPress={onClose} />
       </ButtonRow>
     </Dialog>
   );
 };
 
-const styles = StyleSheet.create({frame: {minHeight: 340, justifyContent: 'center'}});
+const styles = StyleSheet.create({
+  frame: {minHeight: 340, justifyContent: 'center'},
+});
 
 export default PhotoDialog;

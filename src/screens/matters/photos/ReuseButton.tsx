@@ -6,7 +6,13 @@ import {useDateFormat} from '../../../language/useLanguage';
 import type {DraftReference} from '../../../network/applicationCache';
 import {useReuseMaterial} from '../../../network/attachments';
 
-const ReuseButton = ({draft, reusable}: {draft: DraftReference; reusable: ReusableMaterial}) => {
+const ReuseButton = ({
+  draft,
+  reusable,
+}: {
+  draft: DraftReference;
+  reusable: ReusableMaterial;
+}) => {
   const {t} = useTranslation();
   const formatDate = useDateFormat();
   const {mutate, error, isPending} = useReuseMaterial(draft);

@@ -8,7 +8,11 @@ const Thumbnail = ({uri}: {uri?: string}) => {
   const styles = useStyles(createStyles);
   return (
     <View aria-hidden style={styles.frame}>
-      {uri ? <Image source={{uri}} style={StyleSheet.absoluteFill} /> : <Icon name="image-outline" />}
+      {uri ? (
+        <Image source={{uri}} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name="image-outline" />
+      )}
     </View>
   );
 };

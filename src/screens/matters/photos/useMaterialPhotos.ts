@@ -2,15 +2,25 @@ import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import type {Attachment} from '../../../../domain/matters/applicationSchemas';
 import type {Material} from '../../../../domain/matters/matterSchemas';
-import {findMissingMaterials, MAX_ATTACHMENTS} from '../../../../domain/matters/rules';
+import {
+  findMissingMaterials,
+  MAX_ATTACHMENTS,
+} from '../../../../domain/matters/rules';
 import type {DraftReference} from '../../../network/applicationCache';
 import {selectPendingPhotos} from '../../../shared/redux/drafts';
 import {useAppSelector} from '../../../shared/redux/hooks';
 
 /** The uploaded and pending photos of one application. Each of `requiredMaterials` needs a new photo. */
-export const useMaterialPhotos = (application: DraftReference, attachments: Attachment[] = [], requiredMaterials: Material[] = []) => {
+export const useMaterialPhotos = (
+  application: DraftReference,
+  attachments: Attachment[] = [],
+  requiredMaterials: Material[] = [],
+) => {
   const {t} = useTranslation();
-  const pendingPhotos = useAppSelector(state => selectPendingPhotos(state, application.id), shallowEqual);
+  const pendingPhotos = useAppSelector(
+    state => selectPendingPhotos(state, application.id),
+    shallowEqual,
+  );
   const missingMaterials = findMissingMaterials(requiredMaterials, attachments);
 
   return {
@@ -24,7 +34,9 @@ export const useMaterialPhotos = (application: DraftReference, attachments: Atta
       if (pendingPhotos.some(({materialId}) => materialId === material.id)) {
         return t('matters.photos.stillUploading');
       }
-      return missingMaterials.includes(material) ? t('matters.photos.required') : undefined;
+      return missingMaterials.includes(material)
+        ? t('matters.photos.required')
+        : undefined;
     },
   };
 };

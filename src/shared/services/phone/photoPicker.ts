@@ -55,7 +55,14 @@ const storePhoto = async ({uri, width = 0, height = 0}: Asset) => {
         const outputDirectory = null;
         const keepMetadata = false;
         const jpeg = await ImageResizer.createResizedImage(
-          uri, maxEdge, maxEdge, 'JPEG', quality, rotation, outputDirectory, keepMetadata,
+          uri,
+          maxEdge,
+          maxEdge,
+          'JPEG',
+          quality,
+          rotation,
+          outputDirectory,
+          keepMetadata,
           {mode: 'contain', onlyScaleDown: true},
         );
         temporaryPaths.push(jpeg.path);
@@ -78,7 +85,8 @@ const takePhoto = async (): Promise<ImagePickerResponse> => {
     return launchCamera({mediaType: 'photo', presentationStyle: 'fullScreen'});
   }
   return {
-    errorCode: status === RESULTS.UNAVAILABLE ? 'camera_unavailable' : 'permission',
+    errorCode:
+      status === RESULTS.UNAVAILABLE ? 'camera_unavailable' : 'permission',
   };
 };
 
@@ -92,7 +100,8 @@ export const photoPicker: PhotoPicker = {
           assetRepresentationMode: 'compatible',
         }));
     if (errorCode) {
-      const failure = errorCode === 'permission' ? 'camera_denied' : 'unavailable';
+      const failure =
+        errorCode === 'permission' ? 'camera_denied' : 'unavailable';
       return {photoIds: [], failure};
     }
     // Android's fallback picker ignores `selectionLimit`.
