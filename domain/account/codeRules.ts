@@ -21,7 +21,7 @@ export const CODE_SENT_RESPONSE = {
 
 /** Both texts fit one 70-character SMS together with the sender's signature. */
 export const formatSignInMessage = (code: string): LocalizedText => ({
-  en: `Sign-in code ${code}. It lasts 5 minutes. Never tell it to anyone.`,
+  en: `Sign-in code ${code}. It lasts 5 minutes. Never share it.`,
   zh: `登录验证码 ${code}，5 分钟内有效，请勿告诉任何人。`,
 });
 

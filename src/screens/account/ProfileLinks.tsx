@@ -5,6 +5,7 @@ import Rows from '../../components/Rows';
 import {BILL_ACCOUNTS} from '../../routes/bills';
 import {DISPLAY_SETTINGS} from '../../routes/home';
 import {MY_APPOINTMENTS, PATIENTS} from '../../routes/hospitals';
+import {EMAIL_RECEIPTS} from '../../routes/mail';
 import {MY_APPLICATIONS} from '../../routes/matters';
 import {NOTIFICATIONS} from '../../routes/notifications';
 import {PAYMENT_HISTORY} from '../../routes/payments';
@@ -21,6 +22,7 @@ const LINKS = {
   billAccounts: {route: BILL_ACCOUNTS, icon: 'water-outline'},
   vehicles: {route: VEHICLES, icon: 'car-outline'},
   display: {route: DISPLAY_SETTINGS, icon: 'format-size'},
+  email: {route: EMAIL_RECEIPTS, icon: 'email-outline'},
   privacy: {route: PRIVACY, icon: 'shield-lock-outline'},
   about: {route: ABOUT, icon: 'information-outline'},
 } as const;

@@ -6,6 +6,7 @@ import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import {useSignOut} from '../../network/account';
+import {useEmailSettings} from '../../network/mail';
 import {HOME} from '../../routes/home';
 import {useRouter} from '../../routes/useRouter';
 import {useAppSelector} from '../../shared/redux/hooks';
@@ -23,6 +24,9 @@ const ProfileScreen = () => {
   const user = useAppSelector(selectUser);
   const signOut = useSignOut();
   const [isConfirmingSignOut, setConfirmingSignOut] = useState(false);
+  const emailSettings = useEmailSettings({background: true}).data;
+  const hasEmailSettings =
+    user && (emailSettings?.available || emailSettings?.address);
 
   return (
     <Screen title={t('account.profile.title')}>
@@ -43,7 +47,8 @@ const ProfileScreen = () => {
           </>
         )}
         <SectionTitle title={t('account.profile.settings')} />
-        <ProfileLinks names={['display']}>
+        <ProfileLinks
+          names={hasEmailSettings ? ['display', 'email'] : ['display']}>
           <ElderModeSettings />
           {user && <NotificationSettings />}
         </ProfileLinks>
