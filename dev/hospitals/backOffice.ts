@@ -1,23 +1,18 @@
 import {z} from 'zod';
 import type {Page} from '../../domain/endpoint';
 import {period, type Slot} from '../../domain/hospitals/schemas';
-import type {Language} from '../../domain/language';
-import {requireFound} from '../../domain/errors';
-import {parseRegionalTime, localDate} from '../../domain/time';
+import {localDate} from '../../domain/time';
 import {defineBackOfficeEndpoint} from '../backOffice/endpoint';
-import {
-  CLINIC_HOURS,
-  type SampleClinic,
-  type SampleDepartment,
-} from './samples';
 
-export interface ToldBooking {
+/** A booking as the hospital knows it. */
+export interface HospitalBooking {
   appointmentId: string;
-  hospitalId: string;
-  slotCode: string;
-  checkInCode: string;
+  slot: Slot;
+  /** Absent after a restart, because the fake hospitals do not persist codes. */
+  checkInCode?: string;
 }
 
+// In every `Slot` below, `remaining` is the published capacity.
 export const hospitalBackOffice = {
   addSlot: defineBackOfficeEndpoint<Slot>(
     'post',
@@ -25,11 +20,26 @@ export const hospitalBackOffice = {
   )({
     date: localDate,
     period,
-    remaining: z.int().min(0),
+    remaining: z.int().min(0).max(100_000),
     feeFen: z.int().min(0).default(5000),
     departmentId: z.string().optional(),
   }),
-  bookings: defineBackOfficeEndpoint<Page<ToldBooking>>('get', '/bookings')({}),
+  listSlots: defineBackOfficeEndpoint<Page<Slot>>(
+    'get',
+    '/slots',
+  )({hospitalId: z.string(), departmentCode: z.string(), date: localDate}),
+  setCapacity: defineBackOfficeEndpoint(
+    'post',
+    '/slots/:id/capacity',
+  )({id: z.string(), capacity: z.int().min(0).max(100_000)}),
+  stopSlot: defineBackOfficeEndpoint(
+    'post',
+    '/slots/:id/stop',
+  )({id: z.string()}),
+  bookings: defineBackOfficeEndpoint<Page<HospitalBooking>>(
+    'get',
+    '/bookings',
+  )({}),
   reportVisit: defineBackOfficeEndpoint(
     'post',
     '/visits',
@@ -37,49 +47,4 @@ export const hospitalBackOffice = {
     appointmentId: z.string(),
     outcome: z.enum(['attended', 'missed']),
   }),
-};
-
-/** The clinic that `addSlot` asks for, held by the department's first doctor. */
-export const extraClinic = (
-  code: string,
-  {code: departmentCode, doctors}: SampleDepartment,
-  {
-    remaining,
-    date,
-    feeFen,
-    ...request
-  }: z.output<typeof hospitalBackOffice.addSlot.input>,
-): SampleClinic => ({
-  code,
-  departmentCode,
-  doctorCode: requireFound(doctors[0]).code,
-  date,
-  period: request.period,
-  feeFen,
-  capacity: remaining,
-});
-
-/** A clinic as the API shows it before anyone has booked. */
-export const clinicAsSlot = (
-  clinic: SampleClinic,
-  department: SampleDepartment,
-  ids: Pick<Slot, 'id' | 'hospitalId' | 'departmentId' | 'doctorId'>,
-  language: Language,
-): Slot => {
-  const doctor = requireFound(
-    department.doctors.find(({code}) => code === clinic.doctorCode),
-  );
-  const {from, to} = CLINIC_HOURS[clinic.period];
-  return {
-    ...ids,
-    department: department.name[language],
-    doctor: doctor.name[language],
-    doctorTitle: doctor.title[language],
-    date: clinic.date,
-    period: clinic.period,
-    startsAt: parseRegionalTime(clinic.date, from).toISOString(),
-    endsAt: parseRegionalTime(clinic.date, to).toISOString(),
-    feeFen: clinic.feeFen,
-    remaining: clinic.capacity,
-  };
 };

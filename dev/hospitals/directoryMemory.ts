@@ -1,39 +1,19 @@
-import {DAYS_AHEAD} from '../../domain/hospitals/rules';
-import type {Department, Hospital} from '../../domain/hospitals/schemas';
-import type {Language} from '../../domain/language';
-import {requireFound} from '../../domain/errors';
-import {addDays, type LocalDate} from '../../domain/time';
-import type {Memory} from '../memory/memory';
-import {clinicAsSlot, extraClinic, hospitalBackOffice} from './backOffice';
+import {MAX_PAGE_ROWS} from '../../domain/endpoint';
+import type {hospitalEndpoints} from '../../domain/hospitals/endpoints';
+import {listDates} from '../../domain/hospitals/rules';
+import type {Department} from '../../domain/hospitals/schemas';
 import {
-  SAMPLE_HOSPITALS,
-  sampleClinics,
-  type SampleClinic,
-  type SampleDepartment,
-  type SampleHospital,
-} from './samples';
+  createDirectoryIndex,
+  type DirectoryIndex,
+} from '../../domain/hospitals/search';
+import type {Language} from '../../domain/language';
+import type {Handlers, Memory} from '../memory/memory';
+import type {StoredDepartment} from './clinicStore';
+import {toHospital, type HospitalState} from './memoryState';
+import {SAMPLE_HOSPITALS} from './samples';
 
-type MemoryDepartment = SampleDepartment & {
-  id: string;
-  hospital: SampleHospital;
-};
-export type MemoryClinic = SampleClinic & {
-  id: string;
-  department: MemoryDepartment;
-};
-
-export const shownHospital = (
-  hospital: SampleHospital,
-  language: Language,
-): Hospital => ({
-  ...hospital,
-  name: hospital.name[language],
-  district: hospital.district[language],
-  address: hospital.address[language],
-});
-
-export const shownDepartment = (
-  department: MemoryDepartment,
+const toDepartment = (
+  department: StoredDepartment,
   language: Language,
 ): Department => ({
   ...department,
@@ -42,73 +22,96 @@ export const shownDepartment = (
   location: department.location[language],
 });
 
-/** The sample hospitals, given ids. */
-export const createMemoryDirectory = (memory: Memory) => {
-  const ids = new Map<string, string>();
-  const idOf = (hospital: SampleHospital, code: string) => {
-    const key = `${hospital.id} ${code}`;
-    return requireFound(
-      ids.set(key, ids.get(key) ?? memory.generateId()).get(key),
-    );
+export const createMemoryDirectory = (memory: Memory, state: HospitalState) => {
+  const {clinics} = state;
+  let cachedIndex: DirectoryIndex | undefined;
+
+  const listDoctors = (department: StoredDepartment) =>
+    department.doctors.map(doctor => ({
+      ...doctor,
+      id: clinics.getDoctorId(department, doctor.code),
+      departmentId: department.id,
+      department: department.name,
+      hospital: department.hospital,
+    }));
+
+  const getIndex = () =>
+    (cachedIndex ??= createDirectoryIndex(
+      SAMPLE_HOSPITALS,
+      clinics.departments.flatMap(listDoctors),
+    ));
+
+  const listOpenSlots = (department: StoredDepartment, language: Language) => {
+    const {firstDate, lastDate} = state.getWindow();
+    const now = memory.clock.now();
+    return clinics
+      .listClinics(department, listDates(firstDate, lastDate))
+      .map(({id}) => state.getSlot(id, language))
+      .filter(slot => slot.date <= lastDate && new Date(slot.endsAt) > now);
   };
-  const departments = SAMPLE_HOSPITALS.flatMap(hospital =>
-    hospital.departments.map(each => ({
-      ...each,
-      hospital,
-      id: idOf(hospital, each.code),
-    })),
+
+  memory.search.addSource('visitor', async (query, language) =>
+    getIndex().findHospitalHits(query, language),
   );
-  const clinics = new Map<string, MemoryClinic>();
-
-  const findDepartment = (id?: string) =>
-    requireFound(departments.find(each => each.id === (id ?? each.id)));
-
-  const add = (clinic: SampleClinic, department: MemoryDepartment) => {
-    const id = idOf(department.hospital, clinic.code);
-    return requireFound(
-      clinics.set(id, clinics.get(id) ?? {...clinic, id, department}).get(id),
-    );
-  };
-
-  const slotOf = (clinic: MemoryClinic, language: Language) => {
-    const {id: departmentId, hospital} = clinic.department;
-    const doctorId = idOf(hospital, clinic.doctorCode);
-    return clinicAsSlot(
-      clinic,
-      clinic.department,
-      {id: clinic.id, hospitalId: hospital.id, departmentId, doctorId},
-      language,
-    );
-  };
-
-  memory.addRoute(hospitalBackOffice.addSlot, request => {
-    const department = findDepartment(request.departmentId);
-    return slotOf(
-      add(extraClinic(memory.generateId(), department, request), department),
-      'zh',
-    );
-  });
+  memory.search.addSource('visitor', async (query, language) =>
+    getIndex().findDoctorHits(query, language),
+  );
 
   return {
-    departments,
-    findDepartment,
-    findClinic: (id: string) => requireFound(clinics.get(id)),
-    idOf,
-    slotOf,
-
-    clinicsOf(department: MemoryDepartment, from: LocalDate) {
-      for (let days = 0; days <= DAYS_AHEAD; days++) {
-        sampleClinics(
-          department.hospital.id,
-          department,
-          addDays(from, days),
-        ).forEach(clinic => add(clinic, department));
-      }
-      return [...clinics.values()]
-        .filter(clinic => clinic.department === department)
-        .sort((a, b) =>
-          `${a.date}${a.period}`.localeCompare(`${b.date}${b.period}`),
-        );
+    async listHospitals(_, {language}) {
+      await memory.applyFault('hospitals');
+      return {
+        items: SAMPLE_HOSPITALS.map(hospital => toHospital(hospital, language)),
+      };
     },
-  };
+
+    listDepartments: ({id}, {language}) => ({
+      items: clinics.departments
+        .filter(({hospital}) => hospital.id === id)
+        .map(department => toDepartment(department, language)),
+    }),
+
+    listDoctors: ({id}, {language}) => ({
+      items: listDoctors(clinics.getDepartment(id)).map(doctor => ({
+        ...doctor,
+        name: doctor.name[language],
+        title: doctor.title[language],
+        specialty: doctor.specialty[language],
+      })),
+    }),
+
+    listSlots({id}, {language}) {
+      const department = clinics.getDepartment(id);
+      return {
+        ...state.getWindow(),
+        hospital: toHospital(department.hospital, language),
+        department: toDepartment(department, language),
+        items: listOpenSlots(department, language),
+      };
+    },
+
+    listSpecialties: (_, {language}) => ({
+      items: getIndex().listSpecialties(language),
+    }),
+
+    async listEarliestSlots({q, district, date}, {language}) {
+      await memory.applyFault('hospitals');
+      const doctorIds = new Set(getIndex().findDoctorIds(q, district));
+      const items = clinics.departments
+        .filter(department =>
+          listDoctors(department).some(({id}) => doctorIds.has(id)),
+        )
+        .flatMap(department =>
+          listOpenSlots(department, language).map(slot => ({
+            ...slot,
+            hospital: toHospital(department.hospital, language),
+          })),
+        )
+        .filter(slot => doctorIds.has(slot.doctorId) && slot.remaining > 0)
+        .filter(slot => !date || slot.date === date)
+        .sort((a, b) => a.startsAt.localeCompare(b.startsAt))
+        .slice(0, MAX_PAGE_ROWS);
+      return {...state.getWindow(), items};
+    },
+  } satisfies Partial<Handlers<typeof hospitalEndpoints>>;
 };

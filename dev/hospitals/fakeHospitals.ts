@@ -1,50 +1,47 @@
 import {randomUUID} from 'node:crypto';
-import {DAYS_AHEAD} from '../../domain/hospitals/rules';
+import {AppError, requireFound, UNAVAILABLE} from '../../domain/errors';
+import {DAYS_AHEAD, listDates} from '../../domain/hospitals/rules';
+import type {Slot} from '../../domain/hospitals/schemas';
 import {formatYuan} from '../../domain/money';
-import {requireFound, AppError, UNAVAILABLE} from '../../domain/errors';
 import {addDays, toRegionalDate} from '../../domain/time';
-import {publishedIds} from '../../server/hospitals/schedules';
+import {derivePublishedIds} from '../../server/hospitals/schedules';
 import {fromHospital, toHospital} from '../../server/upstream/hospitals';
 import type {FakeServer} from '../fakeServer/fakeServer';
-import {
-  clinicAsSlot,
-  extraClinic,
-  hospitalBackOffice,
-  type ToldBooking,
-} from './backOffice';
-import {
-  CLINIC_HOURS,
-  SAMPLE_HOSPITALS,
-  sampleClinics,
-  type SampleClinic,
-} from './samples';
+import {hospitalBackOffice} from './backOffice';
+import {createClinicStore, type Clinic} from './clinicStore';
+import {CLINIC_HOURS, SAMPLE_HOSPITALS} from './samples';
 
-const asPublished = (clinic: SampleClinic) => ({
+const toPublishedSlot = (clinic: Clinic) => ({
   ...clinic,
   ...CLINIC_HOURS[clinic.period],
   fee: formatYuan(clinic.feeFen),
 });
 
-const DEPARTMENTS = SAMPLE_HOSPITALS.flatMap(({id: hospitalId, departments}) =>
-  departments.map(department => ({
-    hospitalId,
-    department,
-    departmentId: publishedIds(hospitalId).department(department.code),
-  })),
-);
-
 export const mountFakeHospitals = (fakeServer: FakeServer) => {
-  const bookings =
-    fakeServer.createPersistentMap<ToldBooking>('hospital bookings');
-  const extraClinics = fakeServer.createPersistentMap<
-    SampleClinic & {hospitalId: string}
-  >('extra clinics');
-  const serverFor = (hospitalId: string) =>
+  const slotsByAppointmentId =
+    fakeServer.createPersistentMap<Slot>('hospital bookings');
+  const checkInCodes = new Map<string, string>();
+  let revision = Date.now() * 1000;
+  let lastPublishedDate: string | undefined;
+
+  const createClient = (hospitalId: string) =>
     fakeServer
       .createPartner(hospitalId, 'hospitals')
       .createClient(fromHospital);
-  let revision = Date.now() * 1000;
-  let publishedFor: string | undefined;
+
+  const store = createClinicStore({
+    deriveIds: derivePublishedIds,
+    generateCode: randomUUID,
+    changedClinics: fakeServer.createPersistentMap<Clinic>('changed clinics'),
+    addRoute: fakeServer.addRoute,
+    onChanged: clinic =>
+      clinic.isStopped
+        ? createClient(clinic.hospitalId).stopSlot({slotCode: clinic.code})
+        : createClient(clinic.hospitalId).changeSlots({
+            revision: ++revision,
+            slots: [toPublishedSlot(clinic)],
+          }),
+  });
 
   for (const {id: hospitalId} of SAMPLE_HOSPITALS) {
     const hospital = fakeServer.createPartner(hospitalId, 'hospitals');
@@ -54,81 +51,54 @@ export const mountFakeHospitals = (fakeServer: FakeServer) => {
         if (shouldReject) {
           throw new AppError(403, 'refused', UNAVAILABLE);
         }
-        bookings.set(appointmentId, {
-          appointmentId,
-          hospitalId,
-          slotCode,
-          checkInCode,
-        });
+        const slotId = derivePublishedIds(hospitalId).getSlotId(slotCode);
+        const slot = store.toUnbookedSlot(store.getClinic(slotId), 'en');
+        slotsByAppointmentId.set(appointmentId, slot);
+        checkInCodes.set(appointmentId, checkInCode);
         return {};
       },
     );
     hospital.handleMessage(toHospital.cancel, ({appointmentId}) => {
-      bookings.delete(appointmentId);
+      slotsByAppointmentId.delete(appointmentId);
       return {};
     });
   }
 
-  fakeServer.addRoute(hospitalBackOffice.addSlot, async request => {
-    const {hospitalId, departmentId, department} = requireFound(
-      DEPARTMENTS.find(
-        each =>
-          each.departmentId === (request.departmentId ?? each.departmentId),
-      ),
-    );
-    const clinic = extraClinic(randomUUID(), department, request);
-    extraClinics.set(clinic.code, {...clinic, hospitalId});
-    await serverFor(hospitalId).changeSlots({
-      revision: ++revision,
-      slots: [asPublished(clinic)],
-    });
-    const ids = publishedIds(hospitalId);
-    const doctorId = ids.doctor(department.code, clinic.doctorCode);
-    return clinicAsSlot(
-      clinic,
-      department,
-      {id: ids.slot(clinic.code), hospitalId, departmentId, doctorId},
-      'zh',
-    );
-  });
-
   fakeServer.addRoute(hospitalBackOffice.bookings, () => ({
-    items: [...bookings.values()].reverse(),
+    items: [...slotsByAppointmentId].reverse().map(([appointmentId, slot]) => ({
+      appointmentId,
+      slot,
+      checkInCode: checkInCodes.get(appointmentId),
+    })),
   }));
 
   fakeServer.addRoute(hospitalBackOffice.reportVisit, async visit => {
-    await serverFor(
-      requireFound(bookings.get(visit.appointmentId)).hospitalId,
-    ).reportVisit(visit);
-    bookings.delete(visit.appointmentId);
+    const slot = requireFound(slotsByAppointmentId.get(visit.appointmentId));
+    await createClient(slot.hospitalId).reportVisit(visit);
+    slotsByAppointmentId.delete(visit.appointmentId);
   });
 
   return {
-    /** Each hospital publishes its whole schedule, once for each day on the clock. */
+    /** Publishes every hospital's whole schedule, once for each date on the clock. */
     async publish() {
       const today = toRegionalDate(fakeServer.clock.now());
-      if (publishedFor === today) {
+      if (lastPublishedDate === today) {
         return;
       }
-      const dates = Array.from({length: DAYS_AHEAD + 2}, (_, days) =>
-        addDays(today, days),
-      );
+      const dates = listDates(today, addDays(today, DAYS_AHEAD + 1));
       await Promise.all(
-        SAMPLE_HOSPITALS.map(hospital => {
-          const usual = hospital.departments.flatMap(department =>
-            dates.flatMap(date => sampleClinics(hospital.id, department, date)),
-          );
-          const extra = [...extraClinics.values()].filter(
-            ({hospitalId}) => hospitalId === hospital.id,
-          );
-          return serverFor(hospital.id).publishSchedule({
+        SAMPLE_HOSPITALS.map(hospital =>
+          createClient(hospital.id).publishSchedule({
             ...hospital,
             revision: ++revision,
-            slots: [...usual, ...extra].map(asPublished),
-          });
-        }),
+            slots: store.departments
+              .filter(department => department.hospital === hospital)
+              .flatMap(department => store.listClinics(department, dates))
+              .map(toPublishedSlot),
+          }),
+        ),
       );
-      publishedFor = today;
+      lastPublishedDate = today;
     },
   };
 };

@@ -1,71 +1,73 @@
 import {maskIdNumber} from '../../domain/account/idNumber';
+import {createNotFoundError, requireFound} from '../../domain/errors';
 import type {patientEndpoints} from '../../domain/hospitals/endpoints';
 import {
-  patientIsSelf,
-  patientMismatch,
-  requireRoomForPatient,
+  createPatientIsSelfError,
+  createPatientMismatchError,
+  requirePatientCapacity,
 } from '../../domain/hospitals/patients';
 import type {Patient} from '../../domain/hospitals/schemas';
-import {createNotFoundError, requireFound} from '../../domain/errors';
 import type {Handlers, Memory, MemoryUser} from '../memory/memory';
 
-export type MemoryPatient = Patient & {idNumber: string};
+export type MemoryPatient = Patient & {idNumber: string; isRemoved?: boolean};
 
-const noSuchCarer = () => {
+const throwNotFound = () => {
   throw createNotFoundError();
 };
 
 export const createMemoryPatients = (memory: Memory) => {
-  let saved: MemoryPatient[] = [];
+  const savedPatients: MemoryPatient[] = [];
 
-  const patientsOf = (user: MemoryUser): MemoryPatient[] => [
+  const listPatients = (user: MemoryUser): MemoryPatient[] => [
     {...user, userId: user.id, name: user.realName ?? '', relation: 'self'},
-    ...saved.filter(({userId}) => userId === user.id),
+    ...savedPatients.filter(
+      ({userId, isRemoved}) => userId === user.id && !isRemoved,
+    ),
   ];
-  const find = (user: MemoryUser, id: string) =>
-    requireFound(patientsOf(user).find(patient => patient.id === id));
+  const getPatient = (user: MemoryUser, id: string) =>
+    requireFound(listPatients(user).find(patient => patient.id === id));
 
   const handlers: Handlers<typeof patientEndpoints> = {
-    listPatients: (_, {user}) => ({items: patientsOf(user)}),
+    listPatients: (_, {user}) => ({items: listPatients(user)}),
 
     async addPatient(request, {user}) {
-      const known = patientsOf(user).find(
+      const existing = listPatients(user).find(
         ({idNumber}) => idNumber === request.idNumber,
       );
-      if (known?.relation === 'self') {
-        throw patientIsSelf();
+      if (existing?.relation === 'self') {
+        throw createPatientIsSelfError();
       }
       if ((await memory.applyFault('identity')).shouldReject) {
-        throw patientMismatch();
+        throw createPatientMismatchError();
       }
-      if (known) {
-        return Object.assign(known, request);
+      if (existing) {
+        return Object.assign(existing, request);
       }
-      requireRoomForPatient(patientsOf(user).length - 1);
-      const idNumberMasked = maskIdNumber(request.idNumber);
+      requirePatientCapacity(listPatients(user).length - 1);
       const patient = {
         ...request,
         id: memory.generateId(),
         userId: user.id,
-        idNumberMasked,
+        idNumberMasked: maskIdNumber(request.idNumber),
       };
-      saved.push(patient);
+      savedPatients.push(patient);
       return patient;
     },
 
     removePatient({id}, {user}) {
-      if (find(user, id).relation === 'self') {
-        throw patientIsSelf();
+      const patient = getPatient(user, id);
+      if (patient.relation === 'self') {
+        throw createPatientIsSelfError();
       }
-      saved = saved.filter(patient => patient.id !== id);
+      patient.isRemoved = true;
     },
 
     listCarers: () => ({items: []}),
-    blockCarer: noSuchCarer,
-    allowCarer: noSuchCarer,
+    blockCarer: throwNotFound,
+    allowCarer: throwNotFound,
   };
 
-  return {handlers, find};
+  return {handlers, getPatient};
 };
 
 export type MemoryPatients = ReturnType<typeof createMemoryPatients>;

@@ -3,7 +3,8 @@ import type {LocalizedText} from '../../domain/language';
 import type {LocalDate} from '../../domain/time';
 import {createSeededRandom} from '../samples/random';
 
-const both = (text: string): LocalizedText => {
+/** Parses `中文|English`. */
+const parseLocalizedText = (text: string): LocalizedText => {
   const [zh = '', en = ''] = text.split('|');
   return {zh, en};
 };
@@ -107,28 +108,50 @@ const AGE_LIMITS: Partial<
 const SURNAMES =
   '周|Zhou 李|Li 孙|Sun 高|Gao 王|Wang 张|Zhang 刘|Liu 杨|Yang 赵|Zhao 吴|Wu 徐|Xu 胡|Hu 朱|Zhu 郑|Zheng 沈|Shen 何|He 罗|Luo 宋|Song 唐|Tang 韩|Han'
     .split(' ')
-    .map(both);
+    .map(parseLocalizedText);
 const GIVEN_NAMES =
   '敏|Min 伟|Wei 悦|Yue 岚|Lan 建国|Jianguo 晓峰|Xiaofeng 丽华|Lihua 志强|Zhiqiang 婷|Ting 海燕|Haiyan 磊|Lei 文博|Wenbo 雪梅|Xuemei 俊|Jun 慧|Hui 明远|Mingyuan'
     .split(' ')
-    .map(both);
+    .map(parseLocalizedText);
 
 const RANKS = [
-  {title: both('主任医师|Chief physician'), feeFen: 5000, places: 6},
-  {title: both('副主任医师|Associate chief'), feeFen: 3000, places: 12},
-  {title: both('副主任医师|Associate chief'), feeFen: 3000, places: 12},
-  {title: both('主治医师|Attending'), feeFen: 1500, places: 24},
+  {
+    title: parseLocalizedText('主任医师|Chief physician'),
+    feeFen: 5000,
+    maxCapacity: 6,
+  },
+  {
+    title: parseLocalizedText('副主任医师|Associate chief'),
+    feeFen: 3000,
+    maxCapacity: 12,
+  },
+  {
+    title: parseLocalizedText('副主任医师|Associate chief'),
+    feeFen: 3000,
+    maxCapacity: 12,
+  },
+  {
+    title: parseLocalizedText('主治医师|Attending'),
+    feeFen: 1500,
+    maxCapacity: 24,
+  },
 ];
 
-const department = (hospitalId: string, code: Specialty, position: number) => {
+const buildDepartment = (
+  hospitalId: string,
+  code: Specialty,
+  position: number,
+) => {
   const [name = '', ...interests] = SPECIALTIES[code];
   const random = createSeededRandom(`${hospitalId} ${code}`);
   const firstSurname = random.between(0, SURNAMES.length - RANKS.length);
   const floor = 1 + Math.floor(position / 2);
   return {
     code,
-    name: both(name),
-    location: both(`门诊楼 ${floor} 层|Outpatient building, floor ${floor}`),
+    name: parseLocalizedText(name),
+    location: parseLocalizedText(
+      `门诊楼 ${floor} 层|Outpatient building, floor ${floor}`,
+    ),
     ...AGE_LIMITS[code],
     doctors: RANKS.map((rank, index) => {
       const [surname, given] = [
@@ -142,13 +165,15 @@ const department = (hospitalId: string, code: Specialty, position: number) => {
           zh: `${surname?.zh}${given.zh}`,
           en: `${surname?.en} ${given.en}`,
         },
-        specialty: both(interests[index % interests.length] ?? ''),
+        specialty: parseLocalizedText(
+          interests[index % interests.length] ?? '',
+        ),
       };
     }),
   };
 };
 
-const hospital = (
+const buildHospital = (
   number: number,
   [name, district, address]: [string, string, string],
   codes: Specialty[],
@@ -156,17 +181,19 @@ const hospital = (
   const id = `qinghe-${number}`;
   return {
     id,
-    name: both(name),
+    name: parseLocalizedText(name),
     grade: '3A',
-    district: both(district),
-    address: both(address),
+    district: parseLocalizedText(district),
+    address: parseLocalizedText(address),
     phone: `0500-8700 ${number}000`,
-    departments: codes.map((code, position) => department(id, code, position)),
+    departments: codes.map((code, position) =>
+      buildDepartment(id, code, position),
+    ),
   };
 };
 
 export const SAMPLE_HOSPITALS = [
-  hospital(
+  buildHospital(
     1,
     [
       '市第一人民医院|First People’s Hospital',
@@ -186,7 +213,7 @@ export const SAMPLE_HOSPITALS = [
       'children',
     ],
   ),
-  hospital(
+  buildHospital(
     2,
     [
       '市第二人民医院|Second People’s Hospital',
@@ -204,7 +231,7 @@ export const SAMPLE_HOSPITALS = [
       'dental',
     ],
   ),
-  hospital(
+  buildHospital(
     3,
     [
       '清河大学附属医院|Qinghe University Hospital',
@@ -223,7 +250,7 @@ export const SAMPLE_HOSPITALS = [
       'gynaecology',
     ],
   ),
-  hospital(
+  buildHospital(
     4,
     [
       '市中医院|Hospital of Chinese Medicine',
@@ -241,7 +268,7 @@ export const SAMPLE_HOSPITALS = [
       'geriatrics',
     ],
   ),
-  hospital(
+  buildHospital(
     5,
     [
       '市妇幼保健院|Women and Children’s Hospital',
@@ -259,7 +286,7 @@ export const SAMPLE_HOSPITALS = [
       'children',
     ],
   ),
-  hospital(
+  buildHospital(
     6,
     [
       '市东部医疗中心|Eastern Medical Centre',
@@ -298,21 +325,21 @@ export interface SampleClinic {
 }
 
 /** A department's clinics on one day. Sundays are closed, and senior doctors are often full or nearly so. */
-export const sampleClinics = (
+export const generateClinics = (
   hospitalId: string,
   {code: departmentCode, doctors}: SampleDepartment,
   date: LocalDate,
 ): SampleClinic[] =>
   new Date(date).getUTCDay() === 0
     ? []
-    : doctors.flatMap(({code: doctorCode, feeFen, places}) =>
+    : doctors.flatMap(({code: doctorCode, feeFen, maxCapacity}) =>
         (['am', 'pm'] as const).flatMap(period => {
           const code = `${doctorCode}-${date}-${period}`;
           const random = createSeededRandom(`${hospitalId} ${code}`);
-          const isSenior = places < 20;
+          const isSenior = maxCapacity < 20;
           const capacity = isSenior
-            ? Math.max(0, random.between(-2, places))
-            : random.between(8, places);
+            ? Math.max(0, random.between(-2, maxCapacity))
+            : random.between(8, maxCapacity);
           return isSenior && random.chance(period === 'am' ? 0.4 : 0.7)
             ? []
             : [

@@ -13,11 +13,16 @@ import {
   carer,
   department,
   doctor,
+  earliestSlots,
+  earliestSlotsRequest,
   hospital,
   hospitalId,
-  newPatient,
+  createNewPatientSchema,
   patient,
+  rescheduleRequest,
   slotWeek,
+  specialty,
+  waitlistEntry,
 } from './schemas';
 
 export const hospitalEndpoints = {
@@ -53,11 +58,30 @@ export const hospitalEndpoints = {
     input: byId,
     output: slotWeek,
   },
+  listSpecialties: {
+    summary: 'Department names across all hospitals, most widely offered first',
+    method: 'get',
+    path: '/specialties',
+    access: 'visitor',
+    input: noInput,
+    output: createListSchema(specialty),
+  },
+  listEarliestSlots: {
+    summary:
+      'The earliest slots with a free place across all hospitals, by specialty or doctor',
+    method: 'get',
+    path: '/slots/earliest',
+    access: 'visitor',
+    input: earliestSlotsRequest,
+    output: earliestSlots,
+  },
   createAppointment: {
-    summary: 'Hold a place for 15 minutes, or book it outright if it is free',
+    summary:
+      'Hold a free or offered place for 15 minutes. A slot with no fee is booked immediately',
     method: 'post',
     path: '/appointments',
     access: 'verified',
+    consent: 'health_data',
     input: bookingRequest,
     output: appointment,
     status: 201,
@@ -86,6 +110,43 @@ export const hospitalEndpoints = {
     input: byId,
     output: appointment,
   },
+  rescheduleAppointment: {
+    summary:
+      'Move a booking to another slot of the same department and fee, keeping its payment',
+    method: 'post',
+    path: '/appointments/:id/reschedule',
+    access: 'verified',
+    consent: 'health_data',
+    input: rescheduleRequest,
+    output: appointment,
+  },
+  joinWaitlist: {
+    summary: 'Join the waitlist of a full slot',
+    method: 'post',
+    path: '/waitlist',
+    access: 'verified',
+    consent: 'health_data',
+    input: bookingRequest,
+    output: waitlistEntry,
+    status: 201,
+  },
+  listWaitlistEntries: {
+    summary:
+      'Open waitlist entries. An offer is accepted with `POST /appointments`',
+    method: 'get',
+    path: '/waitlist',
+    access: 'verified',
+    input: noInput,
+    output: createListSchema(waitlistEntry),
+  },
+  leaveWaitlist: {
+    summary: 'Leave a waitlist, or decline its offer',
+    method: 'delete',
+    path: '/waitlist/:id',
+    access: 'verified',
+    input: byId,
+    ...noContent,
+  },
 } as const satisfies EndpointGroup;
 
 export const patientEndpoints = {
@@ -103,7 +164,7 @@ export const patientEndpoints = {
     method: 'post',
     path: '/patients',
     access: 'verified',
-    input: newPatient(),
+    input: createNewPatientSchema(),
     output: patient,
     status: 201,
   },

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {idNumberField} from '../account/idNumber';
 import {personNameField} from '../account/personName';
 import {createListSchema, rowId} from '../endpoint';
+import {searchQuery} from '../home/endpoints';
 import {fen} from '../money';
 import {instant, localDate, type LocalDate} from '../time';
 
@@ -26,6 +27,14 @@ export const department = z.object({
   maxAge: z.int().optional(),
 });
 export type Department = z.infer<typeof department>;
+
+/** The departments that share a name across hospitals. */
+export const specialty = z.object({
+  id: z.string(),
+  name: z.string(),
+  hospitalCount: z.int(),
+});
+export type Specialty = z.infer<typeof specialty>;
 
 export const doctor = z.object({
   id: rowId,
@@ -56,15 +65,33 @@ export const slot = z.object({
 });
 export type Slot = z.infer<typeof slot>;
 
-export const slotWeek = createListSchema(slot).extend({
-  hospital,
-  department,
+const bookingWindow = z.object({
   firstDate: localDate,
   lastDate: localDate,
   /** When the day after `lastDate` opens. */
   nextReleaseAt: instant,
 });
+export type BookingWindow = z.infer<typeof bookingWindow>;
+
+export const slotWeek = createListSchema(slot).extend({
+  hospital,
+  department,
+  ...bookingWindow.shape,
+});
 export type SlotWeek = z.infer<typeof slotWeek>;
+
+export const earliestSlotsRequest = z.object({
+  q: searchQuery,
+  /** A hospital's `district`, in either language. */
+  district: searchQuery,
+  date: localDate.optional(),
+});
+export type EarliestSlotsRequest = z.output<typeof earliestSlotsRequest>;
+
+export const earliestSlots = createListSchema(slot.extend({hospital})).extend(
+  bookingWindow.shape,
+);
+export type EarliestSlots = z.infer<typeof earliestSlots>;
 
 export const relation = z.enum(['self', 'parent', 'child', 'spouse', 'other']);
 export type Relation = z.infer<typeof relation>;
@@ -78,13 +105,13 @@ export const patient = z.object({
 });
 export type Patient = z.infer<typeof patient>;
 
-export const newPatient = (today?: LocalDate) =>
+export const createNewPatientSchema = (today?: LocalDate) =>
   z.object({
     name: personNameField,
     idNumber: idNumberField(today),
     relation: relation.exclude(['self']),
   });
-export type NewPatient = z.output<ReturnType<typeof newPatient>>;
+export type NewPatient = z.output<ReturnType<typeof createNewPatientSchema>>;
 
 /** Another account that has saved the resident as a patient. */
 export const carer = z.object({
@@ -108,6 +135,9 @@ export type AppointmentStatus = z.infer<typeof appointmentStatus>;
 export const bookingRequest = z.object({slotId: rowId, patientId: rowId});
 export type BookingRequest = z.infer<typeof bookingRequest>;
 
+const patientSummary = patient.omit({id: true, userId: true});
+export type PatientSummary = z.infer<typeof patientSummary>;
+
 export const appointment = bookingRequest.extend({
   id: rowId,
   status: appointmentStatus,
@@ -120,9 +150,26 @@ export const appointment = bookingRequest.extend({
   holdExpiresAt: instant,
   /** Another account made it in the resident's name. */
   bookedByOther: z.boolean(),
+  cancelledByHospital: z.boolean(),
   slot,
   hospital,
   location: z.string().optional(),
-  patient: patient.omit({id: true, userId: true}),
+  patient: patientSummary,
 });
 export type Appointment = z.infer<typeof appointment>;
+
+export const rescheduleRequest = z.object({id: rowId, slotId: rowId});
+export type RescheduleRequest = z.infer<typeof rescheduleRequest>;
+
+export const waitlistEntry = bookingRequest.extend({
+  id: rowId,
+  status: z.enum(['waiting', 'offered']),
+  /** One-based index among the slot's waiting entries. Absent when `offered`. */
+  position: z.int().optional(),
+  /** When the queue closes or, if `offered`, when the offer passes on. */
+  expiresAt: instant,
+  slot,
+  hospital,
+  patient: patientSummary,
+});
+export type WaitlistEntry = z.infer<typeof waitlistEntry>;

@@ -4,7 +4,7 @@ import {localizeText, type CatalogueText} from '../language';
 import type {LocalDate} from '../time';
 
 /** The patient is masked and the department left out, because receipts get shared and outlive accounts. */
-export const visitFeeWording = (
+export const describeVisitFee = (
   hospital: CatalogueText,
   patientName: string,
   date: LocalDate,

@@ -1,137 +1,128 @@
-import {maskIdNumber} from '../../domain/account/idNumber';
 import type {PageRequest} from '../../domain/endpoint';
+import {requireFound} from '../../domain/errors';
+import {encodeCheckInCode} from '../../domain/hospitals/rules';
 import type {
   Appointment,
   AppointmentStatus,
-  Relation,
 } from '../../domain/hospitals/schemas';
-import {localizeText, type Language} from '../../domain/language';
-import {requireFound} from '../../domain/errors';
+import {localizeText} from '../../domain/language';
 import {toRegionalDate} from '../../domain/time';
 import type {VerifiedResident} from '../account/sessions';
-import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
 import {paginateNewestFirst} from '../db/pagination';
+import type {CoreServices} from '../services';
+import type {Vault} from '../vault';
 import {
-  presentHospital,
-  presentSlot,
-  type HospitalRow,
-  type SlotRow,
-} from './rows';
+  buildVisitQuery,
+  queryVisiblePatientIds,
+  toVisit,
+  type Viewer,
+  type VisitRow,
+} from './visits';
 
-export interface AppointmentRow extends SlotRow {
-  id: string;
-  sequence: number;
-  user_id: string;
-  patient_id: string;
+export interface AppointmentRow extends VisitRow {
   status: AppointmentStatus;
   fee_fen: number;
   payment_id: string | null;
   refund: 'pending' | 'refunded' | null;
-  check_in_code: string;
+  cancelled_by_hospital: boolean;
   created_at: Date;
   hold_expires_at: Date;
-  patient_name: string;
-  id_encrypted: Buffer;
-  relation: Relation;
-  hospital: HospitalRow;
 }
 
-export interface Viewer {
-  resident: VerifiedResident;
-  language: Language;
-}
+/** The columns of the `appointments` table that state transitions read. */
+export type AppointmentRecord = Pick<
+  AppointmentRow,
+  | 'id'
+  | 'user_id'
+  | 'slot_id'
+  | 'department_id'
+  | 'date'
+  | 'status'
+  | 'fee_fen'
+  | 'payment_id'
+>;
 
-/** Selects an `AppointmentRow` for each row of `source`, which has the columns of `appointments`. */
-export const selectAppointments = (source: string) => `
-  select a.id, a.sequence, a.user_id, a.patient_id, a.status, a.fee_fen, a.payment_id,
-    a.check_in_code, a.created_at, a.hold_expires_at, slot_details.*,
-    patients.name as patient_name, patients.id_encrypted, patients.relation,
-    to_json(hospitals) as hospital,
+export const ACTIVE_STATUSES = ['pending_payment', 'booked'];
+
+const IS_UPCOMING =
+  "((status in ('pending_payment', 'booked') or cancelled_by_hospital) and date >= ?)";
+
+/** Selects an `AppointmentRow` for each row of `relation`, which has the columns of `appointments`. */
+export const buildAppointmentQuery = (relation: string) =>
+  buildVisitQuery(
+    relation,
+    `source.status, source.fee_fen, source.payment_id, source.cancelled_by_hospital,
+    source.created_at, source.hold_expires_at,
     (select case when refund_pending then 'pending' when status = 'refunded' then 'refunded' end
-      from payments where id = a.payment_id) as refund
-  from ${source} a
-  join slot_details using (slot_id)
-  join patients on patients.id = a.patient_id
-  join hospitals on hospitals.id = slot_details.hospital_id`;
-
-export const appointmentDetails = (db: Db) =>
-  db.from<AppointmentRow, AppointmentRow[]>(
-    db.raw(`(${selectAppointments('appointments')}) as details`),
+      from payments where id = source.payment_id) as refund`,
   );
 
-const UPCOMING = "(status in ('pending_payment', 'booked') and date >= ?)";
+export const queryAppointmentDetails = (db: Db) =>
+  db.from<AppointmentRow, AppointmentRow[]>(
+    db.raw(`(${buildAppointmentQuery('appointments')}) as details`),
+  );
 
-/** Reads appointments as a resident may see them: those they made, and those made in their name. */
+export const queryVisibleAppointments = (db: Db, resident: VerifiedResident) =>
+  queryAppointmentDetails(db).whereIn(
+    'patient_id',
+    queryVisiblePatientIds(db, resident),
+  );
+
+export const lockAppointment = async (
+  trx: Db,
+  id: string,
+): Promise<AppointmentRecord> =>
+  requireFound(await trx('appointments').where({id}).forNoKeyUpdate().first());
+
+/** Derived with a secret key instead of stored, so a database dump contains no usable code. */
+export const deriveCheckInCode = (vault: Vault, appointmentId: string) =>
+  encodeCheckInCode(vault.computeHmac('check-in code', appointmentId));
+
 export const createAppointments = ({db, clock, vault}: CoreServices) => {
-  const visibleTo = ({id, idHash}: VerifiedResident, on = db) =>
-    appointmentDetails(on).whereIn(
-      'patient_id',
-      on('patients')
-        .where({user_id: id})
-        .orWhere({id_hash: idHash})
-        .select('id'),
-    );
-
-  const present = (
-    row: AppointmentRow,
-    {resident, language}: Viewer,
-  ): Appointment => {
-    const bookedByOther = row.user_id !== resident.id;
+  const toAppointment = (row: AppointmentRow, viewer: Viewer): Appointment => {
+    const bookedByOther = row.user_id !== viewer.resident.id;
     return {
-      id: row.id,
-      slotId: row.slot_id,
-      patientId: bookedByOther ? resident.id : row.patient_id,
+      ...toVisit(row, viewer, vault),
       status: row.status,
       paymentId: (!bookedByOther && row.payment_id) || undefined,
-      checkInCode: row.status === 'booked' ? row.check_in_code : '',
+      checkInCode:
+        row.status === 'booked' ? deriveCheckInCode(vault, row.id) : '',
       feeFen: row.fee_fen,
       refund: row.refund ?? undefined,
       createdAt: row.created_at.toISOString(),
       holdExpiresAt: row.hold_expires_at.toISOString(),
       bookedByOther,
-      slot: presentSlot(row, language),
-      hospital: presentHospital(row.hospital, language),
-      location: row.location ? localizeText(row.location, language) : undefined,
-      patient: {
-        name: row.patient_name,
-        idNumberMasked: maskIdNumber(vault.decrypt(row.id_encrypted)),
-        relation: bookedByOther ? 'self' : row.relation,
-      },
+      cancelledByHospital: row.cancelled_by_hospital,
+      location: row.location
+        ? localizeText(row.location, viewer.language)
+        : undefined,
     };
   };
 
-  const find = async (
-    resident: VerifiedResident,
-    id: string,
-  ): Promise<AppointmentRow> =>
-    requireFound(await visibleTo(resident).where({id}).first());
-
-  const upcoming = (resident: VerifiedResident, on = db) =>
-    visibleTo(resident, on).whereRaw(UPCOMING, [toRegionalDate(clock.now())]);
-
   return {
-    visibleTo,
-    upcoming,
-    present,
-    find,
+    toAppointment,
 
-    read: async (id: string, viewer: Viewer) =>
-      present(await find(viewer.resident, id), viewer),
+    async getAppointment(id: string, viewer: Viewer) {
+      const row = await queryVisibleAppointments(db, viewer.resident)
+        .where({id})
+        .first();
+      return toAppointment(requireFound(row), viewer);
+    },
 
-    list(
+    listAppointments(
       {when, ...page}: PageRequest & {when?: 'upcoming' | 'past'},
       viewer: Viewer,
     ) {
-      const query = visibleTo(viewer.resident);
+      const query = queryVisibleAppointments(db, viewer.resident);
       if (when) {
-        query.whereRaw(`${UPCOMING} = ?`, [
+        query.whereRaw(`${IS_UPCOMING} = ?`, [
           toRegionalDate(clock.now()),
           when === 'upcoming',
         ]);
       }
       return paginateNewestFirst(query, page, (row: AppointmentRow) =>
-        present(row, viewer),
+        toAppointment(row, viewer),
       );
     },
   };

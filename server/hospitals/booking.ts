@@ -1,86 +1,158 @@
-import {randomInt} from 'node:crypto';
-import {
-  bookingRefusal,
-  bookingWindow,
-  HOLD_LIFETIME,
-  isLimitRefusal,
-  makeCheckInCode,
-  slotTaken,
-} from '../../domain/hospitals/rules';
-import type {Appointment, BookingRequest} from '../../domain/hospitals/schemas';
 import {requireFound} from '../../domain/errors';
-import {addMilliseconds} from '../../domain/time';
-import type {CoreServices} from '../services';
-import {isConstraintViolation} from '../db/statements';
+import {
+  findBookingError,
+  type BookingState,
+} from '../../domain/hospitals/booking';
+import {requireReschedulable} from '../../domain/hospitals/rules';
+import type {
+  Appointment,
+  BookingRequest,
+  RescheduleRequest,
+} from '../../domain/hospitals/schemas';
+import type {Db} from '../db/connect';
 import type {RequestContext} from '../http/api';
-import type {Appointments} from './appointments';
-import {freeSpentSeats, readBookingFacts, takePlace} from './bookingStatements';
-import {addStrikes} from './places';
+import type {Services} from '../services';
+import {lockAppointment, type Appointments} from './appointments';
+import {
+  consumeWaitlistEntry,
+  insertAppointment,
+  moveAppointment,
+  releasePastSeats,
+  type Reservation,
+} from './bookingStatements';
+import {lockSlots, type Capacity} from './capacity';
+import {
+  isWriteConflict,
+  runTransactionWithRetry,
+  WriteConflictError,
+} from './conflicts';
+import type {HospitalSync} from './hospitalSync';
+import {NOTIFICATIONS, toAppointmentRecipient} from './notifications';
+import {buildReservation, getBookingState} from './reservations';
 
-/** A try is lost only to another booking of the same person, and few of those can succeed. */
-const TRIES = 8;
-
-const lostRace = (error: unknown) => {
-  if (
-    !isConstraintViolation(
-      error,
-      'one_per_seat',
-      'one_per_department_and_day',
-      'appointments_pkey',
-    )
-  ) {
+const requireBookable = (state: BookingState) => {
+  const error = findBookingError(state);
+  if (error) {
     throw error;
   }
-  return [];
 };
 
-export const createBooking =
-  ({db, clock, settings}: CoreServices, appointments: Appointments) =>
-  async (
-    request: BookingRequest,
-    context: RequestContext,
-  ): Promise<Appointment> => {
-    const now = clock.now();
-    const window = bookingWindow(now, settings.slotReleaseTime);
-    const attempt = {
-      ...request,
-      id: context.requestId,
-      userId: context.resident.id,
-      now,
-      today: window.firstDate,
-      lastOpenDate: window.lastDate,
-      checkInCode: makeCheckInCode(randomInt),
-      holdExpiresAt: addMilliseconds(now, HOLD_LIFETIME),
-    };
+/** Takes the patient's offered place, or else a public one. `trx` must have locked the slot. */
+const reservePlace = async (
+  trx: Db,
+  writeAppointment: (trx: Db, reservation: Reservation) => Promise<unknown[]>,
+  reservation: Reservation,
+) => {
+  await consumeWaitlistEntry(trx, reservation);
+  const rows = await writeAppointment(trx, reservation);
+  if (rows.length === 0) {
+    throw new WriteConflictError(
+      `Reservation of slot ${reservation.slotId} passed validation but wrote no row`,
+    );
+  }
+};
 
-    for (let tries = 0; tries < TRIES; tries++) {
-      const [made] = await takePlace(db, attempt).catch(lostRace);
-      if (made) {
-        return appointments.present(
-          {...made, remaining: made.remaining_now},
+export const createBooking = (
+  services: Services,
+  appointments: Appointments,
+  capacity: Capacity,
+  hospitalSync: HospitalSync,
+) => {
+  const {db, notifier} = services;
+
+  /** The common case: one statement and no explicit transaction. */
+  const tryInsert = async (reservation: Reservation) => {
+    try {
+      const [row] = await insertAppointment(db, reservation);
+      return row;
+    } catch (error) {
+      if (!isWriteConflict(error)) {
+        throw error;
+      }
+      return undefined;
+    }
+  };
+
+  /** Resolves to false for a repeated request, and throws if a rule rejects `reservation`. */
+  const shouldInsert = async (connection: Db, reservation: Reservation) => {
+    const state = await getBookingState(connection, reservation);
+    if (state.appointmentExists) {
+      return false;
+    }
+    requireBookable(state);
+    return true;
+  };
+
+  /** For a patient with a waitlist entry, a seat held by a past visit, or a concurrent booking. */
+  const insertWithLock = (reservation: Reservation) =>
+    runTransactionWithRetry(db, async trx => {
+      await releasePastSeats(trx, reservation);
+      await lockSlots(trx, [reservation.slotId]);
+      if (await shouldInsert(trx, reservation)) {
+        await reservePlace(trx, insertAppointment, reservation);
+      }
+    });
+
+  const moveWithLock = (reservation: Reservation) =>
+    runTransactionWithRetry(db, async trx => {
+      const {appointmentId, slotId, userId, now} = reservation;
+      const row = await lockAppointment(trx, appointmentId);
+      if (row.slot_id === slotId && row.status === 'booked') {
+        return;
+      }
+      const slots = await lockSlots(trx, [row.slot_id, slotId]);
+      const target = requireFound(slots.find(({id}) => id === slotId));
+      requireReschedulable(
+        {...row, departmentId: row.department_id, feeFen: row.fee_fen},
+        {departmentId: target.department_id, feeFen: target.fee_fen},
+        now,
+      );
+      requireBookable(await getBookingState(trx, reservation));
+
+      await reservePlace(trx, moveAppointment, reservation);
+      await capacity.releasePlaces(trx, [row.slot_id]);
+      await hospitalSync.enqueue(trx, row.id);
+      if (row.user_id !== userId) {
+        await notifier.notify(
+          trx,
+          NOTIFICATIONS.rescheduledByPatient,
+          toAppointmentRecipient(row),
+        );
+      }
+    });
+
+  return {
+    async createAppointment(
+      request: BookingRequest,
+      context: RequestContext,
+    ): Promise<Appointment> {
+      const reservation = buildReservation(services, request, context);
+      const row = await tryInsert(reservation);
+      if (row) {
+        return appointments.toAppointment(
+          {...row, remaining: row.updated_remaining},
           context,
         );
       }
+      // Validating before locking keeps rejected requests off a contended slot's row lock.
+      if (await shouldInsert(db, reservation)) {
+        await insertWithLock(reservation);
+      }
+      return appointments.getAppointment(reservation.appointmentId, context);
+    },
 
-      const facts = requireFound((await readBookingFacts(db, attempt))[0]);
-      if (facts.isRepeat) {
-        return appointments.read(attempt.id, context);
-      }
-      const refusal = bookingRefusal({...attempt, ...facts});
-      if (refusal) {
-        if (isLimitRefusal(refusal)) {
-          await addStrikes(db, {
-            userIds: [attempt.userId],
-            date: attempt.today,
-            lapses: 0,
-            refusals: 1,
-          });
-        }
-        throw refusal;
-      }
-      if (facts.hasSpentSeat) {
-        await freeSpentSeats(db, attempt);
-      }
-    }
-    throw slotTaken();
+    async rescheduleAppointment(
+      {id, slotId}: RescheduleRequest,
+      context: RequestContext,
+    ): Promise<Appointment> {
+      const {patientId} = await appointments.getAppointment(id, context);
+      // PostgreSQL returns UUIDs in lower case, and `moveWithLock` compares them as strings.
+      const request = {slotId: slotId.toLowerCase(), patientId};
+      await moveWithLock({
+        ...buildReservation(services, request, context),
+        appointmentId: id,
+      });
+      return appointments.getAppointment(id, context);
+    },
   };
+};

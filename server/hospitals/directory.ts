@@ -1,4 +1,4 @@
-import {bookingWindow} from '../../domain/hospitals/rules';
+import {getBookingWindow} from '../../domain/hospitals/rules';
 import type {
   Department,
   Doctor,
@@ -13,12 +13,7 @@ import {requireFound} from '../../domain/errors';
 import type {LocalDate} from '../../domain/time';
 import type {CoreServices} from '../services';
 import {prepareStatement} from '../db/statements';
-import {
-  presentHospital,
-  presentSlot,
-  type HospitalRow,
-  type SlotRow,
-} from './rows';
+import {toHospital, toSlot, type HospitalRow, type SlotRow} from './rows';
 
 interface DepartmentRow {
   id: string;
@@ -36,7 +31,7 @@ interface DoctorRow {
   specialty: CatalogueText | null;
 }
 
-const openSlots = prepareStatement<
+const selectOpenSlots = prepareStatement<
   SlotRow,
   {departmentId: string; firstDate: LocalDate; lastDate: LocalDate; now: Date}
 >(`
@@ -45,7 +40,7 @@ const openSlots = prepareStatement<
     and ends_at > :now and listed
   order by starts_at, doctor_position, slot_id`);
 
-const findDepartment = prepareStatement<
+const selectDepartment = prepareStatement<
   DepartmentRow & {hospital: HospitalRow},
   {departmentId: string}
 >(`
@@ -53,10 +48,7 @@ const findDepartment = prepareStatement<
   from departments join hospitals on hospitals.id = hospital_id
   where departments.id = :departmentId`);
 
-const presentDepartment = (
-  row: DepartmentRow,
-  language: Language,
-): Department => ({
+const toDepartment = (row: DepartmentRow, language: Language): Department => ({
   id: row.id,
   hospitalId: row.hospital_id,
   name: localizeText(row.name, language),
@@ -65,10 +57,9 @@ const presentDepartment = (
   maxAge: row.max_age ?? undefined,
 });
 
-/** What residents browse: hospitals, their departments, doctors and slots. */
 export const createDirectory = ({db, clock, settings}: CoreServices) => {
-  /** An empty list is an answer only if its parent exists. */
-  const under = async <Row>(table: string, id: string, rows: Row[]) => {
+  /** Returns `rows`, or throws 404 if it is empty because `table` has no row with `id`. */
+  const requireParent = async <Row>(table: string, id: string, rows: Row[]) => {
     if (rows.length === 0) {
       requireFound(await db(table).where({id}).first('id'));
     }
@@ -76,51 +67,59 @@ export const createDirectory = ({db, clock, settings}: CoreServices) => {
   };
 
   return {
-    async hospitals(language: Language) {
+    async listHospitals(language: Language) {
       const rows = await db<HospitalRow>('hospitals').orderBy('id');
-      return rows.map(row => presentHospital(row, language));
+      return rows.map(row => toHospital(row, language));
     },
 
-    async departments(
+    async listDepartments(
       hospitalId: string,
       language: Language,
     ): Promise<Department[]> {
       const rows: DepartmentRow[] = await db('departments')
         .where({hospital_id: hospitalId, listed: true})
         .orderBy('position');
-      return (await under('hospitals', hospitalId, rows)).map(row =>
-        presentDepartment(row, language),
+      return (await requireParent('hospitals', hospitalId, rows)).map(row =>
+        toDepartment(row, language),
       );
     },
 
-    async doctors(departmentId: string, language: Language): Promise<Doctor[]> {
+    async listDoctors(
+      departmentId: string,
+      language: Language,
+    ): Promise<Doctor[]> {
       const rows: DoctorRow[] = await db('doctors')
         .where({department_id: departmentId, listed: true})
         .orderBy('position');
-      return (await under('departments', departmentId, rows)).map(row => ({
-        id: row.id,
-        departmentId,
-        name: localizeText(row.name, language),
-        title: localizeText(row.title, language),
-        specialty: row.specialty
-          ? localizeText(row.specialty, language)
-          : undefined,
-      }));
+      return (await requireParent('departments', departmentId, rows)).map(
+        row => ({
+          id: row.id,
+          departmentId,
+          name: localizeText(row.name, language),
+          title: localizeText(row.title, language),
+          specialty: row.specialty
+            ? localizeText(row.specialty, language)
+            : undefined,
+        }),
+      );
     },
 
-    async slots(departmentId: string, language: Language): Promise<SlotWeek> {
+    async listSlots(
+      departmentId: string,
+      language: Language,
+    ): Promise<SlotWeek> {
       const now = clock.now();
-      const window = bookingWindow(now, settings.slotReleaseTime);
-      const [rows, [found]] = await Promise.all([
-        openSlots(db, {...window, departmentId, now}),
-        findDepartment(db, {departmentId}),
+      const window = getBookingWindow(now, settings.slotReleaseTime);
+      const [rows, [departmentRow]] = await Promise.all([
+        selectOpenSlots(db, {...window, departmentId, now}),
+        selectDepartment(db, {departmentId}),
       ]);
-      const department = requireFound(found);
+      const department = requireFound(departmentRow);
       return {
         ...window,
-        hospital: presentHospital(department.hospital, language),
-        department: presentDepartment(department, language),
-        items: rows.map(row => presentSlot(row, language)),
+        hospital: toHospital(department.hospital, language),
+        department: toDepartment(department, language),
+        items: rows.map(row => toSlot(row, language)),
       };
     },
   };

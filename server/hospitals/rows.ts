@@ -33,10 +33,7 @@ export interface SlotRow {
   remaining: number;
 }
 
-export const presentHospital = (
-  row: HospitalRow,
-  language: Language,
-): Hospital => ({
+export const toHospital = (row: HospitalRow, language: Language): Hospital => ({
   id: row.id,
   name: localizeText(row.name, language),
   grade: row.grade,
@@ -45,7 +42,7 @@ export const presentHospital = (
   phone: row.phone,
 });
 
-export const presentSlot = (row: SlotRow, language: Language): Slot => ({
+export const toSlot = (row: SlotRow, language: Language): Slot => ({
   id: row.slot_id,
   hospitalId: row.hospital_id,
   departmentId: row.department_id,

@@ -8,23 +8,29 @@ import {
   isConstraintViolation,
 } from '../db/statements';
 import type {PublishedSlot, Schedule, SlotChanges} from '../upstream/hospitals';
+import type {Capacity} from './capacity';
+import {runTransactionWithRetry} from './conflicts';
 
-/** Ids come from the sender's own name, so one hospital can never address another's rows. */
-export const publishedIds = (hospitalId: string) => ({
-  department: (code: string) => deriveUuid(hospitalId, 'department', code),
-  doctor: (departmentCode: string, code: string) =>
+/** Ids are derived from the authenticated `hospitalId`, so one hospital cannot address another's rows. */
+export const derivePublishedIds = (hospitalId: string) => ({
+  getDepartmentId: (code: string) => deriveUuid(hospitalId, 'department', code),
+  getDoctorId: (departmentCode: string, code: string) =>
     deriveUuid(hospitalId, 'doctor', departmentCode, code),
-  slot: (code: string) => deriveUuid(hospitalId, 'slot', code),
+  getSlotId: (code: string) => deriveUuid(hospitalId, 'slot', code),
 });
 
-const slotRow = (hospitalId: string, revision: number, slot: PublishedSlot) => {
-  const ids = publishedIds(hospitalId);
+const toSlotRow = (
+  hospitalId: string,
+  revision: number,
+  slot: PublishedSlot,
+) => {
+  const ids = derivePublishedIds(hospitalId);
   return {
-    id: ids.slot(slot.code),
+    id: ids.getSlotId(slot.code),
     code: slot.code,
     hospital_id: hospitalId,
-    department_id: ids.department(slot.departmentCode),
-    doctor_id: ids.doctor(slot.departmentCode, slot.doctorCode),
+    department_id: ids.getDepartmentId(slot.departmentCode),
+    doctor_id: ids.getDoctorId(slot.departmentCode, slot.doctorCode),
     date: slot.date,
     period: slot.period,
     starts_at: parseRegionalTime(slot.date, slot.from),
@@ -34,44 +40,47 @@ const slotRow = (hospitalId: string, revision: number, slot: PublishedSlot) => {
     taken: 0,
     remaining: slot.capacity,
     listed: true,
+    stopped: false,
     revision,
   };
 };
 
-const GIVEN = 'jsonb_populate_recordset(cast(null as slots), :rows)';
+const INCOMING_SLOTS = 'jsonb_populate_recordset(cast(null as slots), :rows)';
 
-const findMoved = prepareStatement<{code: string}, {rows: string}>(`
-  select slots.code from ${GIVEN} given join slots using (id)
+const selectMovedSlot = prepareStatement<{code: string}, {rows: string}>(`
+  select slots.code from ${INCOMING_SLOTS} incoming join slots using (id)
   where (slots.department_id, slots.date, slots.period)
-    <> (given.department_id, given.date, given.period)
+    <> (incoming.department_id, incoming.date, incoming.period)
   limit 1`);
 
-// Hospitals publish capacity and we count what is taken, so publishing again frees nothing.
-const upsertSlots = prepareStatement<never, {rows: string}>(`
-  insert into slots select * from ${GIVEN} order by id
+// Hospitals publish `capacity` and the server owns `taken`, so republishing releases no place.
+const upsertSlots = prepareStatement<{id: string}, {rows: string}>(`
+  insert into slots select * from ${INCOMING_SLOTS} order by id
   on conflict (id) do update set
     doctor_id = excluded.doctor_id, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
     fee_fen = excluded.fee_fen, capacity = excluded.capacity,
     remaining = greatest(0, excluded.capacity - slots.taken),
     listed = true, revision = excluded.revision
-  where slots.revision < excluded.revision`);
+  where slots.revision < excluded.revision and not slots.stopped
+  returning id`);
 
+/** Resolves to the ids of the inserted and updated slots, which `trx` has locked. */
 const saveSlots = async (
   trx: Db,
   hospitalId: string,
   {revision, slots}: SlotChanges,
 ) => {
   const rows = JSON.stringify(
-    slots.map(slot => slotRow(hospitalId, revision, slot)),
+    slots.map(slot => toSlotRow(hospitalId, revision, slot)),
   );
-  const [moved] = await findMoved(trx, {rows});
+  const [moved] = await selectMovedSlot(trx, {rows});
   if (moved) {
     throw new AppError(409, 'slot_moved', {
       en: `Slot ${moved.code} cannot change its department, date or period. Give the new slot its own code.`,
       zh: `号源 ${moved.code} 不能更改科室、日期或时段，请为新号源使用新编码。`,
     });
   }
-  await upsertSlots(trx, {rows}).catch(error => {
+  const savedRows = await upsertSlots(trx, {rows}).catch(error => {
     throw isConstraintViolation(
       error,
       'slots_department_id_fkey',
@@ -83,22 +92,24 @@ const saveSlots = async (
         })
       : error;
   });
+  return savedRows.map(({id}) => id);
 };
 
-const saveStaff = async (
+const saveDepartments = async (
   trx: Db,
   hospitalId: string,
   {departments}: Schedule,
 ) => {
-  const ids = publishedIds(hospitalId);
-  const own = () => trx('departments').where({hospital_id: hospitalId});
-  await own().update({listed: false});
+  const ids = derivePublishedIds(hospitalId);
+  const queryDepartments = () =>
+    trx('departments').where({hospital_id: hospitalId});
+  await queryDepartments().update({listed: false});
   await trx('doctors')
-    .whereIn('department_id', own().select('id'))
+    .whereIn('department_id', queryDepartments().select('id'))
     .update({listed: false});
 
   const departmentRows = departments.map((department, position) => ({
-    id: ids.department(department.code),
+    id: ids.getDepartmentId(department.code),
     hospital_id: hospitalId,
     name: department.name,
     location: department.location ?? null,
@@ -109,8 +120,8 @@ const saveStaff = async (
   }));
   const doctorRows = departments.flatMap(({code, doctors}) =>
     doctors.map((doctor, position) => ({
-      id: ids.doctor(code, doctor.code),
-      department_id: ids.department(code),
+      id: ids.getDoctorId(code, doctor.code),
+      department_id: ids.getDepartmentId(code),
       name: doctor.name,
       title: doctor.title,
       specialty: doctor.specialty ?? null,
@@ -128,11 +139,14 @@ const saveStaff = async (
   }
 };
 
-export const createSchedules = ({db, clock}: CoreServices) => ({
-  publish: (hospitalId: string, schedule: Schedule) =>
-    db.transaction(async trx => {
+export const createSchedules = (
+  {db, clock}: CoreServices,
+  capacity: Capacity,
+) => ({
+  publishSchedule: (hospitalId: string, schedule: Schedule) =>
+    runTransactionWithRetry(db, async trx => {
       const {name, grade, district, address, phone, revision} = schedule;
-      const newer = await trx('hospitals')
+      const updatedRows = await trx('hospitals')
         .insert({
           id: hospitalId,
           name,
@@ -146,23 +160,24 @@ export const createSchedules = ({db, clock}: CoreServices) => ({
         .merge()
         .where('hospitals.revision', '<', revision)
         .returning('id');
-      if (newer.length === 0) {
+      if (updatedRows.length === 0) {
         return;
       }
-      await saveStaff(trx, hospitalId, schedule);
-      const coming = () =>
+      await saveDepartments(trx, hospitalId, schedule);
+      const queryFutureSlots = () =>
         trx('slots')
           .where({hospital_id: hospitalId})
           .where('date', '>=', toRegionalDate(clock.now()));
-      await coming().orderBy('id').forNoKeyUpdate().select('id');
-      await saveSlots(trx, hospitalId, schedule);
-      await coming()
+      await queryFutureSlots().orderBy('id').forNoKeyUpdate().select('id');
+      const slotIds = await saveSlots(trx, hospitalId, schedule);
+      await capacity.offerFreePlaces(trx, slotIds);
+      await queryFutureSlots()
         .where('revision', '<', revision)
         .update({listed: false, capacity: 0, remaining: 0, revision});
     }),
 
-  change: (hospitalId: string, changes: SlotChanges) =>
-    db.transaction(async trx => {
+  changeSlots: (hospitalId: string, changes: SlotChanges) =>
+    runTransactionWithRetry(db, async trx => {
       const published: {revision: number} = requireFound(
         await trx('hospitals')
           .where({id: hospitalId})
@@ -170,8 +185,11 @@ export const createSchedules = ({db, clock}: CoreServices) => ({
           .first('revision'),
       );
       if (changes.revision > published.revision) {
-        await saveSlots(trx, hospitalId, changes);
+        const slotIds = await saveSlots(trx, hospitalId, changes);
+        await capacity.offerFreePlaces(trx, slotIds);
       }
-      return changes.slots.map(({code}) => publishedIds(hospitalId).slot(code));
+      return changes.slots.map(({code}) =>
+        derivePublishedIds(hospitalId).getSlotId(code),
+      );
     }),
 });

@@ -13,38 +13,54 @@ import {
 } from './messages';
 import {UpstreamError} from './upstreamError';
 
-/** The hospital's own name for a department, doctor or slot. */
+/** The hospital's identifier for a department, doctor or slot. */
 const code = createTextSchema(64);
 const age = z.int().min(0).max(150).optional();
 const timeOfDay = z.iso.time({precision: -1});
 
-/** Rises with each message from a hospital, so that an older one never undoes a newer. */
+/** Increases with each message from a hospital, so a delayed message never overwrites a newer one. */
 const revision = z.int().min(0);
 
-const withOwnCodes = <Item extends z.ZodType<{code: string}>>(item: Item) =>
+const createUniqueCodeArray = <Item extends z.ZodType<{code: string}>>(
+  item: Item,
+) =>
   z
     .array(item)
     .refine(
-      items => new Set(items.map(each => each.code)).size === items.length,
+      items =>
+        new Set(items.map(element => element.code)).size === items.length,
       {
         params: {errorMessage: {en: 'A code appears twice.', zh: '编码重复。'}},
       },
     );
 
-const publishedSlot = z.object({
-  code,
-  departmentCode: code,
-  doctorCode: code,
-  date: localDate,
-  period,
-  from: timeOfDay,
-  to: timeOfDay,
-  fee: yuanToFen.pipe(z.int().min(0)),
-  capacity: z.int().min(0).max(100_000),
-});
+const publishedSlot = z
+  .object({
+    code,
+    departmentCode: code,
+    doctorCode: code,
+    date: localDate,
+    period,
+    from: timeOfDay,
+    to: timeOfDay,
+    fee: yuanToFen.pipe(z.int().min(0)),
+    capacity: z.int().min(0).max(100_000),
+  })
+  .refine(({from, to}) => from < to, {
+    path: ['to'],
+    params: {
+      errorMessage: {
+        en: '`to` must be later than `from`.',
+        zh: '`to` 必须晚于 `from`。',
+      },
+    },
+  });
 export type PublishedSlot = z.output<typeof publishedSlot>;
 
-const slotChanges = z.object({revision, slots: withOwnCodes(publishedSlot)});
+const slotChanges = z.object({
+  revision,
+  slots: createUniqueCodeArray(publishedSlot),
+});
 export type SlotChanges = z.output<typeof slotChanges>;
 
 const schedule = slotChanges.extend({
@@ -53,14 +69,14 @@ const schedule = slotChanges.extend({
   district: catalogueText,
   address: catalogueText,
   phone: createTextSchema(32),
-  departments: withOwnCodes(
+  departments: createUniqueCodeArray(
     z.object({
       code,
       name: catalogueText,
       location: catalogueText.optional(),
       minAge: age,
       maxAge: age,
-      doctors: withOwnCodes(
+      doctors: createUniqueCodeArray(
         z.object({
           code,
           name: catalogueText,
@@ -89,6 +105,13 @@ export const fromHospital = {
     data: slotChanges,
     reply: z.object({slotIds: z.array(rowId)}),
   },
+  stopSlot: {
+    type: 'slot.stop',
+    summary:
+      'Cancel a clinic permanently. Its bookings are cancelled and refunded, and its holds and waitlist end',
+    data: z.object({slotCode: code}),
+    reply: acknowledged,
+  },
   reportVisit: {
     type: 'visit.report',
     summary: 'The patient attended or missed a booked visit',
@@ -100,7 +123,7 @@ export const fromHospital = {
 export const toHospital = {
   book: {
     type: 'booking.put',
-    summary: 'A booking as it now stands. It replaces any under the same id',
+    summary: 'The current state of a booking. It replaces any with the same id',
     data: appointment.extend({
       slotCode: z.string(),
       checkInCode: z.string(),
@@ -127,7 +150,7 @@ export const connectHospitals =
     if (!partner) {
       throw new UpstreamError(
         hospitalId,
-        new Error('It is not listed in HOSPITALS'),
+        new Error(`HOSPITALS has no entry with id ${hospitalId}`),
       );
     }
     return createPartnerClient(partner, toHospital);

@@ -6,36 +6,47 @@ import {
 import {MAX_PAGE_ROWS, type Page} from '../../domain/endpoint';
 import type {Appointment, SlotWeek} from '../../domain/hospitals/schemas';
 import {RESULT_POLL_INTERVAL} from '../../domain/payments/rules';
+import {SECOND} from '../../domain/time';
 import {useAppSelector} from '../shared/redux/hooks';
 import {selectAccess} from '../shared/redux/session';
 import {useApi, useIdempotentMutation, usePaginatedQuery} from './hooks';
 import {PERSISTED} from './queryClient';
 
-const UPCOMING = ['appointments', 'upcoming'];
+const UPCOMING_KEY = ['appointments', 'upcoming'];
+const HOLD_POLL_INTERVAL = 20 * SECOND;
 
-const soonestFirst = ({items}: Page<Appointment>) =>
+const sortByStartTime = ({items}: Page<Appointment>) =>
   [...items].sort((a, b) => a.slot.startsAt.localeCompare(b.slot.startsAt));
 
-const isSettling = (appointment?: Appointment) =>
-  appointment?.status === 'pending_payment' ||
-  appointment?.refund === 'pending';
+const isHold = (appointment?: Appointment) =>
+  appointment?.status === 'pending_payment';
 
-/** Shows a change everywhere at once, without waiting to read it back. */
-const showChange = (queryClient: QueryClient) => (appointment: Appointment) => {
-  const {slot} = appointment;
-  queryClient.setQueryData(['appointment', appointment.id], appointment);
+const replaceItem = <Item extends {id: string}>(
+  items: Item[],
+  replacement: Item,
+) => items.map(item => (item.id === replacement.id ? replacement : item));
+
+/** Writes `appointment` to every cached copy, so none is stale if the refetch fails. */
+const updateCache = (queryClient: QueryClient, appointment: Appointment) => {
+  const {id, slot} = appointment;
+  queryClient.setQueryData(['appointment', id], appointment);
+  queryClient.setQueryData<Page<Appointment>>(UPCOMING_KEY, page => {
+    const isListed = page?.items.some(item => item.id === id);
+    if (page && isListed) {
+      return {items: replaceItem(page.items, appointment)};
+    }
+    return page && isHold(appointment)
+      ? {items: [appointment, ...page.items]}
+      : undefined;
+  });
   queryClient.setQueryData<SlotWeek>(
     ['slots', slot.departmentId],
-    week =>
-      week && {
-        ...week,
-        items: week.items.map(each => (each.id === slot.id ? slot : each)),
-      },
+    week => week && {...week, items: replaceItem(week.items, slot)},
   );
   void queryClient.invalidateQueries({queryKey: ['appointments']});
 };
 
-/** Home reads it in the background, which keeps every check-in code on the phone. */
+/** Home runs it in the background, which keeps every check-in code available offline. */
 export const useUpcomingAppointments = ({background = false} = {}) => {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -44,17 +55,19 @@ export const useUpcomingAppointments = ({background = false} = {}) => {
     ...PERSISTED,
     meta: {...PERSISTED.meta, background},
     enabled: isVerified || !background,
-    queryKey: UPCOMING,
+    queryKey: UPCOMING_KEY,
     queryFn: async () => {
       const page = await api.hospitals.listAppointments({
         when: 'upcoming',
         limit: MAX_PAGE_ROWS,
       });
-      // Otherwise an older copy could show offline a code that is no longer good.
+      // A stale detail entry could otherwise show a cancelled check-in code offline.
       queryClient.removeQueries({queryKey: ['appointment'], type: 'inactive'});
       return page;
     },
-    select: soonestFirst,
+    select: sortByStartTime,
+    refetchInterval: ({state}) =>
+      Boolean(state.data?.items.some(isHold)) && HOLD_POLL_INTERVAL,
   });
 };
 
@@ -69,38 +82,58 @@ export const useAppointment = (id: string) => {
   const api = useApi();
   const queryClient = useQueryClient();
   const queryKey = ['appointment', id];
-  const upcoming = queryClient.getQueryState<Page<Appointment>>(UPCOMING);
+  const upcoming = queryClient.getQueryState<Page<Appointment>>(UPCOMING_KEY);
   return useQuery({
     ...PERSISTED,
     queryKey,
     queryFn: async () => {
       const appointment = await api.hospitals.getAppointment({id});
+      const cached = queryClient.getQueryData<Appointment>(queryKey);
       if (
-        appointment.status !==
-        queryClient.getQueryData<Appointment>(queryKey)?.status
+        appointment.status !== cached?.status ||
+        appointment.slotId !== cached.slotId
       ) {
-        showChange(queryClient)(appointment);
+        updateCache(queryClient, appointment);
       }
       return appointment;
     },
-    initialData: () => upcoming?.data?.items.find(each => each.id === id),
+    initialData: () => upcoming?.data?.items.find(item => item.id === id),
     initialDataUpdatedAt: upcoming?.dataUpdatedAt,
-    refetchInterval: ({state}) =>
-      isSettling(state.data) && !state.error && RESULT_POLL_INTERVAL,
+    refetchInterval: ({state: {data, error}}) =>
+      (isHold(data) || data?.refund === 'pending') &&
+      !error &&
+      RESULT_POLL_INTERVAL,
   });
 };
 
-export const useBook = () => {
+const useMutationCallbacks = () => {
   const queryClient = useQueryClient();
-  return useIdempotentMutation(useApi().hospitals.createAppointment, {
-    onSuccess: showChange(queryClient),
+  return {
+    onSuccess: (appointment: Appointment) =>
+      updateCache(queryClient, appointment),
     onError: () => {
       void queryClient.invalidateQueries({queryKey: ['slots']});
     },
-  });
+    onSettled: () => {
+      void queryClient.invalidateQueries({queryKey: ['waitlist']});
+    },
+  };
 };
 
+export const useCreateAppointment = () =>
+  useIdempotentMutation(
+    useApi().hospitals.createAppointment,
+    useMutationCallbacks(),
+  );
+
+export const useRescheduleAppointment = () =>
+  useIdempotentMutation(
+    useApi().hospitals.rescheduleAppointment,
+    useMutationCallbacks(),
+  );
+
 export const useCancelAppointment = () =>
-  useIdempotentMutation(useApi().hospitals.cancelAppointment, {
-    onSuccess: showChange(useQueryClient()),
-  });
+  useIdempotentMutation(
+    useApi().hospitals.cancelAppointment,
+    useMutationCallbacks(),
+  );

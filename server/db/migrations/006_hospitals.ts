@@ -47,13 +47,16 @@ export const up = (db: Knex) =>
       ends_at timestamptz not null,
       fee_fen bigint not null check (fee_fen >= 0),
       capacity integer not null,
+      -- Holds, bookings, reported visits and waitlist offers.
       taken integer not null default 0 check (taken >= 0),
       remaining integer not null constraint never_oversold check (remaining >= 0),
       listed boolean not null,
+      stopped boolean not null default false,
       revision bigint not null
     ) with (fillfactor = 70);
     create index on slots (department_id, date);
     create index on slots (hospital_id, date);
+    create index on slots (starts_at, id);
 
     create view slot_details as
       select slots.id as slot_id, slots.hospital_id, slots.department_id, doctor_id,
@@ -93,23 +96,39 @@ export const up = (db: Knex) =>
         ('pending_payment', 'booked', 'cancelled', 'attended', 'missed', 'expired')),
       fee_fen bigint not null,
       payment_id uuid references payments,
-      check_in_code text not null,
+      cancelled_by_hospital boolean not null default false,
       created_at timestamptz not null,
       hold_expires_at timestamptz not null,
       check (seat is null or status in ('pending_payment', 'booked'))
     );
-    create unique index one_per_department_and_day on appointments (person_hash, department_id, date)
+    -- Its (department_id, date) prefix also finds a slot's appointments, which saves an index write.
+    create unique index one_per_department_and_day on appointments (department_id, date, person_hash)
       where status in ('pending_payment', 'booked', 'attended');
     create unique index one_per_seat on appointments (person_hash, seat) where seat is not null;
     create index on appointments (patient_id);
-    create index on appointments (slot_id) where status in ('pending_payment', 'booked');
     create index on appointments (hold_expires_at) where status = 'pending_payment';
 
-    create table booking_strikes (
+    -- Open entries only. A row changes only while its slot row is locked.
+    create table waitlist_entries (
+      id uuid primary key default gen_random_uuid(),
+      sequence bigint generated always as identity,
+      user_id uuid not null,
+      patient_id uuid not null references patients on delete cascade,
+      person_hash bytea not null,
+      slot_id uuid not null references slots,
+      status text not null check (status in ('waiting', 'offered')),
+      expires_at timestamptz not null,
+      unique (person_hash, slot_id)
+    );
+    create index on waitlist_entries (slot_id, status, sequence);
+    create index on waitlist_entries (patient_id);
+    create index on waitlist_entries (expires_at);
+
+    create table daily_booking_counts (
       user_id uuid not null references users on delete cascade,
       date date not null,
-      lapses integer not null,
-      refusals integer not null,
+      expired_hold_count integer not null,
+      limit_error_count integer not null,
       primary key (user_id, date)
     );
   `);
@@ -117,5 +136,6 @@ export const up = (db: Knex) =>
 export const down = (db: Knex) =>
   db.raw(`
     drop view slot_details;
-    drop table booking_strikes, appointments, patients, slots, doctors, departments, hospitals;
+    drop table daily_booking_counts, waitlist_entries, appointments, patients,
+      slots, doctors, departments, hospitals;
   `);

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {parseIdNumber} from '../../../domain/account/idNumber';
-import {needsGuardian} from '../../../domain/hospitals/patients';
-import {newPatient} from '../../../domain/hospitals/schemas';
+import {requiresGuardianConsent} from '../../../domain/hospitals/patients';
+import {createNewPatientSchema} from '../../../domain/hospitals/schemas';
 import {toRegionalDate} from '../../../domain/time';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
@@ -16,6 +16,7 @@ import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import ToggleRow from '../../components/ToggleRow';
+import {useDiscardConfirmation} from '../../components/useDiscardConfirmation';
 import {useAddPatient} from '../../network/patients';
 import {useRouter} from '../../routes/useRouter';
 import {useNow} from '../../shared/utils/useNow';
@@ -25,24 +26,30 @@ const AddPatientScreen = () => {
   const {t} = useTranslation();
   const router = useRouter();
   const today = toRegionalDate(useNow());
-  const schema = newPatient(today);
-  const {control, handleSubmit} = useSchemaForm(schema, {
+  const schema = createNewPatientSchema(today);
+  const {control, handleSubmit, formState} = useSchemaForm(schema, {
     name: '',
     idNumber: '',
     relation: 'parent',
   });
   const relation = useController({control, name: 'relation'}).field;
   const idNumber = parseIdNumber(useWatch({control, name: 'idNumber'}), today);
-  const [consent, setConsent] = useState<'unasked' | 'missing' | 'given'>(
-    'unasked',
+  const [consent, setConsent] = useState<'unchecked' | 'missing' | 'given'>(
+    'unchecked',
   );
-  const add = useAddPatient();
+  const mutation = useAddPatient();
+  const {discardDialog, leaveWithoutConfirmation} = useDiscardConfirmation(
+    formState.isDirty,
+  );
 
-  const isChild = 'value' in idNumber && needsGuardian(idNumber.value, today);
-  const save = handleSubmit(patient =>
+  const isChild =
+    'value' in idNumber && requiresGuardianConsent(idNumber.value, today);
+  const savePatient = handleSubmit(patient =>
     isChild && consent !== 'given'
       ? setConsent('missing')
-      : add.mutate(patient, {onSuccess: router.back}),
+      : mutation.mutate(patient, {
+          onSuccess: () => leaveWithoutConfirmation(router.back),
+        }),
   );
 
   return (
@@ -53,11 +60,11 @@ const AddPatientScreen = () => {
           {isChild && consent === 'missing' && (
             <Banner tone="bad" text={t('hospitals.patients.guardianNeeded')} />
           )}
-          <ErrorBanner error={add.error} onRetry={save} />
+          <ErrorBanner error={mutation.error} onRetry={savePatient} />
           <Button
             label={t('common.save')}
-            busy={add.isPending}
-            onPress={save}
+            busy={mutation.isPending}
+            onPress={savePatient}
           />
         </>
       }>
@@ -92,12 +99,13 @@ const AddPatientScreen = () => {
               label={t('hospitals.patients.guardian')}
               caption={t('hospitals.patients.guardianDetail')}
               checked={consent === 'given'}
-              onChange={given => setConsent(given ? 'given' : 'unasked')}
+              onChange={given => setConsent(given ? 'given' : 'unchecked')}
             />
           )}
         </Card>
         <AppText kind="caption">{t('hospitals.patients.checked')}</AppText>
       </Page>
+      {discardDialog}
     </Screen>
   );
 };

@@ -3,11 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import AppText from '../../components/AppText';
 
+export const formatCheckInCode = (code: string) =>
+  `${code.slice(0, 4)} ${code.slice(4)}`;
+
 /** Black on white with a quiet zone in every theme, because that is what scanners read. */
 const CheckInCode = ({code}: {code: string}) => {
   const {t} = useTranslation();
   return (
-    <View style={styles.centre}>
+    <View style={styles.container}>
       <View accessible role="img" aria-label={t('hospitals.visit.qrCode')}>
         <QRCode
           value={code}
@@ -18,7 +21,7 @@ const CheckInCode = ({code}: {code: string}) => {
         />
       </View>
       <AppText selectable kind="heading" align="center" style={styles.code}>
-        {`${code.slice(0, 4)} ${code.slice(4)}`}
+        {formatCheckInCode(code)}
       </AppText>
       <AppText kind="caption" align="center">
         {t('hospitals.visit.showCode')}
@@ -28,7 +31,7 @@ const CheckInCode = ({code}: {code: string}) => {
 };
 
 const styles = StyleSheet.create({
-  centre: {alignItems: 'center', gap: 2},
+  container: {alignItems: 'center', gap: 2},
   code: {letterSpacing: 2},
 });
 

@@ -1,32 +1,26 @@
 import {useTranslation} from 'react-i18next';
-import {cancelDeadline} from '../../../domain/hospitals/rules';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import LabeledValue from '../../components/LabeledValue';
 import {ErrorBanner} from '../../components/errorStates';
+import LabeledValue from '../../components/LabeledValue';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
-import {useDateFormat} from '../../language/useLanguage';
 import type {CONFIRM_BOOKING} from '../../routes/hospitals';
 import type {ScreenProps} from '../../routes/route';
-import {useNow} from '../../shared/utils/useNow';
+import CancellationTerms from './CancellationTerms';
 import PatientChoice, {usePatientChoice} from './PatientChoice';
 import {useBookAndPay} from './useBookAndPay';
-import {useVisitWords} from './useVisitWords';
+import {useVisitFormatter} from './useVisitFormatter';
 import VisitSummary from './VisitSummary';
 
 const ConfirmBookingScreen = ({route}: ScreenProps<typeof CONFIRM_BOOKING>) => {
   const {slot, hospital} = route.params;
   const {t} = useTranslation();
-  const format = useDateFormat();
-  const fee = useVisitWords().fee(slot.feeFen);
-  const choice = usePatientChoice();
-  const {book, error, isPending, variables} = useBookAndPay();
-  const deadline = cancelDeadline(slot.date);
-  const canCancelLater = useNow() < deadline;
+  const fee = useVisitFormatter().formatFee(slot.feeFen);
+  const choice = usePatientChoice(route.params.patientId);
+  const {bookSlot, error, isPending, variables} = useBookAndPay();
   const {patientId} = choice;
-  const confirm = () => patientId && book(slot, patientId);
+  const confirmBooking = () => patientId && bookSlot(slot, patientId);
 
   return (
     <Screen
@@ -34,7 +28,7 @@ const ConfirmBookingScreen = ({route}: ScreenProps<typeof CONFIRM_BOOKING>) => {
       footer={
         <>
           {variables?.patientId === patientId && (
-            <ErrorBanner error={error} onRetry={confirm} />
+            <ErrorBanner error={error} onRetry={confirmBooking} />
           )}
           <Button
             label={
@@ -44,7 +38,7 @@ const ConfirmBookingScreen = ({route}: ScreenProps<typeof CONFIRM_BOOKING>) => {
             }
             disabled={!patientId}
             busy={isPending}
-            onPress={confirm}
+            onPress={confirmBooking}
           />
         </>
       }>
@@ -52,14 +46,7 @@ const ConfirmBookingScreen = ({route}: ScreenProps<typeof CONFIRM_BOOKING>) => {
         <Card>
           <VisitSummary slot={slot} hospital={hospital} />
           <LabeledValue label={t('hospitals.visit.fee')} value={fee} />
-          {canCancelLater ? (
-            <LabeledValue
-              label={t('hospitals.visit.cancelUntil')}
-              value={format(deadline, 'dayAndTime')}
-            />
-          ) : (
-            <Banner tone="warning" text={t('hospitals.confirm.cannotCancel')} />
-          )}
+          <CancellationTerms visitDate={slot.date} />
         </Card>
         <PatientChoice {...choice} />
       </Page>

@@ -1,8 +1,9 @@
 import {useRef, type ComponentRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import {listDates} from '../../../domain/hospitals/rules';
 import type {Slot} from '../../../domain/hospitals/schemas';
-import {addDays, type LocalDate} from '../../../domain/time';
+import type {LocalDate} from '../../../domain/time';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import {useDateFormat} from '../../language/useLanguage';
@@ -13,27 +14,35 @@ interface Props {
   firstDate: LocalDate;
   lastDate: LocalDate;
   slots: Slot[];
+  countedSlots: Slot[];
   value: LocalDate;
   onChange(date: LocalDate): void;
 }
 
-const daysFrom = (first: LocalDate, last: LocalDate): LocalDate[] =>
-  first > last ? [] : [first, ...daysFrom(addDays(first, 1), last)];
-
-const DayStrip = ({firstDate, lastDate, slots, value, onChange}: Props) => {
+const DayStrip = ({
+  firstDate,
+  lastDate,
+  slots,
+  countedSlots,
+  value,
+  onChange,
+}: Props) => {
   const {t} = useTranslation();
   const format = useDateFormat();
   const styles = useStyles(createStyles);
   const strip = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  const availability = (date: LocalDate) => {
-    const clinics = slots.filter(slot => slot.date === date);
-    const count = clinics.reduce((sum, slot) => sum + slot.remaining, 0);
+  const describeAvailability = (date: LocalDate) => {
+    const count = countedSlots
+      .filter(slot => slot.date === date)
+      .reduce((sum, slot) => sum + slot.remaining, 0);
     if (count > 0) {
       return t('hospitals.slots.left', {count});
     }
     return t(
-      clinics.length > 0 ? 'hospitals.slots.full' : 'hospitals.slots.closed',
+      slots.some(slot => slot.date === date)
+        ? 'hospitals.slots.full'
+        : 'hospitals.slots.closed',
     );
   };
 
@@ -45,24 +54,24 @@ const DayStrip = ({firstDate, lastDate, slots, value, onChange}: Props) => {
       aria-label={t('hospitals.slots.day')}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.strip}>
-      {daysFrom(firstDate, lastDate).map(date => {
-        const chosen = date === value;
-        const color = chosen ? 'onAction' : undefined;
+      {listDates(firstDate, lastDate).map(date => {
+        const isSelected = date === value;
+        const color = isSelected ? 'onAction' : undefined;
         return (
           <Touchable
             key={date}
             role="radio"
-            aria-checked={chosen}
-            aria-label={`${format(date, 'day')}, ${availability(date)}`}
+            aria-checked={isSelected}
+            aria-label={`${format(date, 'day')}, ${describeAvailability(date)}`}
             onPress={() => onChange(date)}
             onLayout={({nativeEvent: {layout}}) =>
-              chosen &&
+              isSelected &&
               strip.current?.scrollTo({
                 x: layout.x - layout.width * 2,
                 animated: false,
               })
             }
-            style={[styles.day, chosen && styles.chosen]}>
+            style={[styles.day, isSelected && styles.selected]}>
             <AppText kind="caption" color={color}>
               {date === firstDate ? t('common.today') : format(date, 'weekday')}
             </AppText>
@@ -70,7 +79,7 @@ const DayStrip = ({firstDate, lastDate, slots, value, onChange}: Props) => {
               {format(date, 'dayOfMonth')}
             </AppText>
             <AppText kind="caption" color={color}>
-              {availability(date)}
+              {describeAvailability(date)}
             </AppText>
           </Touchable>
         );
@@ -89,7 +98,7 @@ const createStyles = ({colors, gutter, radius}: Theme) =>
       borderRadius: radius.control,
       backgroundColor: colors.inset,
     },
-    chosen: {backgroundColor: colors.action},
+    selected: {backgroundColor: colors.action},
   });
 
 export default DayStrip;

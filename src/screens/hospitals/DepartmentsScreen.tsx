@@ -8,12 +8,12 @@ import {DOCTORS, type DEPARTMENTS} from '../../routes/hospitals';
 import type {ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
 import {joinCaption} from '../../shared/utils/joinCaption';
-import {useVisitWords} from './useVisitWords';
+import {useVisitFormatter} from './useVisitFormatter';
 
 const DepartmentsScreen = ({route}: ScreenProps<typeof DEPARTMENTS>) => {
   const {hospitalId} = route.params;
   const {t} = useTranslation();
-  const words = useVisitWords();
+  const formatter = useVisitFormatter();
   const router = useRouter();
   const hospital = useHospitals().data?.find(({id}) => id === hospitalId);
   const departments = useDepartments(hospitalId);
@@ -31,7 +31,10 @@ const DepartmentsScreen = ({route}: ScreenProps<typeof DEPARTMENTS>) => {
         {department => (
           <Row
             title={department.name}
-            caption={joinCaption(department.location, words.ages(department))}
+            caption={joinCaption(
+              department.location,
+              formatter.formatAgeLimits(department),
+            )}
             onPress={() => router.open(DOCTORS, {departmentId: department.id})}
           />
         )}

@@ -11,12 +11,12 @@ import type {ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
 import {joinCaption} from '../../shared/utils/joinCaption';
 import DoctorInitials from './DoctorInitials';
-import {useVisitWords} from './useVisitWords';
+import {useVisitFormatter} from './useVisitFormatter';
 
 const DoctorsScreen = ({route}: ScreenProps<typeof DOCTORS>) => {
   const {departmentId} = route.params;
   const {t} = useTranslation();
-  const words = useVisitWords();
+  const formatter = useVisitFormatter();
   const router = useRouter();
   const doctors = useDoctors(departmentId);
   const week = useSlots(departmentId).data;
@@ -59,7 +59,7 @@ const DoctorsScreen = ({route}: ScreenProps<typeof DOCTORS>) => {
                 <AppText kind="label" color={soonest ? 'good' : 'secondary'}>
                   {soonest
                     ? t('hospitals.doctors.soonest', {
-                        when: words.when(soonest),
+                        when: formatter.formatTime(soonest),
                       })
                     : t('hospitals.doctors.noneFree')}
                 </AppText>

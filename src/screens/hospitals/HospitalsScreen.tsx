@@ -6,7 +6,12 @@ import Rows from '../../components/Rows';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import {useHospitals} from '../../network/hospitals';
-import {DEPARTMENTS, MY_APPOINTMENTS} from '../../routes/hospitals';
+import {
+  DEPARTMENTS,
+  EARLIEST_SLOTS,
+  MY_APPOINTMENTS,
+  WAITLIST,
+} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
 
 const HospitalsScreen = () => {
@@ -27,10 +32,22 @@ const HospitalsScreen = () => {
           <>
             <Rows>
               <Row
+                icon="calendar-search"
+                title={t('hospitals.earliest.action')}
+                caption={t('hospitals.earliest.caption')}
+                onPress={() => router.open(EARLIEST_SLOTS, {})}
+              />
+              <Row
                 icon="calendar-check-outline"
                 title={t('hospitals.mine.title')}
                 caption={t('hospitals.mine.caption')}
                 onPress={() => router.open(MY_APPOINTMENTS)}
+              />
+              <Row
+                icon="account-clock-outline"
+                title={t('hospitals.waitlist.title')}
+                caption={t('hospitals.waitlist.caption')}
+                onPress={() => router.open(WAITLIST)}
               />
             </Rows>
             <SectionTitle title={t('hospitals.list.choose')} />

@@ -8,34 +8,34 @@ import ToggleRow from '../../components/ToggleRow';
 import {usePatients} from '../../network/patients';
 import {ADD_PATIENT} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
-import {useVisitWords} from './useVisitWords';
+import {useVisitFormatter} from './useVisitFormatter';
 
-/** Starts on the resident, and moves to a patient who is saved while choosing. */
-export const usePatientChoice = () => {
+/** Selects `initialPatientId` or else the resident. A patient added meanwhile becomes the selection. */
+export const usePatientChoice = (initialPatientId?: string) => {
   const patients = usePatients();
-  const [chosenId, choose] = useState<string>();
-  const [known, setKnown] = useState(patients.data);
-  if (known !== patients.data) {
-    setKnown(patients.data);
-    const added =
-      known &&
-      patients.data?.find(({id}) => !known.some(each => each.id === id));
-    if (added) {
-      choose(added.id);
+  const [selectedId, selectPatient] = useState(initialPatientId);
+  const [previousPatients, setPreviousPatients] = useState(patients.data);
+  if (previousPatients !== patients.data) {
+    setPreviousPatients(patients.data);
+    const previousIds = previousPatients?.map(({id}) => id);
+    const addedPatient =
+      previousIds && patients.data?.find(({id}) => !previousIds.includes(id));
+    if (addedPatient) {
+      selectPatient(addedPatient.id);
     }
   }
-  const chosen =
-    patients.data?.find(({id}) => id === chosenId) ?? patients.data?.[0];
-  return {patients, patientId: chosen?.id, choose};
+  const selectedPatient =
+    patients.data?.find(({id}) => id === selectedId) ?? patients.data?.[0];
+  return {patients, patientId: selectedPatient?.id, selectPatient};
 };
 
 const PatientChoice = ({
   patients,
   patientId,
-  choose,
+  selectPatient,
 }: ReturnType<typeof usePatientChoice>) => {
   const {t} = useTranslation();
-  const words = useVisitWords();
+  const formatter = useVisitFormatter();
   const router = useRouter();
   return (
     <>
@@ -46,10 +46,10 @@ const PatientChoice = ({
             <ToggleRow
               key={patient.id}
               role="radio"
-              label={words.patient(patient)}
+              label={formatter.formatPatient(patient)}
               caption={patient.idNumberMasked}
               checked={patient.id === patientId}
-              onChange={() => choose(patient.id)}
+              onChange={() => selectPatient(patient.id)}
             />
           ))}
           <Row

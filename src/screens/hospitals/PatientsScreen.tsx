@@ -13,11 +13,11 @@ import {useCarers, usePatients, useRemovePatient} from '../../network/patients';
 import {ADD_PATIENT} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
 import Carers from './Carers';
-import {useVisitWords} from './useVisitWords';
+import {useVisitFormatter} from './useVisitFormatter';
 
 const PatientsScreen = () => {
   const {t} = useTranslation();
-  const words = useVisitWords();
+  const formatter = useVisitFormatter();
   const router = useRouter();
   const carers = useCarers().data ?? [];
   const remove = useRemovePatient();
@@ -39,7 +39,7 @@ const PatientsScreen = () => {
                 <Row
                   key={patient.id}
                   icon="account-outline"
-                  title={words.patient(patient)}
+                  title={formatter.formatPatient(patient)}
                   caption={patient.idNumberMasked}
                   trailing={
                     patient.relation !== 'self' && (

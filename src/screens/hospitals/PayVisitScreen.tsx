@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import {ErrorBanner} from '../../components/errorStates';
@@ -16,7 +17,15 @@ const PayVisitScreen = ({route}: ScreenProps<typeof PAY_VISIT>) => {
   const {t} = useTranslation();
   const router = useRouter();
   const {data: appointment, refetch} = useAppointment(id);
-  const {book, error, isPending} = useBookAndPay();
+  const {bookSlot, error, isPending} = useBookAndPay();
+
+  // The hospital or the patient can cancel a hold while its payment sheet is open.
+  const isCancelled = appointment?.status === 'cancelled';
+  useEffect(() => {
+    if (isCancelled) {
+      router.finishAt(APPOINTMENT, {id});
+    }
+  }, [id, isCancelled, router]);
 
   if (appointment?.status !== 'expired') {
     const showBooking = async () => {
@@ -28,7 +37,7 @@ const PayVisitScreen = ({route}: ScreenProps<typeof PAY_VISIT>) => {
     );
   }
 
-  const bookAgain = () => book(appointment.slot, appointment.patientId);
+  const bookAgain = () => bookSlot(appointment.slot, appointment.patientId);
   return (
     <Screen
       title={t('payments.title')}

@@ -1,119 +1,140 @@
-import {Fragment, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  period as periods,
+  period as periodSchema,
   type Slot,
   type SlotWeek,
 } from '../../../domain/hospitals/schemas';
+import type {LocalDate} from '../../../domain/time';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import SectionTitle from '../../components/SectionTitle';
 import StateCard from '../../components/StateCard';
-import {useDateFormat} from '../../language/useLanguage';
-import {addDays} from '../../../domain/time';
 import {joinCaption} from '../../shared/utils/joinCaption';
 import type {Theme} from '../../styles/theme';
 import {useStyles} from '../../styles/ThemeProvider';
 import DayStrip from './DayStrip';
 import DoctorInitials from './DoctorInitials';
-import {useVisitWords} from './useVisitWords';
+import NextReleaseBanner from './NextReleaseBanner';
+import RemainingCount from './RemainingCount';
+import {useVisitFormatter} from './useVisitFormatter';
 
-const NEARLY_FULL = 3;
-
-interface Props {
-  week: SlotWeek;
+interface PeriodProps {
   slots: Slot[];
   renderAction(slot: Slot): ReactNode;
 }
 
-/** A department's days, and the chosen day's clinics by period. It starts on the first day with a free place. */
-const SlotWeekView = ({week, slots, renderAction}: Props) => {
+const PeriodSlots = ({slots, renderAction}: PeriodProps) => {
   const {t} = useTranslation();
-  const format = useDateFormat();
-  const words = useVisitWords();
+  const {formatHours, formatFee} = useVisitFormatter();
+  const [firstSlot] = slots;
+  if (!firstSlot) {
+    return null;
+  }
+  const defaultHours = formatHours(firstSlot);
+  return (
+    <>
+      <SectionTitle
+        title={t(`hospitals.period.${firstSlot.period}`)}
+        note={defaultHours}
+      />
+      <Rows>
+        {slots.map(slot => (
+          <Row
+            key={slot.id}
+            leading={<DoctorInitials name={slot.doctor} />}
+            title={slot.doctor}
+            caption={joinCaption(
+              slot.doctorTitle,
+              formatFee(slot.feeFen),
+              formatHours(slot) !== defaultHours && formatHours(slot),
+            )}
+            trailing={renderAction(slot)}>
+            <RemainingCount count={slot.remaining} />
+          </Row>
+        ))}
+      </Rows>
+    </>
+  );
+};
+
+interface Props extends PeriodProps {
+  week: SlotWeek;
+  /** Defaults to the first date with a free place. */
+  initialDate?: LocalDate;
+  /** The slots whose free places each date's total includes. Defaults to `slots`. */
+  countedSlots?: Slot[];
+  /** Rendered above the slots. */
+  children?: ReactNode;
+}
+
+/** A department's dates, and the selected date's `slots` grouped by period. */
+const SlotWeekView = ({
+  week,
+  slots,
+  initialDate,
+  countedSlots = slots,
+  renderAction,
+  children,
+}: Props) => {
+  const {t} = useTranslation();
+  const formatter = useVisitFormatter();
   const styles = useStyles(createStyles);
+  const defaultSlot = slots.find(slot => slot.remaining > 0) ?? slots[0];
   const [date, setDate] = useState(
-    () =>
-      (slots.find(slot => slot.remaining > 0) ?? slots[0])?.date ??
-      week.firstDate,
+    initialDate ?? defaultSlot?.date ?? week.firstDate,
   );
   const {name, grade} = week.hospital;
-  const thatDay = slots.filter(slot => slot.date === date);
+  const ageLimits = formatter.formatAgeLimits(week.department);
+  const slotsOnDate = slots.filter(slot => slot.date === date);
 
   return (
     <>
-      <View style={styles.top}>
+      <View style={styles.header}>
         <View style={styles.hospital}>
           <AppText kind="caption">{name}</AppText>
           <Chip
             centered
             label={t('hospitals.grade', {grade, context: grade})}
           />
+          {ageLimits ? (
+            <Chip centered tone="warning" label={ageLimits} />
+          ) : null}
         </View>
-        <DayStrip {...week} slots={slots} value={date} onChange={setDate} />
+        <DayStrip
+          {...week}
+          slots={slots}
+          countedSlots={countedSlots}
+          value={date}
+          onChange={setDate}
+        />
       </View>
-      {thatDay.length === 0 && (
+      {children}
+      {slotsOnDate.length === 0 && (
         <StateCard
           icon="calendar-remove-outline"
           title={t('hospitals.slots.noClinic')}
           text={t('hospitals.slots.noClinicHelp')}
         />
       )}
-      {periods.options.map(period => {
-        const clinics = thatDay.filter(slot => slot.period === period);
-        const usualHours = clinics[0] && words.hours(clinics[0]);
-        return usualHours ? (
-          <Fragment key={period}>
-            <SectionTitle
-              title={t(`hospitals.period.${period}`)}
-              note={usualHours}
-            />
-            <Rows>
-              {clinics.map(slot => (
-                <Row
-                  key={slot.id}
-                  leading={<DoctorInitials name={slot.doctor} />}
-                  title={slot.doctor}
-                  caption={joinCaption(
-                    slot.doctorTitle,
-                    words.fee(slot.feeFen),
-                    words.hours(slot) !== usualHours && words.hours(slot),
-                  )}
-                  trailing={renderAction(slot)}>
-                  <AppText
-                    kind="caption"
-                    color={
-                      slot.remaining > NEARLY_FULL ? 'secondary' : 'warning'
-                    }>
-                    {slot.remaining > 0
-                      ? t('hospitals.slots.left', {count: slot.remaining})
-                      : t('hospitals.slots.full')}
-                  </AppText>
-                </Row>
-              ))}
-            </Rows>
-          </Fragment>
-        ) : null;
-      })}
-      <Banner
-        tone="info"
-        icon="clock-outline"
-        text={t('hospitals.slots.nextRelease', {
-          day: format(addDays(week.lastDate, 1), 'day'),
-          time: format(week.nextReleaseAt, 'dayAndTime'),
-        })}
-      />
+      {periodSchema.options.map(period => (
+        <PeriodSlots
+          key={period}
+          slots={slotsOnDate.filter(slot => slot.period === period)}
+          renderAction={renderAction}
+        />
+      ))}
+      <NextReleaseBanner window={week} />
     </>
   );
 };
 
 const createStyles = ({colors, gutter, gap}: Theme) =>
   StyleSheet.create({
-    top: {
+    header: {
       margin: -gutter,
       marginBottom: 0,
       paddingBottom: gap,

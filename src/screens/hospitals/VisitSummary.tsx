@@ -4,12 +4,12 @@ import type {Hospital, Slot} from '../../../domain/hospitals/schemas';
 import AppText from '../../components/AppText';
 import Inset from '../../components/Inset';
 import {useDateFormat} from '../../language/useLanguage';
-import {useVisitWords} from './useVisitWords';
+import {useVisitFormatter} from './useVisitFormatter';
 
 const VisitSummary = ({slot, hospital}: {slot: Slot; hospital: Hospital}) => {
   const {t} = useTranslation();
   const format = useDateFormat();
-  const words = useVisitWords();
+  const formatter = useVisitFormatter();
   return (
     <>
       <View>
@@ -28,10 +28,7 @@ const VisitSummary = ({slot, hospital}: {slot: Slot; hospital: Hospital}) => {
           {format(slot.date, 'day')}
         </AppText>
         <AppText kind="caption" align="center">
-          {t('hospitals.periodAndHours', {
-            period: t(`hospitals.period.${slot.period}`),
-            hours: words.hours(slot),
-          })}
+          {formatter.formatPeriodAndHours(slot)}
         </AppText>
       </Inset>
     </>

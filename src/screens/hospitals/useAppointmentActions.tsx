@@ -7,63 +7,89 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {useCancelAppointment} from '../../network/appointments';
-import {PAY_VISIT, SLOT_PICKER} from '../../routes/hospitals';
+import {
+  EARLIEST_SLOTS,
+  PAY_VISIT,
+  RESCHEDULE,
+  SLOT_PICKER,
+} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
 import {useNow} from '../../shared/utils/useNow';
 
-/** The footer for what can be done with an appointment now, or nothing. */
+/** Returns the footer with the actions currently available for `appointment`, if there are any. */
 export const useAppointmentActions = (appointment: Appointment | undefined) => {
   const {t} = useTranslation();
   const router = useRouter();
   const now = useNow();
-  const cancel = useCancelAppointment();
-  const [asking, setAsking] = useState(false);
+  const cancellation = useCancelAppointment();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (!appointment) {
     return undefined;
   }
 
-  const {id, status, slot, feeFen, bookedByOther} = appointment;
-  if (!isActive(status, slot.date, now)) {
-    const {departmentId, doctorId} = slot;
+  const {id, status, slot, feeFen, patientId, bookedByOther} = appointment;
+  const {departmentId, doctorId} = slot;
+  if (appointment.cancelledByHospital) {
     return (
       <Button
-        label={t('hospitals.visit.bookAgain')}
-        onPress={() => router.open(SLOT_PICKER, {departmentId, doctorId})}
+        label={t('hospitals.visit.findAlternative')}
+        onPress={() =>
+          router.open(EARLIEST_SLOTS, {query: slot.department, patientId})
+        }
       />
     );
   }
+  if (!isActive(status, slot.date, now)) {
+    return (
+      <Button
+        label={t('hospitals.visit.bookAgain')}
+        onPress={() =>
+          router.open(SLOT_PICKER, {departmentId, doctorId, patientId})
+        }
+      />
+    );
+  }
+  if (!canCancel(status, slot.date, now)) {
+    return undefined;
+  }
 
   const isHold = status === 'pending_payment';
+  const amount = formatMoney(feeFen);
   return (
-    canCancel(status, slot.date, now) && (
-      <>
-        <ButtonRow>
+    <>
+      <ButtonRow>
+        {!isHold && (
           <Button
-            kind="danger"
-            label={t('hospitals.cancel.action')}
-            onPress={() => setAsking(true)}
-          />
-          {isHold && !bookedByOther && (
-            <Button
-              label={t('payments.pay', {amount: formatMoney(feeFen)})}
-              onPress={() => router.open(PAY_VISIT, {id})}
-            />
-          )}
-        </ButtonRow>
-        {asking && (
-          <ConfirmDialog
-            title={t('hospitals.cancel.question')}
-            text={
-              isHold || feeFen === 0
-                ? t('hospitals.cancel.unpaid')
-                : t('hospitals.cancel.paid', {amount: formatMoney(feeFen)})
-            }
-            confirmLabel={t('hospitals.cancel.confirm')}
-            onConfirm={() => cancel.mutateAsync({id})}
-            onClose={() => setAsking(false)}
+            kind="secondary"
+            label={t('hospitals.reschedule.title')}
+            onPress={() => router.open(RESCHEDULE, {id, departmentId})}
           />
         )}
-      </>
-    )
+        <Button
+          kind="danger"
+          label={t('hospitals.cancel.action')}
+          onPress={() => setIsDialogOpen(true)}
+        />
+        {isHold && !bookedByOther && (
+          <Button
+            label={t('payments.pay', {amount})}
+            onPress={() => router.open(PAY_VISIT, {id})}
+          />
+        )}
+      </ButtonRow>
+      {isDialogOpen && (
+        <ConfirmDialog
+          title={t('hospitals.cancel.question')}
+          text={
+            isHold || feeFen === 0
+              ? t('hospitals.cancel.unpaid')
+              : t('hospitals.cancel.paid', {amount})
+          }
+          confirmLabel={t('hospitals.cancel.confirm')}
+          onConfirm={() => cancellation.mutateAsync({id})}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
   );
 };

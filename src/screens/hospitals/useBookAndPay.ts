@@ -1,32 +1,39 @@
 import type {Slot} from '../../../domain/hospitals/schemas';
 import {getClientError} from '../../network/apiError';
-import {useBook} from '../../network/appointments';
+import {useCreateAppointment} from '../../network/appointments';
 import {APPOINTMENT, PAY_VISIT, SLOT_PICKER} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
 
-/** Takes a place and goes on to pay for it, or back to the picker if it has gone. */
+const UNAVAILABLE_SLOT_CODES = ['slot_taken', 'slot_closed', 'slot_withdrawn'];
+
+/** Creates a hold and opens its payment, or returns to the picker if the slot is unavailable. */
 export const useBookAndPay = () => {
   const router = useRouter();
-  const booking = useBook();
+  const mutation = useCreateAppointment();
 
-  const book = (slot: Slot, patientId: string) =>
-    booking.mutate(
-      {slotId: slot.id, patientId},
+  const bookSlot = ({id: slotId, departmentId}: Slot, patientId: string) =>
+    mutation.mutate(
+      {slotId, patientId},
       {
         onSuccess: ({id, status}) =>
           status === 'pending_payment'
             ? router.replace(PAY_VISIT, {id})
             : router.finishAt(APPOINTMENT, {id}),
         onError: error => {
-          if (getClientError(error)?.code === 'slot_taken') {
+          const clientError = getClientError(error);
+          if (
+            clientError &&
+            UNAVAILABLE_SLOT_CODES.includes(clientError.code)
+          ) {
             router.backTo(SLOT_PICKER, {
-              departmentId: slot.departmentId,
-              slotTaken: true,
+              departmentId,
+              patientId,
+              errorMessage: clientError.reason,
             });
           }
         },
       },
     );
 
-  return {...booking, book};
+  return {...mutation, bookSlot};
 };

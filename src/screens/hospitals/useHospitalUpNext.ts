@@ -1,48 +1,94 @@
 import {useTranslation} from 'react-i18next';
-import {isActive} from '../../../domain/hospitals/rules';
-import type {Appointment} from '../../../domain/hospitals/schemas';
+import {isUpcoming} from '../../../domain/hospitals/rules';
+import type {
+  Appointment,
+  WaitlistEntry,
+} from '../../../domain/hospitals/schemas';
+import {useDateFormat} from '../../language/useLanguage';
 import {useUpcomingAppointments} from '../../network/appointments';
-import {APPOINTMENT} from '../../routes/hospitals';
+import {useWaitlistEntries} from '../../network/waitlist';
+import {APPOINTMENT, WAITLIST} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
 import {useCanShowPersonalData} from '../../shared/utils/useCanShowPersonalData';
 import {useNow} from '../../shared/utils/useNow';
 import type {UpNextItem} from '../home/upNextItem';
-import {useVisitWords} from './useVisitWords';
+import {useVisitFormatter} from './useVisitFormatter';
+
+/** Only the account that created a hold can pay for it. */
+const isOthersHold = ({status, bookedByOther}: Appointment) =>
+  status === 'pending_payment' && bookedByOther;
 
 export const useHospitalUpNext = (): UpNextItem[] => {
   const {t} = useTranslation();
-  const words = useVisitWords();
+  const format = useDateFormat();
+  const formatter = useVisitFormatter();
   const router = useRouter();
   const now = useNow();
   const canShowPersonalData = useCanShowPersonalData();
   const appointments = useUpcomingAppointments({background: true}).data ?? [];
+  const entries = useWaitlistEntries({background: true}).data ?? [];
+  if (!canShowPersonalData) {
+    return [];
+  }
 
-  const toItem = ({id, status, slot, patient}: Appointment): UpNextItem => ({
-    id,
-    title: t('hospitals.visitFor', {
-      department: slot.department,
-      name: patient.name,
-    }),
-    caption: words.when(slot),
-    onPress: () => router.open(APPOINTMENT, {id}),
-    ...(status === 'booked'
-      ? {
-          kind: 'visit',
-          icon: 'qrcode',
-          tone: 'action',
-          actionLabel: t('hospitals.upNext.showCode'),
-        }
-      : {
-          kind: 'unpaid_hold',
-          icon: 'timer-outline',
-          tone: 'warning',
-          actionLabel: t('hospitals.upNext.pay'),
+  const toAppointmentItem = (appointment: Appointment): UpNextItem => {
+    const {id, status, slot, holdExpiresAt} = appointment;
+    const visitItem: UpNextItem = {
+      id,
+      kind: 'visit',
+      icon: 'qrcode',
+      tone: 'action',
+      title: formatter.formatTitle(appointment),
+      caption: formatter.formatTime(slot),
+      actionLabel: t('hospitals.upNext.showCode'),
+      onPress: () => router.open(APPOINTMENT, {id}),
+    };
+    if (status === 'pending_payment') {
+      return {
+        ...visitItem,
+        kind: 'unpaid_hold',
+        icon: 'timer-outline',
+        tone: 'warning',
+        caption: t('hospitals.upNext.payBy', {
+          time: format(holdExpiresAt, 'time'),
         }),
+        actionLabel: t('hospitals.upNext.pay'),
+      };
+    }
+    if (appointment.cancelledByHospital) {
+      return {
+        ...visitItem,
+        icon: 'calendar-remove-outline',
+        tone: 'bad',
+        caption: t('hospitals.upNext.cancelled', {
+          day: format(slot.date, 'day'),
+        }),
+        actionLabel: t('hospitals.visit.findAlternative'),
+      };
+    }
+    return visitItem;
+  };
+
+  const toOfferItem = (entry: WaitlistEntry): UpNextItem => ({
+    id: entry.id,
+    kind: 'waitlist_offer',
+    icon: 'bell-ring-outline',
+    tone: 'good',
+    title: formatter.formatTitle(entry),
+    caption: t('hospitals.upNext.offer', {
+      time: format(entry.expiresAt, 'moment'),
+    }),
+    actionLabel: t('hospitals.upNext.seeOffer'),
+    onPress: () => router.open(WAITLIST),
   });
 
-  return canShowPersonalData
-    ? appointments
-        .filter(({status, slot}) => isActive(status, slot.date, now))
-        .map(toItem)
-    : [];
+  return [
+    ...appointments
+      .filter(
+        appointment =>
+          isUpcoming(appointment, now) && !isOthersHold(appointment),
+      )
+      .map(toAppointmentItem),
+    ...entries.filter(({status}) => status === 'offered').map(toOfferItem),
+  ];
 };

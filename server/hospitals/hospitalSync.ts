@@ -1,19 +1,21 @@
 import {localizeText} from '../../domain/language';
 import type {Services} from '../services';
-import {appointmentDetails} from './appointments';
+import {deriveCheckInCode, queryAppointmentDetails} from './appointments';
 
-export const TELL_HOSPITAL = 'tell_hospital';
+export const HOSPITAL_SYNC_JOB = 'sync_appointment';
 
-/** Sends the appointment as it stands when the job runs, so updates can't arrive out of order. */
-export const createHospitalUpdates = ({
+/** The job sends the appointment's current state, not an event, so updates cannot arrive out of order. */
+export const createHospitalSync = ({
   db,
   jobs,
   upstream,
   vault,
   privacy,
 }: Services) =>
-  jobs.define(TELL_HOSPITAL, async appointmentId => {
-    const row = await appointmentDetails(db).where({id: appointmentId}).first();
+  jobs.define(HOSPITAL_SYNC_JOB, async appointmentId => {
+    const row = await queryAppointmentDetails(db)
+      .where({id: appointmentId})
+      .first();
     if (row?.status === 'cancelled') {
       await upstream.hospitals(row.hospital_id).cancel({appointmentId});
     } else if (row?.status === 'booked') {
@@ -21,7 +23,7 @@ export const createHospitalUpdates = ({
       await upstream.hospitals(row.hospital_id).book({
         appointmentId,
         slotCode: code,
-        checkInCode: row.check_in_code,
+        checkInCode: deriveCheckInCode(vault, row.id),
         patient: {
           name: row.patient_name,
           idNumber: vault.decrypt(row.id_encrypted),
@@ -35,4 +37,4 @@ export const createHospitalUpdates = ({
     }
   });
 
-export type HospitalUpdates = ReturnType<typeof createHospitalUpdates>;
+export type HospitalSync = ReturnType<typeof createHospitalSync>;

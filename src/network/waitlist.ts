@@ -1,0 +1,44 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import type {Page} from '../../domain/endpoint';
+import type {WaitlistEntry} from '../../domain/hospitals/schemas';
+import {SECOND} from '../../domain/time';
+import {useAppSelector} from '../shared/redux/hooks';
+import {selectAccess} from '../shared/redux/session';
+import {useApi, useIdempotentMutation} from './hooks';
+
+const POLL_INTERVAL = 30 * SECOND;
+
+const sortOffersFirst = ({items}: Page<WaitlistEntry>) => [
+  ...items.filter(({status}) => status === 'offered'),
+  ...items.filter(({status}) => status === 'waiting'),
+];
+
+export const useWaitlistEntries = ({background = false} = {}) => {
+  const api = useApi();
+  const isVerified = useAppSelector(selectAccess) === 'verified';
+  return useQuery({
+    meta: {background},
+    enabled: isVerified || !background,
+    queryKey: ['waitlist'],
+    queryFn: () => api.hospitals.listWaitlistEntries({}),
+    select: sortOffersFirst,
+    refetchInterval: ({state}) =>
+      Boolean(state.data?.items.length) && POLL_INTERVAL,
+  });
+};
+
+const useRefetchOnSuccess = () => {
+  const queryClient = useQueryClient();
+  return {
+    onSuccess: () => queryClient.invalidateQueries({queryKey: ['waitlist']}),
+  };
+};
+
+export const useJoinWaitlist = () =>
+  useIdempotentMutation(useApi().hospitals.joinWaitlist, useRefetchOnSuccess());
+
+export const useLeaveWaitlist = () =>
+  useIdempotentMutation(
+    useApi().hospitals.leaveWaitlist,
+    useRefetchOnSuccess(),
+  );
