@@ -47,7 +47,7 @@ export const renderApp = async ({
         devices={{...phone.devices, WebView, ...devices}}
       />,
     );
-    await screen.findAllByText(/Linban|邻办/);
+    await screen.findAllByText(/Linban|邻办/, {includeHiddenElements: true});
   };
   await mountApp();
 
