@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import sharp from 'sharp';
 import {MAX_IMAGE_BYTES} from '../../domain/matters/images';
+import {MINUTE} from '../../domain/time';
 import {
   choosePhoto,
   createApplicant,
@@ -48,6 +49,8 @@ test('a guest finds a matter, signs in, applies with a large photo and survives 
   await choosePhoto({app, page}, 'Proof of address');
   await app.expectText('Not uploaded yet');
 
+  // A number gets one sign-in code a minute.
+  await stack.advanceClock(MINUTE);
   await app.openSignedIn(applicant);
   await app.tapRow('Draft, not submitted yet');
   await expect(app.getControl('Proof of address, photo 1')).toBeVisible();

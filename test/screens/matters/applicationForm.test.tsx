@@ -1,6 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {generateIdNumber} from '../../../dev/samples/people';
-import {DAY} from '../../../domain/time';
+import {DAY, MINUTE} from '../../../domain/time';
 import {wrapApi} from '../../../src/network/api';
 import {ApiError} from '../../../src/network/apiError';
 import {
@@ -45,6 +45,8 @@ const openForm = async () => {
       (await resident.api.matters.listApplications({})).items,
     async restartAndReopenDraft() {
       await app.restartApp();
+      // A number gets one sign-in code a minute.
+      await app.advanceClock(MINUTE);
       await app.signInFromHome(resident.phone);
       await tapControl(/Old-age allowance/);
     },
