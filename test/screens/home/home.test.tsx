@@ -59,7 +59,7 @@ describe('search', () => {
     await renderApp();
     await searchFor('gjj');
 
-    await tapControl(/Provident fund\s*Opens after you sign in/);
+    await tapControl('Opens after you sign in');
 
     expect(await screen.findByLabelText('Mobile number')).toBeVisible();
   });
