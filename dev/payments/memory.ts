@@ -2,8 +2,8 @@ import type {Language} from '../../domain/language';
 import type {paymentEndpoints} from '../../domain/payments/endpoints';
 import {
   PAYMENT_LIFETIME,
-  paymentInProgress,
-  receiptNumber,
+  createPaymentInProgressError,
+  formatReceiptNumber,
 } from '../../domain/payments/rules';
 import type {
   Payment,
@@ -93,7 +93,7 @@ export const createMemoryPayments = (memory: Memory) => {
       );
       if (previousEntry) {
         if (previousEntry.userId !== user.id) {
-          throw paymentInProgress();
+          throw createPaymentInProgressError();
         }
         if (previousEntry.amountFen === quote.amountFen) {
           return toPayment(previousEntry, language);
@@ -105,7 +105,7 @@ export const createMemoryPayments = (memory: Memory) => {
         quote,
         id: memory.generateId(),
         userId: user.id,
-        receiptNo: receiptNumber(memory.clock.now(), entries.length + 1),
+        receiptNo: formatReceiptNumber(memory.clock.now(), entries.length + 1),
         amountFen: quote.amountFen,
         status: shouldReject ? 'failed' : 'created',
         refundPending: false,

@@ -1,11 +1,13 @@
 import {maskMobile} from '../account/mobile';
 import {maskName} from '../account/personName';
+import {formatDate} from '../dateFormats';
 import {
   localizeText,
   type CatalogueText,
   type Language,
   type LocalizedText,
 } from '../language';
+import {addDays} from '../time';
 import type {BillAccount, BillDue, BillType} from './schemas';
 
 /** An account as its utility reports it, before masking. */
@@ -23,6 +25,18 @@ export const BILL_TITLES: Record<BillType, LocalizedText> = {
   gas: {en: 'Gas bill', zh: '燃气费'},
   cable: {en: 'Cable TV bill', zh: '有线电视费'},
   mobile: {en: 'Mobile top-up', zh: '话费充值'},
+};
+
+/** Omits the days if the period consists of whole months. */
+export const formatBillingPeriod = (
+  {from, to}: NonNullable<BillDue['period']>,
+  language: Language,
+): string => {
+  const isWholeMonths = from.endsWith('-01') && addDays(to, 1).endsWith('-01');
+  const format = isWholeMonths ? 'month' : 'fullDate';
+  const start = formatDate(from, format, language);
+  const end = formatDate(to, format, language);
+  return start === end ? start : `${start} – ${end}`;
 };
 
 const HOUSE_NUMBER_ONWARDS =

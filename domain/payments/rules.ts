@@ -5,10 +5,13 @@ export const PAYMENT_LIFETIME = 15 * MINUTE;
 export const RESULT_POLL_INTERVAL = 3 * SECOND;
 export const RESULT_TIMEOUT = 60 * SECOND;
 
-export const receiptNumber = (createdAt: Date, sequence: number): string =>
+export const formatReceiptNumber = (
+  createdAt: Date,
+  sequence: number,
+): string =>
   `${toRegionalDate(createdAt).slice(2).replace(/-/g, '')}-${String(sequence).padStart(6, '0')}`;
 
-export const paymentInProgress = () =>
+export const createPaymentInProgressError = () =>
   new AppError(409, 'payment_in_progress', {
     en: 'Someone else is paying this right now. Please check again in a few minutes.',
     zh: '其他人正在为此缴费，请几分钟后再查看。',

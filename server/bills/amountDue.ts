@@ -4,12 +4,8 @@ import {DAY, subtractMilliseconds} from '../../domain/time';
 import type {RequestContext} from '../http/api';
 import {paymentRows} from '../payments/rows';
 import type {Services} from '../services';
-import type {BillAccounts} from './accounts';
-import {
-  findLastAcceptedPayment,
-  queryBillPayments,
-  type BillAccountRow,
-} from './rows';
+import {getSubjectKey, type BillAccounts} from './accounts';
+import {findLastAcceptedPayment, type BillAccountRow} from './rows';
 
 export const createAmountDueHandler = (
   {db, clock}: Services,
@@ -18,16 +14,12 @@ export const createAmountDueHandler = (
   const findRecentPayment = async (
     account: BillAccountRow,
   ): Promise<RecentPayment | undefined> => {
-    const paymentIds = queryBillPayments(db)
-      .where({user_id: account.user_id})
-      .where('account_hash', account.account_hash)
-      .select('payment_id');
     const row = await paymentRows(db)
-      .whereIn('id', paymentIds)
+      .where({user_id: account.user_id, subject_key: getSubjectKey(account)})
       .whereIn('status', ['created', 'paid'])
       .where({refund_pending: false})
       .where('created_at', '>', subtractMilliseconds(clock.now(), DAY))
-      .orderBy('created_at', 'desc')
+      .orderBy('sequence', 'desc')
       .first('id', 'amount_fen', 'paid_at');
     return (
       row && {

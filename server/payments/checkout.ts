@@ -4,7 +4,7 @@ import {
   alreadyPaid,
   createNothingToPayError,
   PAYMENT_LIFETIME,
-  paymentInProgress,
+  createPaymentInProgressError,
 } from '../../domain/payments/rules';
 import type {PaymentRequest} from '../../domain/payments/schemas';
 import {addMilliseconds} from '../../domain/time';
@@ -95,7 +95,7 @@ export const createCheckout = (
         return previous;
       }
       if (!belongsToCaller(previous)) {
-        throw paymentInProgress();
+        throw createPaymentInProgressError();
       }
       previous = await ledger.closePayment(previous);
     }
@@ -110,7 +110,7 @@ export const createCheckout = (
       (await insertPayment(request, quote, context)) ??
       (await findInProgress());
     if (!payment || !canResume(payment)) {
-      throw paymentInProgress();
+      throw createPaymentInProgressError();
     }
     return payment;
   };

@@ -1,5 +1,5 @@
 import type {Language, LocalizedText} from '../../domain/language';
-import {receiptNumber} from '../../domain/payments/rules';
+import {formatReceiptNumber} from '../../domain/payments/rules';
 import type {
   Payment,
   PaymentPurpose,
@@ -38,7 +38,7 @@ export const presentPayment = (
   userId: row.user_id ?? '',
   purpose: row.purpose,
   refId: row.ref_id,
-  receiptNo: receiptNumber(row.created_at, row.sequence),
+  receiptNo: formatReceiptNumber(row.created_at, row.sequence),
   title: row.title?.[language] ?? '',
   detail: row.detail?.[language] ?? '',
   amountFen: row.amount_fen,

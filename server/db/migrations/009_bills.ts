@@ -25,8 +25,7 @@ export const up = (db: Knex) =>
     );
     create unique index one_credit_per_account_version on bill_payments (account_hash, account_version)
       where credit_status in ('pending', 'credited');
-    create index on bill_payments (account_hash, account_version);
-    create index on bill_payments (user_id, account_hash);
+    create index on bill_payments (user_id);
   `);
 
 export const down = (db: Knex) =>

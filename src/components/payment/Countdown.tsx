@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {SECOND, getSecondsUntil} from '../../../domain/time';
+import {addMilliseconds, SECOND, getSecondsUntil} from '../../../domain/time';
 import {useNow} from '../../shared/utils/useNow';
 import Banner from '../Banner';
 
@@ -11,7 +11,9 @@ const Countdown = ({
   edgeToEdge?: boolean;
 }) => {
   const {t} = useTranslation();
-  const seconds = getSecondsUntil(new Date(until), useNow(SECOND));
+  // The clock offset comes from the Date header, which truncates up to one second.
+  const latestNow = addMilliseconds(useNow(SECOND), SECOND);
+  const seconds = getSecondsUntil(new Date(until), latestNow);
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
     <Banner

@@ -47,7 +47,7 @@ export const bills: Translation<typeof en.bills> = {
     add: '添加账户',
     chooseType: '添加哪种账户？',
     empty: '还没有缴费账户',
-    emptyHelp: '自己或父母的账户只需添加一次，下次一点就能查账单。',
+    emptyHelp: '自己或父母的账户，添加一次，随时可查。',
     rename: '改备注',
     renameNamed: '修改{{name}}的备注',
     removeEffect:

@@ -1,33 +1,28 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {TOP_UP_AMOUNTS_FEN} from '../../../domain/bills/rules';
+import {formatBillingPeriod} from '../../../domain/bills/descriptions';
 import type {BillDue} from '../../../domain/bills/schemas';
 import {formatMoney} from '../../../domain/money';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Choices from '../../components/Choices';
-import Field from '../../components/Field';
 import Inset from '../../components/Inset';
 import LabeledValue from '../../components/LabeledValue';
-import {useDateFormat} from '../../language/useLanguage';
+import {useDateFormat, useLanguage} from '../../language/useLanguage';
+import TopUpAmounts, {type TopUpAmountsProps} from './TopUpAmounts';
 
 const formatNonZero = (amountFen: number) =>
   amountFen > 0 ? formatMoney(amountFen) : undefined;
 
 const AccountDetails = ({due}: {due: BillDue}) => {
   const {t} = useTranslation();
-  const formatDate = useDateFormat();
-  const {period} = due;
+  const language = useLanguage();
   return (
     <>
       <LabeledValue label={t('bills.holder')} value={due.holderMasked} />
       <LabeledValue label={t('bills.address')} value={due.addressMasked} />
       <LabeledValue
         label={t('bills.period')}
-        value={
-          period &&
-          `${formatDate(period.from, 'fullDate')} – ${formatDate(period.to, 'fullDate')}`
-        }
+        value={due.period && formatBillingPeriod(due.period, language)}
       />
       <LabeledValue label={t('bills.provider')} value={due.provider} />
       <LabeledValue
@@ -58,13 +53,10 @@ export const AmountDueCard = ({due}: {due: BillDue}) => {
   );
 };
 
-interface TopUpCardProps {
-  due: BillDue;
-  amountFen: number | undefined;
-  onChange(amountFen: number): void;
-}
-
-export const TopUpCard = ({due, amountFen, onChange}: TopUpCardProps) => {
+export const TopUpCard = ({
+  due,
+  ...amountProps
+}: TopUpAmountsProps & {due: BillDue}) => {
   const {t} = useTranslation();
   return (
     <Card>
@@ -73,17 +65,7 @@ export const TopUpCard = ({due, amountFen, onChange}: TopUpCardProps) => {
         label={t('bills.arrears')}
         value={formatNonZero(due.dueFen)}
       />
-      <Field label={t('bills.topUpAmount')}>
-        <Choices
-          label={t('bills.topUpAmount')}
-          options={TOP_UP_AMOUNTS_FEN.map(value => ({
-            value,
-            label: formatMoney(value),
-          }))}
-          value={amountFen}
-          onChange={onChange}
-        />
-      </Field>
+      <TopUpAmounts {...amountProps} />
     </Card>
   );
 };

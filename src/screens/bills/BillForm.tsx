@@ -97,8 +97,8 @@ const BillForm = ({title, type, savedAccounts, initialAccountNo}: Props) => {
         {due && isTopUp && (
           <TopUpCard
             due={due}
-            amountFen={topUpFen}
-            onChange={setSelectedTopUpFen}
+            selectedFen={topUpFen}
+            onSelect={setSelectedTopUpFen}
           />
         )}
         {payableFen ? (

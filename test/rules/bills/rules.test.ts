@@ -5,6 +5,7 @@ import {
 } from '../../../domain/bills/accountNumber';
 import {
   describeBillPayment,
+  formatBillingPeriod,
   maskAddress,
 } from '../../../domain/bills/descriptions';
 import {getPayableAmount} from '../../../domain/bills/rules';
@@ -93,6 +94,14 @@ describe('payable amount', () => {
       OPTIONS,
     );
   });
+});
+
+test.each([
+  ['2026-12-01', '2026-12-31', 'Dec 2026'],
+  ['2028-01-01', '2028-02-29', 'Jan 2028 – Feb 2028'],
+  ['2026-11-01', '2026-12-15', '1 Nov 2026 – 15 Dec 2026'],
+])('formats the period from %s to %s', (from, to, expected) => {
+  expect(formatBillingPeriod({from, to}, 'en')).toBe(expected);
 });
 
 describe('masking', () => {

@@ -1,6 +1,6 @@
 import {text} from 'node:stream/consumers';
 import {listenOnLoopback} from '../../../dev/fakeServer/listen';
-import {setUpServer} from '../../support/backends';
+import {startTestStack, type TestStack} from '../../support/testStack';
 
 const FORWARDED_HEADERS = /^(content-type|webhook-)/;
 
@@ -8,8 +8,8 @@ const FORWARDED_HEADERS = /^(content-type|webhook-)/;
  * Starts a server whose messages to the fake `partnerId` pass through a loopback proxy. The proxy
  * records them and lets a test replace the reply. An interceptor that throws resets the connection.
  */
-export const setUpServerWithProxy = partnerId => {
-  const environment = {};
+export const setUpServerWithProxy = (partnerId, environment = {}) => {
+  const stack = {} as TestStack;
   const messages = [];
   const interceptors = new Map();
   let listener;
@@ -43,11 +43,23 @@ export const setUpServerWithProxy = partnerId => {
     listener = await listenOnLoopback(0, (req, res) =>
       handleRequest(req, res).catch(() => res.destroy()),
     );
-    environment[`${partnerId.toUpperCase()}_URL`] = listener.url;
+    Object.assign(
+      stack,
+      await startTestStack({
+        ...environment,
+        [`${partnerId.toUpperCase()}_URL`]: listener.url,
+      }),
+    );
   });
-  const stack = setUpServer(environment);
-  afterEach(() => interceptors.clear());
-  afterAll(() => listener.close());
+  afterEach(async () => {
+    interceptors.clear();
+    await stack.setFault('bank', 'ok');
+    await stack.setFault('utilities', 'ok');
+  });
+  afterAll(async () => {
+    await stack.stop();
+    listener.close();
+  });
 
   const proxy = {
     intercept: (type, interceptor) => interceptors.set(type, interceptor),

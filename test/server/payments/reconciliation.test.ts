@@ -9,7 +9,7 @@ import {
   waitForPaymentRow,
 } from './paymentDriver';
 
-const {stack, proxy} = setUpServerWithProxy('bank');
+const {stack, proxy} = setUpServerWithProxy('bank', {LOG_LEVEL: 'silent'});
 const {createPayer, chargePayment, getCharge} = createPaymentDriver(stack);
 
 let date;
@@ -18,6 +18,7 @@ let payment;
 let outputLines;
 
 beforeEach(async () => {
+  await stack.resetToNextMorning();
   date = await stack.getToday();
   payer = await createPayer();
   payment = await payer.createPayment();
