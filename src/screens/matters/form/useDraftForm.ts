@@ -52,6 +52,8 @@ export const useDraftForm = (
     };
   };
   const [defaultValues] = useState(() => ({
+    // react-hook-form would default to `undefined`, which is not a valid answer.
+    ...Object.fromEntries(fields.map(({key}) => [key, null])),
     ...savedAnswers,
     ...store.getState().drafts.unsavedAnswers[draftId],
   }));
