@@ -18,16 +18,20 @@ const types = {
   getTypeParser: (oid: number) => PARSERS[oid] ?? pg.types.getTypeParser(oid),
 };
 
+export const getConnectionConfig = (url: string) => ({
+  connectionString: url,
+  connectionTimeoutMillis: 5 * SECOND,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  // Releases the row locks of a host that lost power in mid-transaction.
+  idle_in_transaction_session_timeout: MINUTE,
+});
+
 export const connectDatabase = (url: string, poolSize: number, log?: Log): Db =>
   knex({
     client: 'pg',
     connection: {
-      connectionString: url,
-      connectionTimeoutMillis: 5 * SECOND,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: 10 * SECOND,
-      // Releases the row locks of a host that lost power in mid-transaction.
-      idle_in_transaction_session_timeout: MINUTE,
+      ...getConnectionConfig(url),
       types,
     },
     pool: {min: 0, max: poolSize},

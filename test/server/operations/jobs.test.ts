@@ -156,6 +156,29 @@ describe('running workers', () => {
     );
   });
 
+  test('dispatching resumes after completing a task failed', async () => {
+    const selectTasks = () => core.db('graphile_worker.jobs');
+    const queue = await startJobs(jobs => jobs.define('deliver', jest.fn()));
+    await waitUntil(async () => expect(await selectTasks()).toEqual([]));
+    // A sequence is not rolled back, so only the first delete fails.
+    await core.db.raw(`
+      create sequence delete_count;
+      create function fail_first_delete() returns trigger language plpgsql as $$
+      begin
+        if nextval('delete_count') = 1 then
+          perform pg_sleep(0.2), pg_terminate_backend(pg_backend_pid());
+        end if;
+        return null;
+      end $$;
+      create trigger fail_first_delete before delete on graphile_worker._private_jobs
+        execute function fail_first_delete()`);
+    await queue.enqueue(core.db, createSubjectIds('subject', 400));
+
+    await waitUntil(async () =>
+      expect(await selectTasks().whereNull('locked_at')).toHaveLength(0),
+    );
+  });
+
   test('stopping waits for a running job', async () => {
     const handle = jest.fn(async () => {
       await core.db.raw('select pg_sleep(0.4)');
