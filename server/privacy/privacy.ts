@@ -46,7 +46,7 @@ const setConsentWithdrawn = (
       ),
     });
 
-export const createPrivacy = ({clock}: CoreServices) => {
+export const createPrivacy = ({clock, vault}: CoreServices) => {
   const handlers: PersonalDataHandler[] = [];
 
   const recordConsent = async (trx: Db, userId: string, kind: ConsentKind) => {
@@ -95,6 +95,18 @@ export const createPrivacy = ({clock}: CoreServices) => {
         description,
         at: clock.now(),
       });
+    },
+
+    /** Deletes the stored idempotent responses of `userIds` that contain a deleted person's `name`. */
+    async eraseStoredResponses(trx: Db, userIds: string[], name: string) {
+      const rows: {request_id: string; response_encrypted: Buffer}[] =
+        await trx('idempotency_keys')
+          .whereIn('user_id', userIds)
+          .whereNotNull('response_encrypted');
+      const requestIds = rows
+        .filter(row => vault.decrypt(row.response_encrypted).includes(name))
+        .map(row => row.request_id);
+      await trx('idempotency_keys').whereIn('request_id', requestIds).delete();
     },
 
     /** Moves consents and access log entries when one account is merged into another. */

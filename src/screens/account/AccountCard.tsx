@@ -7,7 +7,6 @@ import {SIGN_IN, VERIFY_IDENTITY} from '../../routes/account';
 import {useRouter} from '../../routes/useRouter';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectUser} from '../../shared/redux/session';
-import {joinCaption} from '../../shared/utils/joinCaption';
 import {STANDING_LOOKS} from './standing';
 
 /** The current user and their verification state, or a sign-in prompt for a guest. */
@@ -37,7 +36,7 @@ const AccountCard = () => {
         icon={icon}
         tone={tone}
         title={realName ?? maskMobile(phone)}
-        caption={realName && joinCaption(maskMobile(phone), idNumberMasked)}
+        caption={realName && `${maskMobile(phone)}\n${idNumberMasked}`}
         onPress={
           verification === 'verified'
             ? undefined

@@ -11,6 +11,7 @@ import StateCard from '../../components/StateCard';
 import {useDateFormat} from '../../language/useLanguage';
 import {useIdentityStatus, useOpenCheck} from '../../network/account';
 import type {VERIFY_IDENTITY} from '../../routes/account';
+import {HOME} from '../../routes/home';
 import type {Route, ScreenProps} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
 import {useNow} from '../../shared/utils/useNow';
@@ -73,8 +74,17 @@ interface WaitingPeriodProps {
 const WaitingPeriod = ({kind, endsAt}: WaitingPeriodProps) => {
   const {t} = useTranslation();
   const formatDate = useDateFormat();
+  const router = useRouter();
   return (
-    <Screen title={t('account.verify.title')}>
+    <Screen
+      title={t('account.verify.title')}
+      footer={
+        <Button
+          kind="secondary"
+          label={t('common.backHome')}
+          onPress={() => router.finishAt(HOME)}
+        />
+      }>
       <Page>
         <StateCard
           icon={kind === 'locked' ? 'lock-clock' : 'cellphone-arrow-down'}
