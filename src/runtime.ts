@@ -13,6 +13,7 @@ import {createOfflineCache} from './network/offlineCache';
 import {createQueryClient} from './network/queryClient';
 import {withSession} from './network/sessionApi';
 import {redirectOnAuthError} from './routes/authRedirect';
+import {registerPhotoCleanup} from './shared/redux/photoCleanup';
 import {selectLanguage} from './shared/redux/preferences';
 import {selectHasConsent} from './shared/redux/privacy';
 import {residentDataCleared} from './shared/redux/session';
@@ -29,6 +30,8 @@ export const createRuntime = (api: Api, devices: Devices) => {
     redirectOnAuthError(navigation, error),
   );
   const offlineCache = createOfflineCache(queryClient, store, devices.storage);
+
+  registerPhotoCleanup(listener, devices.photoPicker);
 
   listener.startListening({
     actionCreator: residentDataCleared,

@@ -3,16 +3,7 @@ import {generatePhone} from '../../dev/samples/people';
 import {formatDate} from '../../domain/dateFormats';
 import {formatMoney} from '../../domain/money';
 import {expect, test} from '../support/browser';
-
-/** Reloads the page, which a phone has installed, while the API and the connection stay down. */
-const restartOffline = async page => {
-  await page.route('**/api/**', route => route.abort());
-  await page.addInitScript(() =>
-    Object.defineProperty(navigator, 'onLine', {value: false}),
-  );
-  await page.context().setOffline(false);
-  await page.reload();
-};
+import {restartOffline} from '../support/restartOffline';
 
 test('acceptance check 1: an unverified visitor who taps Medical insurance gets Verify identity', async ({
   app,

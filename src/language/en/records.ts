@@ -137,7 +137,7 @@ export const records = {
     province: 'Province',
     chooseProvince: 'Choose the province',
     plate: 'Plate number',
-    plateHint: 'The letters and digits after the province, such as A12345.',
+    plateHint: 'After the province, such as A12345.',
     vin: 'Last 6 characters of the VIN',
     vinHint: 'The VIN is on the vehicle licence, beside 车辆识别代号.',
     verification:

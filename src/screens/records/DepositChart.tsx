@@ -5,7 +5,8 @@ import {getYear} from '../../../domain/records/months';
 import type {FundDeposit} from '../../../domain/records/schemas';
 import {sumDepositsForYear} from '../../../domain/records/totals';
 import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
+import Icon, {type IconName} from '../../components/Icon';
+import Touchable from '../../components/Touchable';
 import {useDateFormat} from '../../language/useLanguage';
 import type {Theme} from '../../styles/theme';
 import {useStyles} from '../../styles/ThemeProvider';
@@ -15,6 +16,23 @@ import {useCardWidthInEms} from './useCardWidthInEms';
 const PLOT_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 const AXIS_LABEL_WIDTH_IN_EMS = 1.3;
+
+interface YearButtonProps {
+  icon: IconName;
+  label: string;
+  disabled: boolean;
+  onPress(): void;
+}
+
+const YearButton = ({icon, label, disabled, onPress}: YearButtonProps) => (
+  <Touchable
+    aria-label={label}
+    disabled={disabled}
+    onPress={onPress}
+    style={useStyles(createStyles).yearButton}>
+    <Icon name={icon} color={disabled ? 'disabled' : 'action'} />
+  </Touchable>
+);
 
 /** One year of deposits as bars. Screen readers get the same figures as text. */
 const DepositChart = ({deposits}: {deposits: FundDeposit[]}) => {
@@ -90,23 +108,19 @@ const DepositChart = ({deposits}: {deposits: FundDeposit[]}) => {
             {t('records.total', {amount: formatAmount(totalFen)})}
           </AppText>
         </View>
-        <View style={styles.yearButton}>
-          {yearIndex < years.length - 1 && (
-            <IconButton
-              icon="chevron-left-circle-outline"
-              label={t('records.fund.previousYear')}
-              onPress={() => setSelectedIndex(yearIndex + 1)}
-            />
-          )}
-        </View>
-        <View style={styles.yearButton}>
-          {yearIndex > 0 && (
-            <IconButton
-              icon="chevron-right-circle-outline"
-              label={t('records.fund.nextYear')}
-              onPress={() => setSelectedIndex(yearIndex - 1)}
-            />
-          )}
+        <View style={styles.yearButtons}>
+          <YearButton
+            icon="chevron-left"
+            label={t('records.fund.previousYear')}
+            disabled={yearIndex === years.length - 1}
+            onPress={() => setSelectedIndex(yearIndex + 1)}
+          />
+          <YearButton
+            icon="chevron-right"
+            label={t('records.fund.nextYear')}
+            disabled={yearIndex === 0}
+            onPress={() => setSelectedIndex(yearIndex - 1)}
+          />
         </View>
       </View>
     </>
@@ -132,7 +146,15 @@ const createStyles = ({colors, touch, type}: Theme) =>
       flexShrink: 1,
       flexBasis: type.strong.fontSize * 9,
     },
-    yearButton: {width: touch},
+    yearButtons: {flexDirection: 'row', gap: 8},
+    yearButton: {
+      width: touch,
+      height: touch,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: touch,
+      backgroundColor: colors.inset,
+    },
   });
 
 export default DepositChart;

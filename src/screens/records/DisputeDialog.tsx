@@ -5,7 +5,6 @@ import type {MedicalSpend} from '../../../domain/records/schemas';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
 import Dialog from '../../components/Dialog';
 import Inset from '../../components/Inset';
 import LabeledValue from '../../components/LabeledValue';
@@ -62,16 +61,14 @@ const DisputeDialog = ({spend, onClose}: Props) => {
           text={t('records.spend.cannotCall', {hotline})}
         />
       )}
-      <ButtonRow>
-        <Button kind="secondary" label={t('common.close')} onPress={onClose} />
-        {hotline !== undefined && (
-          <Button
-            icon="phone-outline"
-            label={t('records.spend.call', {hotline})}
-            onPress={callHotline}
-          />
-        )}
-      </ButtonRow>
+      {hotline !== undefined && (
+        <Button
+          icon="phone-outline"
+          label={t('records.spend.call', {hotline})}
+          onPress={callHotline}
+        />
+      )}
+      <Button kind="secondary" label={t('common.close')} onPress={onClose} />
     </Dialog>
   );
 };

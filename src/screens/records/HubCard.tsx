@@ -63,7 +63,9 @@ const HubCard = <Data extends {asOf: string}>({
 
   return (
     <Card>
-      <Touchable onPress={onPress} style={styles.row}>
+      <Touchable
+        onPress={onPress}
+        style={[styles.row, !lockedText && !hasFailed && styles.loadedHeight]}>
         {isWide && <IconBadge icon={icon} tone={tone} />}
         <View style={styles.text}>
           <AppText kind="strong">{title}</AppText>
@@ -105,16 +107,14 @@ const HubCard = <Data extends {asOf: string}>({
 
 const createStyles = ({gap, type}: Theme) =>
   StyleSheet.create({
-    row: {
-      // The loaded height is reserved, so that cards do not move under the finger as replies arrive.
+    // Reserved while loading, so that the cards do not shift as responses arrive.
+    loadedHeight: {
       minHeight:
         type.strong.lineHeight +
         type.title.lineHeight +
         2 * type.caption.lineHeight,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap,
     },
+    row: {flexDirection: 'row', alignItems: 'center', gap},
     text: {flex: 1},
   });
 

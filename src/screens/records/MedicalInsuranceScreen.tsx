@@ -8,7 +8,6 @@ import {
   getSpendMonth,
   sumSpendingByMonth,
 } from '../../../domain/records/totals';
-import Choices from '../../components/Choices';
 import QueryList from '../../components/QueryList';
 import {getVisibleData} from '../../components/queryStates';
 import type {StateCardProps} from '../../components/StateCard';
@@ -17,6 +16,7 @@ import {useMedicalInsurance} from '../../network/records';
 import HeadlineCard from './HeadlineCard';
 import NoAccountPage from './NoAccountPage';
 import RecordScreen from './RecordScreen';
+import SegmentedControl from './SegmentedControl';
 import SpendRow from './SpendRow';
 import {useAmounts} from './useAmounts';
 
@@ -74,16 +74,15 @@ const MedicalInsuranceScreen = () => {
                   figure={formatAmount(insurance.balanceFen)}
                   asOf={insurance.asOf}
                 />
-                <Choices
+                <SegmentedControl
                   label={t('records.medical.categoryLabel')}
-                  options={[
-                    {value: 'all' as const, label: t('common.all')},
-                    ...spendCategory.options.map(value => ({
-                      value,
-                      label: t(`records.medical.category.${value}`),
-                    })),
-                  ]}
-                  value={category}
+                  values={['all', ...spendCategory.options]}
+                  selectedValue={category}
+                  getLabel={value =>
+                    value === 'all'
+                      ? t('common.all')
+                      : t(`records.medical.category.${value}`)
+                  }
                   onChange={setCategory}
                 />
               </>

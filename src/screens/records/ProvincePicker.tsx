@@ -76,7 +76,7 @@ const ProvincePicker = ({value, onChange}: Props) => {
   );
 };
 
-const createStyles = ({colors, touch, radius, gap}: Theme) =>
+const createStyles = ({colors, touch, radius, gap, elder}: Theme) =>
   StyleSheet.create({
     control: {
       minHeight: touch,
@@ -88,13 +88,18 @@ const createStyles = ({colors, touch, radius, gap}: Theme) =>
       borderRadius: radius.control,
     },
     valueText: {flex: 1},
-    grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+    grid: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      gap: 4,
+    },
     option: {
+      width: elder ? '18.5%' : '15.5%',
       minWidth: touch,
       minHeight: touch,
       alignItems: 'center',
       justifyContent: 'center',
-      padding: 4,
       borderRadius: radius.control,
       backgroundColor: colors.inset,
     },

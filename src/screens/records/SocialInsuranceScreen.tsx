@@ -17,7 +17,6 @@ import {
 import {sumAmountsByYear} from '../../../domain/records/totals';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
-import Choices from '../../components/Choices';
 import QueryList from '../../components/QueryList';
 import {getVisibleData} from '../../components/queryStates';
 import Row from '../../components/Row';
@@ -26,6 +25,7 @@ import {useSocialInsurance} from '../../network/records';
 import {joinCaption} from '../../shared/utils/joinCaption';
 import ContributionSummaryCard from './ContributionSummaryCard';
 import RecordScreen from './RecordScreen';
+import SegmentedControl from './SegmentedControl';
 import {useAmounts} from './useAmounts';
 import {useRecordText} from './useRecordText';
 
@@ -88,13 +88,11 @@ const SocialInsuranceScreen = () => {
         header={
           insurance && (
             <>
-              <Choices
+              <SegmentedControl
                 label={t('records.social.kindLabel')}
-                options={insuranceKind.options.map(value => ({
-                  value,
-                  label: t(`records.social.kind.${value}`),
-                }))}
-                value={kind}
+                values={insuranceKind.options}
+                selectedValue={kind}
+                getLabel={value => t(`records.social.kind.${value}`)}
                 onChange={setKind}
               />
               <ContributionSummaryCard

@@ -39,6 +39,12 @@ const toListItems = (vehicle: VehicleViolations): ListItem[] =>
       }))
     : [{id: vehicle.vehicleId, vehicle}];
 
+const sortByUnhandledCount = (vehicles: VehicleViolations[]) =>
+  [...vehicles].sort(
+    (a, b) =>
+      sumUnhandledViolations([b]).count - sumUnhandledViolations([a]).count,
+  );
+
 const TotalsCard = ({report}: {report: ViolationReport}) => {
   const {t} = useTranslation();
   const {formatAmount} = useAmounts();
@@ -121,7 +127,9 @@ const ViolationsScreen = () => {
       }>
       <QueryList
         query={query}
-        items={report?.items.flatMap(toListItems)}
+        items={
+          report && sortByUnhandledCount(report.items).flatMap(toListItems)
+        }
         errorText={t('records.violations.unavailable')}
         header={report && !hasNoVehicles && <TotalsCard report={report} />}
         sectionOf={describeVehicle}
