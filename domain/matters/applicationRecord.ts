@@ -148,10 +148,12 @@ export const serializeApplicationDetail = (
       at,
       comments: localizeOptionalText(comments, language),
     })),
-    materials: getMaterials(record).map(material => ({
-      ...localizeMaterial(material, language),
-      requested: requestedIds.includes(material.id),
-    })),
+    materials: getMaterials(record)
+      .map(material => ({
+        ...localizeMaterial(material, language),
+        requested: requestedIds.includes(material.id),
+      }))
+      .sort((a, b) => Number(b.requested) - Number(a.requested)),
     canWithdraw: canWithdraw(record.timeline),
     result: result && {
       title: localizeText(result.title, language),

@@ -93,7 +93,7 @@ export const applicationDetail = application.extend({
   matter,
   /** Oldest first. */
   timeline: z.array(timelineEntry),
-  /** The matter's materials and any that the office added. */
+  /** The matter's materials and any that the office added, requested ones first. */
   materials: z.array(material.extend({requested: z.boolean()})),
   canWithdraw: z.boolean(),
   result: z.object({title: z.string(), collection: z.string()}).optional(),

@@ -44,7 +44,7 @@ export const matters = {
     details: 'Details',
     optional: '{{label}} (optional)',
     dateHint: 'Year, month and day, like 20270107',
-    multipleHint: 'Choose all that apply',
+    multiple: '{{label}} · choose all that apply',
     saveDraft: 'Save draft',
     saved: 'Draft saved',
     review: 'Review',
@@ -105,6 +105,7 @@ export const matters = {
     noMatch: 'No applications with this status',
     browse: 'Browse services',
     showAll: 'Show all',
+    updated: 'Updated {{date}}',
     localDraft: 'Saved on this phone',
   },
   application: {

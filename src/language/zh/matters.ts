@@ -46,7 +46,7 @@ export const matters: Translation<typeof en.matters> = {
     details: '申请信息',
     optional: '{{label}}（选填）',
     dateHint: '按年月日填写，如 20270107',
-    multipleHint: '可多选',
+    multiple: '{{label}} · 可多选',
     saveDraft: '保存草稿',
     saved: '已保存',
     review: '下一步',
@@ -99,6 +99,7 @@ export const matters: Translation<typeof en.matters> = {
     noMatch: '没有该状态的办件',
     browse: '去办事',
     showAll: '查看全部',
+    updated: '{{date}}更新',
     localDraft: '已保存在手机上',
   },
   application: {

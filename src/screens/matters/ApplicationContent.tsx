@@ -68,14 +68,14 @@ export const MaterialList = ({application}: Props) => {
             title={name}
             caption={t('matters.photos.count', {count: attachments.length})}
             trailing={
-              requested && (
-                <Chip tone="warning" label={t('matters.application.addMore')} />
-              )
+              <AttachmentGrid
+                applicationId={application.id}
+                attachments={attachments}
+              />
             }>
-            <AttachmentGrid
-              applicationId={application.id}
-              attachments={attachments}
-            />
+            {requested && (
+              <Chip tone="warning" label={t('matters.application.addMore')} />
+            )}
           </Row>
         ))}
       </Rows>

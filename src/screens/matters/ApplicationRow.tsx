@@ -8,7 +8,6 @@ import {useDateFormat} from '../../language/useLanguage';
 import {APPLICATION, APPLICATION_FORM} from '../../routes/matters';
 import {useRouter} from '../../routes/useRouter';
 import type {DraftHeader} from '../../shared/redux/drafts';
-import {joinCaption} from '../../shared/utils/joinCaption';
 import {CATEGORY_ICONS, STATUS_TONES} from './appearance';
 
 /** A draft that exists only on this phone has just the `DraftHeader` fields. */
@@ -17,14 +16,7 @@ const ApplicationRow = ({
 }: {
   application: DraftHeader & Partial<Application>;
 }) => {
-  const {
-    id,
-    matterId,
-    status = 'draft',
-    referenceNo,
-    updatedAt,
-    feeFen = 0,
-  } = application;
+  const {id, matterId, status = 'draft', updatedAt, feeFen = 0} = application;
   const {t} = useTranslation();
   const formatDate = useDateFormat();
   const router = useRouter();
@@ -32,13 +24,11 @@ const ApplicationRow = ({
     <Row
       icon={CATEGORY_ICONS[application.category]}
       title={application.matterName}
-      caption={joinCaption(
-        referenceNo &&
-          t('matters.application.referenceNo', {number: referenceNo}),
+      caption={
         updatedAt
-          ? formatDate(updatedAt, 'fullDate')
-          : t('matters.list.localDraft'),
-      )}
+          ? t('matters.list.updated', {date: formatDate(updatedAt, 'fullDate')})
+          : t('matters.list.localDraft')
+      }
       onPress={() =>
         status === 'draft'
           ? router.open(APPLICATION_FORM, {matterId, draftId: id})

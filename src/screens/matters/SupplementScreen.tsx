@@ -29,13 +29,8 @@ interface Props {
 
 const SupplementForm = ({application, resubmission, onResubmit}: Props) => {
   const {t} = useTranslation();
-  const requestedMaterials = application.materials.filter(
-    ({requested}) => requested,
-  );
-  const materials = [
-    ...requestedMaterials,
-    ...application.materials.filter(({requested}) => !requested),
-  ];
+  const {materials} = application;
+  const requestedMaterials = materials.filter(({requested}) => requested);
   const photos = useMaterialPhotos(
     application,
     application.attachments,

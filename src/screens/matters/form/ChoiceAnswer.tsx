@@ -37,8 +37,8 @@ const ChoiceAnswer = ({field, label, control, onChange}: AnswerProps) => {
   const selectedValues = Array.isArray(input.value) ? input.value : [];
   return (
     <Field
-      label={label}
-      hint={field.hint ?? t('matters.form.multipleHint')}
+      label={t('matters.form.multiple', {label})}
+      hint={field.hint}
       error={error}>
       <View role="group" aria-label={label}>
         {field.options?.map(option => (

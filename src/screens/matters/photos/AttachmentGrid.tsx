@@ -53,7 +53,7 @@ const AttachmentGrid = ({applicationId, attachments, canRemove}: Props) => {
 };
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 8},
 });
 
 export default AttachmentGrid;
