@@ -3,18 +3,36 @@ import {once} from 'node:events';
 import {request} from 'node:http';
 import {Webhook} from 'standardwebhooks';
 import {getPartnerKeys} from '../../../dev/fakeServer/environment';
+import {listenOnLoopback} from '../../../dev/fakeServer/listen';
 import {SAMPLE_HOSPITALS} from '../../../dev/hospitals/samples';
-import {generateIdNumber} from '../../../dev/samples/people';
 import {DAY, MINUTE, SECOND} from '../../../domain/time';
-import {setUpServer} from '../../support/backends';
+import {startTestStack, type TestStack} from '../../support/testStack';
 import {waitUntil} from '../../support/waitUntil';
 
+const POOL_SIZE = 3;
 const [BANK_KEY] = getPartnerKeys('bank');
 const NEW_BANK_KEY = `whsec_${randomBytes(32).toString('base64')}`;
 
-const stack = setUpServer({
-  BANK_KEYS: `${NEW_BANK_KEY} ${BANK_KEY}`,
-  DATABASE_POOL_SIZE: '3',
+/** Responses that the provident fund partner has not sent yet. */
+const pendingResponses = [];
+let slowPartner;
+let stack: TestStack;
+
+beforeAll(async () => {
+  slowPartner = await listenOnLoopback(0, (_req, res) =>
+    pendingResponses.push(res),
+  );
+  stack = await startTestStack({
+    BANK_KEYS: `${NEW_BANK_KEY} ${BANK_KEY}`,
+    DATABASE_POOL_SIZE: String(POOL_SIZE),
+    PROVIDENT_FUND_URL: slowPartner.url,
+  });
+  await stack.resetToNextMorning();
+});
+
+afterAll(async () => {
+  slowPartner.close();
+  await stack.stop();
 });
 
 const signBody = (key, body, {id = randomUUID(), age = 0} = {}) => {
@@ -35,7 +53,7 @@ describe('partner messages', () => {
   const createNotice = state =>
     JSON.stringify({
       type: 'order.changed',
-      data: {orderNo: paymentId, amountFen: 5000, state, paidAt: new Date()},
+      data: {orderNo: paymentId, amountFen: 5000, state},
     });
   const queryPayment = () => stack.db('payments').where({id: paymentId});
   const getPaymentStatus = async () => (await queryPayment().first()).status;
@@ -54,9 +72,9 @@ describe('partner messages', () => {
     ['old', BANK_KEY],
     ['new', NEW_BANK_KEY],
   ])('the %s key is accepted during a rotation', async (_, key) => {
-    await postMessage('bank', signBody(key, createNotice('paid')));
+    await postMessage('bank', signBody(key, createNotice('closed')));
 
-    expect(await getPaymentStatus()).toBe('paid');
+    expect(await getPaymentStatus()).toBe('closed');
   });
 
   test.each([
@@ -64,7 +82,7 @@ describe('partner messages', () => {
     ['a timestamp six minutes old', BANK_KEY, 6 * MINUTE],
     ['a timestamp six minutes ahead', BANK_KEY, -6 * MINUTE],
   ])('a message with %s changes nothing', async (_, key, age) => {
-    const notice = signBody(key, createNotice('paid'), {age});
+    const notice = signBody(key, createNotice('closed'), {age});
 
     expect(await postMessage('bank', notice)).toBe(401);
     expect(await getPaymentStatus()).toBe('created');
@@ -74,14 +92,14 @@ describe('partner messages', () => {
     const notice = signBody(BANK_KEY, createNotice('failed'));
 
     expect(
-      await postMessage('bank', {...notice, body: createNotice('paid')}),
+      await postMessage('bank', {...notice, body: createNotice('closed')}),
     ).toBe(401);
   });
 
   test('a partner cannot send the message types of another', async () => {
     const notice = signBody(
       getPartnerKeys('identity')[0],
-      createNotice('paid'),
+      createNotice('closed'),
     );
 
     expect(await postMessage('identity', notice)).toBe(404);
@@ -100,9 +118,9 @@ describe('partner messages', () => {
   test('a new message under a reused id is applied', async () => {
     const id = randomUUID();
     await postMessage('bank', signBody(BANK_KEY, createNotice('open'), {id}));
-    await postMessage('bank', signBody(BANK_KEY, createNotice('paid'), {id}));
+    await postMessage('bank', signBody(BANK_KEY, createNotice('closed'), {id}));
 
-    expect(await getPaymentStatus()).toBe('paid');
+    expect(await getPaymentStatus()).toBe('closed');
   });
 });
 
@@ -171,22 +189,21 @@ test('a hospital that publishes the slot code of another hospital does not chang
 });
 
 test('a booking completes while more requests than the pool has connections wait for a slow partner', async () => {
-  const resident = await stack.createResident();
   const slot = await stack.createSlot();
-  const visitors = await Promise.all(
-    Array.from({length: 8}, () => stack.createVisitor()),
+  const residents = await Promise.all(
+    Array.from({length: 2 * POOL_SIZE}, () => stack.createResident()),
   );
-  await stack.setFault('identity', 'slow', 4);
-  const onSettled = jest.fn();
-  const slowRequests = visitors.map(({api}) =>
-    api.account
-      .openCheck({fullName: '林晓东', idNumber: generateIdNumber()})
-      .finally(onSettled),
+  const slowRequests = residents.map(({token}) =>
+    fetch(`${stack.apiUrl}/records/provident-fund`, {
+      headers: {Authorization: `Bearer ${token}`},
+    }),
   );
+  await waitUntil(() => expect(pendingResponses.length).toBe(residents.length));
 
-  await stack.createHold(resident, slot);
+  await stack.createHold(residents[0], slot);
 
-  expect(onSettled).not.toHaveBeenCalled();
+  expect(pendingResponses.some(response => response.closed)).toBe(false);
+  pendingResponses.forEach(response => response.writeHead(503).end());
   await Promise.all(slowRequests);
 });
 
