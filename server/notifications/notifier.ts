@@ -3,7 +3,7 @@ import type {Subject} from '../../domain/notifications/schemas';
 import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
 
-/** It can show on a lock screen, so it holds no medical or ID detail. */
+/** `title` and `body` can appear on a lock screen, so they must contain no medical or ID detail. */
 export interface NotificationTemplate {
   kind: string;
   title: LocalizedText;
@@ -21,7 +21,7 @@ export const formatSms = (body: LocalizedText, language: Language) =>
   `【邻办】${body[language]}`;
 
 export const createNotifier = ({db, clock, jobs, sms}: CoreServices) => {
-  const texting = jobs.define('text_notification', async id => {
+  const smsJob = jobs.define('send_notification_sms', async id => {
     const row:
       {phone: string; language: Language; body: LocalizedText} | undefined =
       await db('notifications')
@@ -35,18 +35,18 @@ export const createNotifier = ({db, clock, jobs, sms}: CoreServices) => {
   });
 
   return {
-    /** Call it in the transaction that makes the change, so that neither exists without the other. */
+    /** `trx` must be the transaction that changes the status, so that both commit atomically. */
     async notify(
       trx: Db,
-      {bySms, ...notice}: NotificationTemplate,
-      ...to: Recipient[]
+      {bySms, ...content}: NotificationTemplate,
+      ...recipients: Recipient[]
     ) {
-      if (to.length === 0) {
+      if (recipients.length === 0) {
         return;
       }
       const rows: {id: string}[] = await trx('notifications').insert(
-        to.map(({userId, subject}) => ({
-          ...notice,
+        recipients.map(({userId, subject}) => ({
+          ...content,
           user_id: userId,
           subject,
           created_at: clock.now(),
@@ -54,7 +54,7 @@ export const createNotifier = ({db, clock, jobs, sms}: CoreServices) => {
         ['id'],
       );
       if (bySms) {
-        await texting.enqueue(
+        await smsJob.enqueue(
           trx,
           rows.map(({id}) => id),
         );

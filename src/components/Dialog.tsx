@@ -28,7 +28,7 @@ const Dialog = ({title, onClose, children}: PropsWithChildren<Props>) => {
       animationIn="fadeIn"
       animationInTiming={120}
       backdropTransitionInTiming={120}
-      backdropOpacity={0.5}
+      backdropOpacity={0.6}
       // Screen readers would focus the default backdrop as an unlabelled button.
       customBackdrop={
         <Pressable
@@ -54,7 +54,7 @@ const Dialog = ({title, onClose, children}: PropsWithChildren<Props>) => {
             {marginTop: insets.top, marginBottom: insets.bottom},
           ]}
           contentContainerStyle={styles.content}>
-          <Card>
+          <Card style={styles.card}>
             <AppText role="heading" kind="heading">
               {title}
             </AppText>
@@ -66,13 +66,14 @@ const Dialog = ({title, onClose, children}: PropsWithChildren<Props>) => {
   );
 };
 
-const createStyles = ({colors, gutter}: Theme) =>
+const createStyles = ({colors, gutter, isCompact}: Theme) =>
   StyleSheet.create({
     modal: {margin: 0},
     backdrop: {flex: 1, backgroundColor: colors.backdrop},
     container: {flex: 1, justifyContent: 'center', pointerEvents: 'box-none'},
     scrollView: {flexGrow: 0},
-    content: {padding: gutter},
+    content: {padding: isCompact ? gutter : gutter * 1.5},
+    card: {borderWidth: 1, borderColor: colors.line},
   });
 
 export default Dialog;

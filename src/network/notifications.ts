@@ -70,14 +70,17 @@ export const useDeliverNotifications = () => {
   const queryClient = useQueryClient();
   const {localNotifications} = useDevices();
 
-  // A notification reports a status change, so the inbox and Home's background queries are stale.
-  const invalidateAffectedQueries = () => {
+  // A notification reports a status change, so the inbox, its subject and Home's background queries are stale.
+  const invalidateAffectedQueries = (newNotifications: Notification[]) => {
     void queryClient.invalidateQueries({queryKey: INBOX_KEY});
     void queryClient.invalidateQueries(
       {
         predicate: ({queryKey, observers}) =>
           queryKey[0] !== ROOT_KEY &&
-          observers.some(({options}) => options.meta?.background),
+          (observers.some(({options}) => options.meta?.background) ||
+            newNotifications.some(({subject}) =>
+              queryKey.includes(subject.id),
+            )),
       },
       {cancelRefetch: false},
     );
@@ -95,7 +98,7 @@ export const useDeliverNotifications = () => {
       store.dispatch(notificationsReceived(ids));
 
       if (newNotifications.length > 0) {
-        invalidateAffectedQueries();
+        invalidateAffectedQueries(newNotifications);
       }
       if (preferences.notificationsOn) {
         // iOS rejects the call when permission is denied. The inbox still lists the notification.

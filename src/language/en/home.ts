@@ -52,6 +52,7 @@ export const home = {
     notifications: 'Notifications',
     verification: 'Verify identity',
     settings: 'Profile and settings',
+    emailReceipts: 'Email receipts',
     privacy: 'Privacy',
     deleteAccount: 'Delete account',
     about: 'About and hotlines',

@@ -50,6 +50,7 @@ export const home: Translation<typeof en.home> = {
     notifications: '消息通知',
     verification: '实名认证',
     settings: '账号与设置',
+    emailReceipts: '邮件收据',
     privacy: '隐私',
     deleteAccount: '注销账号',
     about: '关于与热线',

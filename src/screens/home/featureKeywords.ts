@@ -152,14 +152,17 @@ export const FEATURE_KEYWORDS: Record<FeatureId, Keywords> = {
     chinese: {实名认证: 'shi ming ren zheng', 人脸识别: 'ren lian shi bie'},
   },
   settings: {
-    english: ['language', 'English', 'Chinese', 'email', 'sign out', 'log out'],
+    english: ['language', 'English', 'Chinese', 'sign out', 'log out'],
     chinese: {
       账号与设置: 'zhang hao yu she zhi',
       语言: 'yu yan',
       中文: 'zhong wen',
-      邮箱: 'you xiang',
       退出登录: 'tui chu deng lu',
     },
+  },
+  emailReceipts: {
+    english: ['email address'],
+    chinese: {邮件收据: 'you jian shou ju', 邮箱: 'you xiang'},
   },
   privacy: {
     english: ['consents', 'access log', 'export my data'],

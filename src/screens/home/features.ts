@@ -10,6 +10,7 @@ import {
   PATIENTS,
   WAITLIST,
 } from '../../routes/hospitals';
+import {EMAIL_RECEIPTS} from '../../routes/mail';
 import {MY_APPLICATIONS, SERVICE_CATALOGUE} from '../../routes/matters';
 import {NOTIFICATIONS} from '../../routes/notifications';
 import {PAYMENT_HISTORY} from '../../routes/payments';
@@ -98,6 +99,7 @@ export const FEATURES: Record<FeatureId, Feature> = {
   notifications: {route: NOTIFICATIONS, icon: 'bell-outline'},
   verification: {route: VERIFY_IDENTITY, icon: 'shield-check-outline'},
   settings: {route: PROFILE, icon: 'cog-outline'},
+  emailReceipts: {route: EMAIL_RECEIPTS, icon: 'email-outline'},
   privacy: {route: PRIVACY, icon: 'shield-lock-outline'},
   deleteAccount: {route: DELETE_ACCOUNT, icon: 'account-remove-outline'},
   about: {route: ABOUT, icon: 'information-outline'},

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
+import {hospitalBackOffice} from '../../../dev/hospitals/backOffice';
 import {MINUTE} from '../../../domain/time';
 import {ApiError} from '../../../src/network/apiError';
 import {advanceTimers, renderApp, tapControl} from '../../support/renderApp';
@@ -94,6 +95,23 @@ describe('delivery', () => {
     await advanceTimers(100);
 
     expect(screen.getAllByText(/General Practice/)).toHaveLength(2);
+  });
+
+  test('a notification refreshes its subject when that screen is open', async () => {
+    const {app, resident, signIn} = await setUpApp();
+    const {items} = await resident.api.hospitals.listAppointments({});
+    await signIn();
+    await tapControl(/General Practice/);
+    await screen.findByLabelText('Check-in QR code');
+    await advanceTimers(100);
+    await app.callBackOffice(hospitalBackOffice.stopSlot, {
+      id: items[0].slot.id,
+    });
+
+    await advanceTimers(MINUTE);
+    await advanceTimers(100);
+
+    expect(screen.queryByLabelText('Check-in QR code')).toBeNull();
   });
 
   test('a notification is not displayed again after signing out and in', async () => {
