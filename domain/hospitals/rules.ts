@@ -84,6 +84,9 @@ export const isActive = (
   (status === 'pending_payment' || status === 'booked') &&
   visitDate >= toRegionalDate(now);
 
+export const canCheckIn = ({status, slot}: Appointment, now: Date) =>
+  status === 'booked' && isActive(status, slot.date, now);
+
 /** A visit that the hospital cancelled stays upcoming until its date, so the patient does not travel to it. */
 export const isUpcoming = (
   {status, slot, cancelledByHospital}: Appointment,

@@ -114,12 +114,15 @@ export const createDirectoryIndex = (
       })),
 
     findDoctorHits: (query: string, language: Language): SearchHit[] =>
-      findDoctors(query).map(({departmentId, name, department, hospital}) => ({
-        kind: 'doctor',
-        id: departmentId,
-        title: localizeText(name, language),
-        subtitle: `${localizeText(department, language)} · ${localizeText(hospital.name, language)}`,
-      })),
+      findDoctors(query).map(
+        ({id, departmentId, name, department, hospital}) => ({
+          kind: 'doctor',
+          id: departmentId,
+          doctorId: id,
+          title: localizeText(name, language),
+          subtitle: `${localizeText(department, language)} · ${localizeText(hospital.name, language)}`,
+        }),
+      ),
   };
 };
 

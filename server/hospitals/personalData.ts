@@ -1,6 +1,6 @@
 import {toRegionalDate} from '../../domain/time';
 import type {PersonalDataHandler} from '../privacy/privacy';
-import type {CoreServices} from '../services';
+import type {Services} from '../services';
 import {
   ACTIVE_STATUSES,
   queryVisibleAppointments,
@@ -18,7 +18,7 @@ interface Dependencies {
 }
 
 export const createHospitalDataHandler = (
-  {db, clock}: CoreServices,
+  {db, clock, privacy}: Services,
   {patients, appointments, waitlist}: Dependencies,
 ): PersonalDataHandler => ({
   async export(resident, language) {
@@ -67,7 +67,14 @@ export const createHospitalDataHandler = (
       await waitlist.deleteEntries(trx, query =>
         query.whereIn('patient_id', queryVisiblePatientIds(trx, resident)),
       );
-      await trx('patients').where({id_hash: resident.idHash}).delete();
+      const deletedRows: {user_id: string}[] = await trx('patients')
+        .where({id_hash: resident.idHash})
+        .delete('user_id');
+      await privacy.eraseStoredResponses(
+        trx,
+        deletedRows.map(row => row.user_id),
+        resident.realName,
+      );
     }
   },
 

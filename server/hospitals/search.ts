@@ -29,10 +29,8 @@ const selectListedDoctors = prepareStatement<SearchableDoctor, object>(`
   where doctors.listed
   order by doctors.position, hospitals.id, departments.position`);
 
-const selectEarliestSlots = prepareStatement<
-  SlotRow & {hospital: HospitalRow},
-  {doctorIds: string[]; startsFrom: Date; startsBefore: Date; now: Date}
->(`
+// Not a prepared statement: a generic plan scans `doctorIds` linearly for every slot.
+const EARLIEST_SLOTS_QUERY = `
   select slot_details.*, to_json(hospitals) as hospital
   from slot_details join hospitals on hospitals.id = hospital_id
   where slot_id = any (array(
@@ -40,7 +38,7 @@ const selectEarliestSlots = prepareStatement<
     where starts_at >= :startsFrom and starts_at < :startsBefore and ends_at > :now
       and remaining > 0 and doctor_id = any (cast(:doctorIds as uuid[]))
     order by starts_at, id limit ${MAX_PAGE_ROWS}))
-  order by starts_at, hospital_id, department_id, doctor_position, slot_id`);
+  order by starts_at, hospital_id, department_id, doctor_position, slot_id`;
 
 export const createDirectorySearch = ({db, clock, settings}: CoreServices) => {
   // Keyed by the hospitals' revisions, so a schedule published to any process invalidates it.
@@ -77,12 +75,13 @@ export const createDirectorySearch = ({db, clock, settings}: CoreServices) => {
         return {...window, items: []};
       }
       const dayAfterLast = addDays(date ?? window.lastDate, 1);
-      const rows = await selectEarliestSlots(db, {
-        doctorIds: (await getIndex()).findDoctorIds(q, district),
-        startsFrom: parseRegionalTime(date ?? window.firstDate, '00:00'),
-        startsBefore: parseRegionalTime(dayAfterLast, '00:00'),
-        now,
-      });
+      const {rows}: {rows: (SlotRow & {hospital: HospitalRow})[]} =
+        await db.raw(EARLIEST_SLOTS_QUERY, {
+          doctorIds: (await getIndex()).findDoctorIds(q, district),
+          startsFrom: parseRegionalTime(date ?? window.firstDate, '00:00'),
+          startsBefore: parseRegionalTime(dayAfterLast, '00:00'),
+          now,
+        });
       return {
         ...window,
         items: rows.map(row => ({

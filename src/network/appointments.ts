@@ -112,7 +112,10 @@ const useMutationCallbacks = () => {
     onSuccess: (appointment: Appointment) =>
       updateCache(queryClient, appointment),
     onError: () => {
-      void queryClient.invalidateQueries({queryKey: ['slots']});
+      // The slot may be full, or the request may have succeeded with its reply lost.
+      for (const key of ['slots', 'appointments', 'appointment']) {
+        void queryClient.invalidateQueries({queryKey: [key]});
+      }
     },
     onSettled: () => {
       void queryClient.invalidateQueries({queryKey: ['waitlist']});

@@ -27,18 +27,27 @@ export const useWaitlistEntries = ({background = false} = {}) => {
   });
 };
 
-const useRefetchOnSuccess = () => {
+const useMutationCallbacks = () => {
   const queryClient = useQueryClient();
+  const refetchEntries = () =>
+    queryClient.invalidateQueries({queryKey: ['waitlist']});
   return {
-    onSuccess: () => queryClient.invalidateQueries({queryKey: ['waitlist']}),
+    onSuccess: refetchEntries,
+    // Not awaited, so that the error is displayed without waiting for a second timeout.
+    onError: () => {
+      void refetchEntries();
+    },
   };
 };
 
 export const useJoinWaitlist = () =>
-  useIdempotentMutation(useApi().hospitals.joinWaitlist, useRefetchOnSuccess());
+  useIdempotentMutation(
+    useApi().hospitals.joinWaitlist,
+    useMutationCallbacks(),
+  );
 
 export const useLeaveWaitlist = () =>
   useIdempotentMutation(
     useApi().hospitals.leaveWaitlist,
-    useRefetchOnSuccess(),
+    useMutationCallbacks(),
   );

@@ -117,7 +117,9 @@ test('the waitlist', async ({app, stack, captureScreen}) => {
   await app.tapControl(t('hospitals.waitlist.join'));
   await app.expectText(t('hospitals.waitlist.keptUntil'));
   await captureScreen('hospitals-waitlist-offer');
-  await app.getText(t('hospitals.waitlist.help')).scrollIntoViewIfNeeded();
+  await app
+    .getText(t('hospitals.waitlist.help.offer.caption'))
+    .scrollIntoViewIfNeeded();
   await captureScreen('hospitals-waitlist-position');
 });
 

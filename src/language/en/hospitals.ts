@@ -1,6 +1,7 @@
 export const hospitals = {
   grade: 'Grade {{grade}}',
   grade_3A: 'Grade 3A',
+  notNow: 'Not now',
   comeBack: 'Please look again later.',
   period: {am: 'Morning', pm: 'Afternoon'},
   periodAndHours: '{{period}}, {{hours}}',
@@ -144,7 +145,18 @@ export const hospitals = {
     title: 'My waitlists',
     caption: 'Your place in line for full clinics',
     join: 'Join waitlist',
-    help: 'Freed places are offered in turn. We’ll text you when it’s yours, and keep it for 2 hours, not counting 22:00 to 07:00. You pay only if you accept. A patient at a booking limit is passed over, but stays in line.',
+    help: {
+      title: 'How it works',
+      order: {
+        title: 'We text you when it’s your turn',
+        caption:
+          'A patient at a booking limit is passed over, but stays in line.',
+      },
+      offer: {
+        title: 'You then have 2 hours to accept',
+        caption: '22:00 to 07:00 doesn’t count. You pay only if you accept.',
+      },
+    },
     feeOnAccept: 'Fee if you get a place',
     closesAt: 'Waitlist closes',
     position: 'Number {{position}} in line',

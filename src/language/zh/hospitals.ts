@@ -4,6 +4,7 @@ import type {Translation} from '../translation';
 export const hospitals: Translation<typeof en.hospitals> = {
   grade: '{{grade}} 级',
   grade_3A: '三甲',
+  notNow: '再想想',
   comeBack: '请稍后再来查看。',
   period: {am: '上午', pm: '下午'},
   periodAndHours: '{{period}} {{hours}}',
@@ -90,7 +91,7 @@ export const hospitals: Translation<typeof en.hospitals> = {
   visitDay: {
     title: '就诊当天',
     hours: '门诊时间 {{hours}}',
-    bring: '请带好就诊人的身份证或医保卡。',
+    bring: '请带就诊人身份证或医保卡',
     call: '致电医院',
     callFailed: '这台设备无法拨打电话，请用手机拨打 {{phone}}。',
   },
@@ -134,7 +135,17 @@ export const hospitals: Translation<typeof en.hospitals> = {
     title: '我的候补',
     caption: '查看已约满门诊的排队位置',
     join: '加入候补',
-    help: '空出的号源按排队顺序分配。轮到您时会短信通知，并保留 2 小时（22:00 至次日 07:00 不计时），确认后才需付费。就诊人达到预约上限时会暂时跳过，排队位置不变。',
+    help: {
+      title: '候补规则',
+      order: {
+        title: '轮到您时，会短信通知',
+        caption: '就诊人达到预约上限时会暂时跳过，排队位置不变。',
+      },
+      offer: {
+        title: '请在 2 小时内确认',
+        caption: '22:00 至次日 07:00 不计时，确认后才需付费。',
+      },
+    },
     feeOnAccept: '候补成功后支付',
     closesAt: '候补截止',
     position: '当前排第 {{position}} 位',

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {getCancelDeadline, isActive} from '../../../domain/hospitals/rules';
+import {canCheckIn, getCancelDeadline} from '../../../domain/hospitals/rules';
 import type {Appointment} from '../../../domain/hospitals/schemas';
 import BadgeCard from '../../components/BadgeCard';
 import Banner from '../../components/Banner';
@@ -32,7 +32,7 @@ const AppointmentCard = ({appointment}: {appointment: Appointment}) => {
   const cancelDeadline = getCancelDeadline(slot.date);
   const isBeforeDeadline = now < cancelDeadline;
   const isHold = status === 'pending_payment';
-  const canCheckIn = status === 'booked' && isActive(status, slot.date, now);
+  const isBooked = canCheckIn(appointment, now);
   const fee = formatter.formatFee(feeFen);
   return (
     <BadgeCard
@@ -40,7 +40,7 @@ const AppointmentCard = ({appointment}: {appointment: Appointment}) => {
       color={cancelledByHospital ? 'bad' : 'brand'}>
       <AppointmentStatusChip centered appointment={appointment} />
       <VisitSummary slot={slot} hospital={hospital} />
-      {canCheckIn && <CheckInCode code={appointment.checkInCode} />}
+      {isBooked && <CheckInCode code={appointment.checkInCode} />}
       {isHold && <Countdown until={appointment.holdExpiresAt} />}
       {isHold && !isBeforeDeadline && (
         <Banner tone="warning" text={t('hospitals.confirm.cannotCancel')} />
@@ -66,7 +66,7 @@ const AppointmentCard = ({appointment}: {appointment: Appointment}) => {
         )}
         value={fee}
       />
-      {canCheckIn && (
+      {isBooked && (
         <LabeledValue
           label={t(
             isBeforeDeadline

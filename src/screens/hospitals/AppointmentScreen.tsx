@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {isActive} from '../../../domain/hospitals/rules';
+import {canCheckIn} from '../../../domain/hospitals/rules';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
 import QueryPage from '../../components/QueryPage';
 import {getVisibleData} from '../../components/queryStates';
 import Screen from '../../components/Screen';
@@ -8,29 +10,45 @@ import type {APPOINTMENT} from '../../routes/hospitals';
 import type {ScreenProps} from '../../routes/route';
 import {useNow} from '../../shared/utils/useNow';
 import AppointmentCard from './AppointmentCard';
-import ShareVisitButton from './ShareVisitButton';
 import {useAppointmentActions} from './useAppointmentActions';
+import {useShareVisit} from './useShareVisit';
 import VisitDayDetails from './VisitDayDetails';
 
 const AppointmentScreen = ({route}: ScreenProps<typeof APPOINTMENT>) => {
   const {t} = useTranslation();
   const now = useNow();
+  const shareVisit = useShareVisit();
   const query = useAppointment(route.params.id);
+  const loadedAppointment = getVisibleData(query);
+  const isBooked = loadedAppointment && canCheckIn(loadedAppointment, now);
   return (
     <Screen
       title={t('hospitals.visit.title')}
-      footer={useAppointmentActions(getVisibleData(query))}>
+      action={
+        isBooked && (
+          <IconButton
+            icon="share-variant-outline"
+            label={t('common.share')}
+            onPress={() => shareVisit(loadedAppointment)}
+          />
+        )
+      }
+      footer={useAppointmentActions(loadedAppointment)}>
       <QueryPage query={query}>
         {appointment => (
           <>
             <AppointmentCard appointment={appointment} />
-            {appointment.status === 'booked' &&
-              isActive(appointment.status, appointment.slot.date, now) && (
-                <>
-                  <VisitDayDetails appointment={appointment} />
-                  <ShareVisitButton appointment={appointment} />
-                </>
-              )}
+            {isBooked && (
+              <>
+                <VisitDayDetails appointment={appointment} />
+                <Button
+                  kind="secondary"
+                  icon="share-variant-outline"
+                  label={t('hospitals.share.action')}
+                  onPress={() => shareVisit(appointment)}
+                />
+              </>
+            )}
           </>
         )}
       </QueryPage>

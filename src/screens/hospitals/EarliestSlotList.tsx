@@ -14,8 +14,8 @@ import {joinCaption} from '../../shared/utils/joinCaption';
 import {useDebouncedValue} from '../../shared/utils/useDebouncedValue';
 import {useNow} from '../../shared/utils/useNow';
 import FilterButton from './FilterButton';
-import RemainingCount from './RemainingCount';
 import SlotButton from './SlotButton';
+import SlotFeeAndCount from './SlotFeeAndCount';
 import {useVisitFormatter} from './useVisitFormatter';
 
 interface Props {
@@ -102,13 +102,9 @@ const EarliestSlotList = ({searchText, patientId}: Props) => {
             />
           }>
           <AppText kind="caption" color="text">
-            {joinCaption(
-              slot.doctor,
-              slot.doctorTitle,
-              formatter.formatFee(slot.feeFen),
-            )}
+            {joinCaption(slot.doctor, slot.doctorTitle)}
           </AppText>
-          <RemainingCount count={slot.remaining} />
+          <SlotFeeAndCount slot={slot} />
         </Row>
       )}
     </QueryList>

@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import QueryList from '../../components/QueryList';
 import Row from '../../components/Row';
@@ -58,16 +60,25 @@ const HospitalsScreen = () => {
             icon="hospital-building"
             tone="bad"
             title={name}
-            caption={district}
-            trailing={
+            onPress={() => router.open(DEPARTMENTS, {hospitalId: id})}>
+            <View style={styles.details}>
               <Chip label={t('hospitals.grade', {grade, context: grade})} />
-            }
-            onPress={() => router.open(DEPARTMENTS, {hospitalId: id})}
-          />
+              <AppText kind="caption">{district}</AppText>
+            </View>
+          </Row>
         )}
       </QueryList>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+});
 
 export default HospitalsScreen;

@@ -20,6 +20,7 @@ import {useRouter} from '../../routes/useRouter';
 import PatientChoice, {usePatientChoice} from './PatientChoice';
 import {useVisitFormatter} from './useVisitFormatter';
 import VisitSummary from './VisitSummary';
+import WaitlistHelp from './WaitlistHelp';
 
 const JoinWaitlistScreen = ({route}: ScreenProps<typeof JOIN_WAITLIST>) => {
   const {slot, hospital} = route.params;
@@ -79,7 +80,7 @@ const JoinWaitlistScreen = ({route}: ScreenProps<typeof JOIN_WAITLIST>) => {
           />
         </Card>
         <PatientChoice {...choice} />
-        <Banner tone="info" text={t('hospitals.waitlist.help')} />
+        <WaitlistHelp />
       </Page>
     </Screen>
   );

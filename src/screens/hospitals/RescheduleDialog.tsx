@@ -57,7 +57,7 @@ const RescheduleDialog = ({appointment, targetSlot, onClose}: Props) => {
       <ButtonRow>
         <Button
           kind="secondary"
-          label={t('common.goBack')}
+          label={t('hospitals.notNow')}
           onPress={() => onClose()}
         />
         <Button

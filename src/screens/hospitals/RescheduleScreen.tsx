@@ -67,26 +67,30 @@ const RescheduleScreen = ({route}: ScreenProps<typeof RESCHEDULE>) => {
         />
       ) : null}
       <QueryPage query={slotsQuery}>
-        {week =>
-          appointment ? (
+        {week => {
+          if (!appointment) {
+            return <QueryFallback query={appointmentQuery} />;
+          }
+          const {feeFen} = appointment;
+          const sameFeeSlots = week.items.filter(
+            slot => slot.feeFen === feeFen,
+          );
+          const otherSlots = week.items.filter(slot => slot.feeFen !== feeFen);
+          return (
             <SlotWeekView
               week={week}
-              slots={week.items}
+              slots={[...sameFeeSlots, ...otherSlots]}
+              countedSlots={sameFeeSlots}
               initialDate={appointment.slot.date}
-              countedSlots={week.items.filter(
-                slot => slot.feeFen === appointment.feeFen,
-              )}
               renderAction={slot => renderAction(slot, appointment)}>
               <AppText kind="caption">
                 {t('hospitals.reschedule.help', {
-                  fee: formatter.formatFee(appointment.feeFen),
+                  fee: formatter.formatFee(feeFen),
                 })}
               </AppText>
             </SlotWeekView>
-          ) : (
-            <QueryFallback query={appointmentQuery} />
-          )
-        }
+          );
+        }}
       </QueryPage>
       {appointment && targetSlot && (
         <RescheduleDialog

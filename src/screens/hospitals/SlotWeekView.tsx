@@ -19,7 +19,7 @@ import {useStyles} from '../../styles/ThemeProvider';
 import DayStrip from './DayStrip';
 import DoctorInitials from './DoctorInitials';
 import NextReleaseBanner from './NextReleaseBanner';
-import RemainingCount from './RemainingCount';
+import SlotFeeAndCount from './SlotFeeAndCount';
 import {useVisitFormatter} from './useVisitFormatter';
 
 interface PeriodProps {
@@ -29,7 +29,7 @@ interface PeriodProps {
 
 const PeriodSlots = ({slots, renderAction}: PeriodProps) => {
   const {t} = useTranslation();
-  const {formatHours, formatFee} = useVisitFormatter();
+  const {formatHours} = useVisitFormatter();
   const [firstSlot] = slots;
   if (!firstSlot) {
     return null;
@@ -49,11 +49,10 @@ const PeriodSlots = ({slots, renderAction}: PeriodProps) => {
             title={slot.doctor}
             caption={joinCaption(
               slot.doctorTitle,
-              formatFee(slot.feeFen),
               formatHours(slot) !== defaultHours && formatHours(slot),
             )}
             trailing={renderAction(slot)}>
-            <RemainingCount count={slot.remaining} />
+            <SlotFeeAndCount slot={slot} />
           </Row>
         ))}
       </Rows>
@@ -137,7 +136,7 @@ const createStyles = ({colors, gutter, gap}: Theme) =>
     header: {
       margin: -gutter,
       marginBottom: 0,
-      paddingBottom: gap,
+      paddingVertical: gap,
       gap,
       backgroundColor: colors.card,
     },

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {WaitlistEntry} from '../../../domain/hospitals/schemas';
 import {formatMoney} from '../../../domain/money';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import {ErrorBanner} from '../../components/errorStates';
@@ -15,6 +14,7 @@ import {useRouter} from '../../routes/useRouter';
 import CancellationTerms from './CancellationTerms';
 import {useBookAndPay} from './useBookAndPay';
 import WaitlistCard from './WaitlistCard';
+import WaitlistHelp from './WaitlistHelp';
 
 const LeaveButton = ({entry: {id, status}}: {entry: WaitlistEntry}) => {
   const {t} = useTranslation();
@@ -31,7 +31,7 @@ const LeaveButton = ({entry: {id, status}}: {entry: WaitlistEntry}) => {
         <ConfirmDialog
           title={t(`hospitals.waitlist.leave.${status}.question`)}
           text={t(`hospitals.waitlist.leave.${status}.effect`)}
-          keepLabel={t('common.goBack')}
+          keepLabel={t('hospitals.notNow')}
           confirmLabel={t(`hospitals.waitlist.leave.${status}.confirm`)}
           onConfirm={() => mutation.mutateAsync({id})}
           onClose={() => setIsDialogOpen(false)}
@@ -44,17 +44,20 @@ const LeaveButton = ({entry: {id, status}}: {entry: WaitlistEntry}) => {
 const WaitlistScreen = () => {
   const {t} = useTranslation();
   const router = useRouter();
-  // Owned by the screen, because accepting an offer unmounts its card.
-  const {bookSlot, error, isPending, variables} = useBookAndPay();
+  const {bookSlot, error, isPending} = useBookAndPay();
+  // After a lost reply the entry is gone from the list, but a retry must still reach its hold.
+  const [acceptedEntry, setAcceptedEntry] = useState<WaitlistEntry>();
 
-  const renderOfferActions = ({slot, patientId}: WaitlistEntry) => {
-    const isSubmitted =
-      variables?.slotId === slot.id && variables.patientId === patientId;
-    const acceptOffer = () => bookSlot(slot, patientId);
+  const acceptOffer = (entry: WaitlistEntry) => {
+    setAcceptedEntry(entry);
+    bookSlot(entry.slot, entry.patientId);
+  };
+
+  const renderOfferActions = (entry: WaitlistEntry) => {
+    const {slot} = entry;
     return (
       <>
         <CancellationTerms visitDate={slot.date} />
-        {isSubmitted && <ErrorBanner error={error} onRetry={acceptOffer} />}
         <Button
           label={
             slot.feeFen > 0
@@ -63,15 +66,25 @@ const WaitlistScreen = () => {
                 })
               : t('hospitals.confirm.title')
           }
-          busy={isSubmitted && isPending}
-          onPress={acceptOffer}
+          busy={isPending && acceptedEntry?.id === entry.id}
+          onPress={() => acceptOffer(entry)}
         />
       </>
     );
   };
 
   return (
-    <Screen title={t('hospitals.waitlist.title')}>
+    <Screen
+      title={t('hospitals.waitlist.title')}
+      footer={
+        error &&
+        acceptedEntry && (
+          <ErrorBanner
+            error={error}
+            onRetry={() => acceptOffer(acceptedEntry)}
+          />
+        )
+      }>
       <QueryPage query={useWaitlistEntries()}>
         {entries => (
           <>
@@ -93,7 +106,7 @@ const WaitlistScreen = () => {
               </WaitlistCard>
             ))}
             {entries.some(({status}) => status === 'waiting') && (
-              <Banner tone="info" text={t('hospitals.waitlist.help')} />
+              <WaitlistHelp />
             )}
           </>
         )}

@@ -9,6 +9,7 @@ import {useUpcomingAppointments} from '../../network/appointments';
 import {useWaitlistEntries} from '../../network/waitlist';
 import {APPOINTMENT, WAITLIST} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
+import {useAppSelector} from '../../shared/redux/hooks';
 import {useCanShowPersonalData} from '../../shared/utils/useCanShowPersonalData';
 import {useNow} from '../../shared/utils/useNow';
 import type {UpNextItem} from '../home/upNextItem';
@@ -24,6 +25,7 @@ export const useHospitalUpNext = (): UpNextItem[] => {
   const formatter = useVisitFormatter();
   const router = useRouter();
   const now = useNow();
+  const isElderMode = useAppSelector(state => state.preferences.elder);
   const canShowPersonalData = useCanShowPersonalData();
   const appointments = useUpcomingAppointments({background: true}).data ?? [];
   const entries = useWaitlistEntries({background: true}).data ?? [];
@@ -32,7 +34,7 @@ export const useHospitalUpNext = (): UpNextItem[] => {
   }
 
   const toAppointmentItem = (appointment: Appointment): UpNextItem => {
-    const {id, status, slot, holdExpiresAt} = appointment;
+    const {id, status, slot, hospital, holdExpiresAt} = appointment;
     const visitItem: UpNextItem = {
       id,
       kind: 'visit',
@@ -66,7 +68,13 @@ export const useHospitalUpNext = (): UpNextItem[] => {
         actionLabel: t('hospitals.visit.findAlternative'),
       };
     }
-    return visitItem;
+    return isElderMode
+      ? {
+          ...visitItem,
+          title: visitItem.caption,
+          caption: `${hospital.name}\n${visitItem.title}`,
+        }
+      : visitItem;
   };
 
   const toOfferItem = (entry: WaitlistEntry): UpNextItem => ({
