@@ -58,7 +58,8 @@ export const createUtilityLedger = (
           !shouldReject &&
           (type === 'mobile' || amountFen <= account.dueFen);
         creditedFenByPayment.set(paymentNo, isAccepted ? amountFen : 0);
-        if (isAccepted) {
+        // Only accounts set by the back office keep a balance, so no resident's phone number is stored.
+        if (isAccepted && accounts.has(getAccountKey(type, accountNo))) {
           saveAccount({...account, dueFen: account.dueFen - amountFen});
         }
       }

@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View, type LayoutChangeEvent, type ScrollView} from 'react-native';
 import type {BillAccount, BillType} from '../../../domain/bills/schemas';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
@@ -38,6 +39,7 @@ const BillForm = ({title, type, savedAccounts, initialAccountNo}: Props) => {
     refetch: async () => selectedAccount && dueQuery.refetch(),
   });
   const [selectedTopUpFen, setSelectedTopUpFen] = useState<number>();
+  const pageRef = useRef<ScrollView>(null);
 
   const isTopUp = type === 'mobile';
   // A cached amount is hidden once its refresh fails, because it may be out of date.
@@ -52,6 +54,15 @@ const BillForm = ({title, type, savedAccounts, initialAccountNo}: Props) => {
   const hasLookupFailed =
     lookup.isError && getClientError(lookup.error)?.code !== 'unknown_account';
   const errorText = t(`bills.unavailable.${type}`);
+
+  // With large text, the error card is below the viewport.
+  const scrollToError = ({nativeEvent}: LayoutChangeEvent) =>
+    pageRef.current?.scrollTo({y: nativeEvent.layout.y});
+
+  const isSettled = !isTopUp && due?.dueFen === 0;
+  const recentPaymentBanner = due?.recentPayment && (
+    <RecentPaymentBanner payment={due.recentPayment} />
+  );
 
   const footer = selectedAccount ? (
     <PayBillButton
@@ -75,14 +86,16 @@ const BillForm = ({title, type, savedAccounts, initialAccountNo}: Props) => {
   return (
     <Screen title={title} footer={footer}>
       {due && <StaleDataBanner query={dueQuery} />}
-      <Page refreshControl={refreshControl}>
+      <Page ref={pageRef} refreshControl={refreshControl}>
         <AccountFields form={form} />
         {hasLookupFailed && (
-          <ErrorCard
-            error={lookup.error}
-            text={errorText}
-            onRetry={form.submit}
-          />
+          <View onLayout={scrollToError}>
+            <ErrorCard
+              error={lookup.error}
+              text={errorText}
+              onRetry={form.submit}
+            />
+          </View>
         )}
         {selectedAccount && !due && (
           <QueryFallback query={dueQuery} errorText={errorText} />
@@ -90,10 +103,9 @@ const BillForm = ({title, type, savedAccounts, initialAccountNo}: Props) => {
         {isAwaitingCredit && (
           <Banner tone="info" text={t('bills.creditPending')} />
         )}
-        {due?.recentPayment && (
-          <RecentPaymentBanner payment={due.recentPayment} />
-        )}
+        {!isSettled && recentPaymentBanner}
         {due && !isTopUp && <AmountDueCard due={due} />}
+        {isSettled && recentPaymentBanner}
         {due && isTopUp && (
           <TopUpCard
             due={due}

@@ -32,11 +32,19 @@ const BillTypeTiles = () => {
   );
 };
 
-const createStyles = ({gap, type}: Theme) =>
+const createStyles = ({gap, isCompact, type}: Theme) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap},
     tile: {flexGrow: 1, flexBasis: '40%', minWidth: type.strong.fontSize * 7},
-    card: {flexGrow: 1, gap: 8},
+    card: {
+      flexGrow: 1,
+      gap: 8,
+      ...(isCompact && {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+      }),
+    },
   });
 
 export default BillTypeTiles;
