@@ -30,7 +30,7 @@ const YearButton = ({icon, label, disabled, onPress}: YearButtonProps) => (
     disabled={disabled}
     onPress={onPress}
     style={useStyles(createStyles).yearButton}>
-    <Icon name={icon} color={disabled ? 'disabled' : 'action'} />
+    <Icon name={icon} color={disabled ? 'outline' : 'action'} />
   </Touchable>
 );
 

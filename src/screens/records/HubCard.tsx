@@ -12,12 +12,8 @@ import type {OnDemandQuery} from '../../network/useOnDemandQuery';
 import {joinCaption} from '../../shared/utils/joinCaption';
 import {useOnline} from '../../shared/utils/useOnline';
 import type {Theme, Tone} from '../../styles/theme';
-import {useStyles} from '../../styles/ThemeProvider';
-import {useCardWidthInEms} from './useCardWidthInEms';
+import {useStyles, useTheme} from '../../styles/ThemeProvider';
 import {useRecordText} from './useRecordText';
-
-/** Below this card width, the icons would force a six-digit balance to wrap. */
-const MIN_WIDTH_WITH_ICONS_IN_EMS = 10;
 
 interface Props<Data> {
   title: string;
@@ -44,8 +40,7 @@ const HubCard = <Data extends {asOf: string}>({
   const styles = useStyles(createStyles);
   const {formatAsOf} = useRecordText();
   const isOnline = useOnline();
-  const getWidthInEms = useCardWidthInEms();
-  const isWide = getWidthInEms('title') >= MIN_WIDTH_WITH_ICONS_IN_EMS;
+  const {isCompact} = useTheme();
 
   const data = lockedText ? undefined : getVisibleData(query);
   const headline = data && getHeadline(data);
@@ -66,14 +61,14 @@ const HubCard = <Data extends {asOf: string}>({
       <Touchable
         onPress={onPress}
         style={[styles.row, !lockedText && !hasFailed && styles.loadedHeight]}>
-        {isWide && <IconBadge icon={icon} tone={tone} />}
+        {!isCompact && <IconBadge icon={icon} tone={tone} />}
         <View style={styles.text}>
           <AppText kind="strong">{title}</AppText>
           <AppText kind="caption">
             {lockedText ?? headline?.label ?? getPlaceholder()}
           </AppText>
           {headline?.figure ? (
-            <AppText kind={isWide ? 'title' : 'heading'}>
+            <AppText kind={isCompact ? 'heading' : 'title'}>
               {headline.figure}
             </AppText>
           ) : null}
@@ -86,7 +81,7 @@ const HubCard = <Data extends {asOf: string}>({
             </AppText>
           )}
         </View>
-        {isWide && (
+        {!isCompact && (
           <Icon
             name={lockedText ? 'lock-outline' : 'chevron-right'}
             scale={0.9}

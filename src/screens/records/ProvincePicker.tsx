@@ -91,7 +91,6 @@ const createStyles = ({colors, touch, radius, gap, elder}: Theme) =>
     grid: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      justifyContent: 'space-between',
       gap: 4,
     },
     option: {

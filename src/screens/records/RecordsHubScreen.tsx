@@ -86,8 +86,8 @@ const RecordsHubScreen = () => {
 
   return (
     <Screen title={t('records.title')}>
-      <StaleDataBanner query={combinedQuery} />
       <Page refreshControl={usePullToRefresh(combinedQuery)}>
+        <StaleDataBanner query={combinedQuery} edgeToEdge={false} />
         {!isVerified && (
           <Banner
             tone="info"
