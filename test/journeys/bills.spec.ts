@@ -1,4 +1,5 @@
 import {createPaymentDriver} from '../server/payments/paymentDriver';
+import {createApplicant, PAID_MATTER_ID} from '../support/applications';
 import {expect, test} from '../support/browser';
 
 const openSavedAccount = async (app, payer) => {
@@ -116,4 +117,34 @@ test('the receipt shows the refund when the utility rejects a paid bill', async 
 
   await app.expectText('The provider didn’t accept this payment.');
   await app.expectText('¥19.90 has been refunded.');
+});
+
+test('the history filters visit fees and matter fees, and their receipts open the subject', async ({
+  app,
+  stack,
+}) => {
+  const resident = await createApplicant(stack);
+  const applicationId = await resident.createApplication(
+    'submitted',
+    PAID_MATTER_ID,
+  );
+  await stack.completePayment(resident, 'matter_fee', applicationId);
+  await stack.createPaidBooking(resident, await stack.createSlot());
+  const [visitFee, matterFee] = await listPayments(resident);
+  await app.openSignedIn(resident);
+  await app.tapRow('Pay Bills');
+  await app.tapRow('Payment history');
+
+  await app.tapRow(visitFee.title);
+  await app.tapRow('View appointment');
+  await app.expectText('Show this at check-in');
+  await app.tapControl('Back');
+  await app.tapControl('Back');
+
+  await app.tapControl('Services', 'radio');
+  await app.expectText(matterFee.title);
+  await expect(app.getText(visitFee.title)).toBeHidden();
+  await app.tapRow(matterFee.title);
+  await app.tapRow('View application');
+  await app.expectText('Submitted');
 });

@@ -24,7 +24,9 @@ const BillTypeTiles = () => {
           style={styles.tile}>
           <Card style={styles.card}>
             <IconBadge {...BILL_ICONS[type]} />
-            <AppText kind="strong">{t(`bills.type.${type}`)}</AppText>
+            <AppText kind="strong" style={styles.label}>
+              {t(`bills.type.${type}`)}
+            </AppText>
           </Card>
         </Touchable>
       ))}
@@ -41,10 +43,10 @@ const createStyles = ({gap, isCompact, type}: Theme) =>
       gap: 8,
       ...(isCompact && {
         flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
       }),
     },
+    label: {flexShrink: 1},
   });
 
 export default BillTypeTiles;
