@@ -42,7 +42,7 @@ export const privacy: Translation<typeof en.privacy> = {
   },
   welcome: {
     title: '欢迎使用邻办',
-    intro: '不提供任何个人信息，也能查看办事指南和公交。',
+    intro: '不登录，也能查看办事指南和公交。',
     browse: '仅浏览',
   },
   beforeSignIn: {
@@ -52,8 +52,8 @@ export const privacy: Translation<typeof en.privacy> = {
   summary: {
     identity: '手机号用于登录，姓名和身份证号用于实名认证。',
     sharing: '您的信息只发给为您办事的部门、医院或单位。没有广告，不做跟踪。',
-    permissions: '位置、相机和相册，经您允许后才会使用。',
-    rights: '您可以随时查看、导出或删除自己的数据。',
+    permissions: '位置、相机和相册，经您允许才会使用。',
+    rights: '您可随时查看、导出或删除个人数据。',
     readNotice: '阅读隐私政策',
   },
   notice: {
@@ -138,7 +138,7 @@ export const privacy: Translation<typeof en.privacy> = {
     keep: '保留账号',
     confirm: '确定注销',
     blocked: '暂时无法注销账号',
-    blockedHelp: '请先办结或取消以下事项，以免钱款或预约受损。',
+    blockedHelp: '为避免损失，请先办结或取消以下事项。',
     done: '账号已注销',
     doneHelp: '您的数据已从邻办和本机删除。您仍可查看办事指南和公交。',
   },
