@@ -9,13 +9,6 @@ import {
 } from './recordMessages';
 import {fetchAllPages} from './recordPages';
 
-export {
-  toMedicalInsurance,
-  toProvidentFund,
-  toSocialInsurance,
-  toTrafficAuthority,
-};
-
 interface Person {
   fullName: string;
   idNumber: string;
