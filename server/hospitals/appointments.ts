@@ -10,6 +10,7 @@ import {toRegionalDate} from '../../domain/time';
 import type {VerifiedResident} from '../account/sessions';
 import type {Db} from '../db/connect';
 import {paginateNewestFirst} from '../db/pagination';
+import {prepareStatement} from '../db/statements';
 import type {CoreServices} from '../services';
 import type {Vault} from '../vault';
 import {
@@ -68,6 +69,16 @@ export const queryVisibleAppointments = (db: Db, resident: VerifiedResident) =>
     'patient_id',
     queryVisiblePatientIds(db, resident),
   );
+
+/** For each appointment, the account that made it and the patient's own account, if different. */
+export const selectAffectedAccounts = prepareStatement<
+  Pick<AppointmentRecord, 'id' | 'user_id'>,
+  {ids: string[]}
+>(`
+  with affected as (select * from appointments where id = any (cast(:ids as uuid[])))
+  select id, user_id from affected
+  union
+  select affected.id, users.id from affected join users on users.id_hash = person_hash`);
 
 export const lockAppointment = async (
   trx: Db,

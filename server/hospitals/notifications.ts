@@ -47,6 +47,15 @@ export const NOTIFICATIONS = {
       zh: '就诊人本人已将该预约改到其他时间。',
     },
   },
+  clinicChanged: {
+    kind: 'clinic_changed',
+    title: {en: 'Your appointment has changed', zh: '门诊安排有变'},
+    body: {
+      en: 'The hospital changed the doctor or hours of your appointment. You keep your place. Open Linban for the details.',
+      zh: '医院调整了您所预约门诊的医生或时间，预约仍然有效，请打开邻办查看。',
+    },
+    bySms: true,
+  },
   attended: {
     kind: 'appointment_attended',
     title: {en: 'Appointment completed', zh: '预约已完成'},

@@ -1,6 +1,6 @@
 import {requireFound, AppError} from '../../domain/errors';
 import {parseRegionalTime, toRegionalDate} from '../../domain/time';
-import type {CoreServices} from '../services';
+import type {Services} from '../services';
 import type {Db} from '../db/connect';
 import {
   deriveUuid,
@@ -8,8 +8,10 @@ import {
   isConstraintViolation,
 } from '../db/statements';
 import type {PublishedSlot, Schedule, SlotChanges} from '../upstream/hospitals';
+import {ACTIVE_STATUSES, selectAffectedAccounts} from './appointments';
 import type {Capacity} from './capacity';
 import {runTransactionWithRetry} from './conflicts';
+import {NOTIFICATIONS, toAppointmentRecipient} from './notifications';
 
 /** Ids are derived from the authenticated `hospitalId`, so one hospital cannot address another's rows. */
 export const derivePublishedIds = (hospitalId: string) => ({
@@ -54,17 +56,24 @@ const selectMovedSlot = prepareStatement<{code: string}, {rows: string}>(`
   limit 1`);
 
 // Hospitals publish `capacity` and the server owns `taken`, so republishing releases no place.
-const upsertSlots = prepareStatement<{id: string}, {rows: string}>(`
-  insert into slots select * from ${INCOMING_SLOTS} order by id
-  on conflict (id) do update set
-    doctor_id = excluded.doctor_id, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
-    fee_fen = excluded.fee_fen, capacity = excluded.capacity,
-    remaining = greatest(0, excluded.capacity - slots.taken),
-    listed = true, revision = excluded.revision
-  where slots.revision < excluded.revision and not slots.stopped
-  returning id`);
+const upsertSlots = prepareStatement<
+  {id: string; has_new_doctor_or_hours: boolean | null},
+  {rows: string}
+>(`
+  with saved as (
+    insert into slots select * from ${INCOMING_SLOTS} order by id
+    on conflict (id) do update set
+      doctor_id = excluded.doctor_id, starts_at = excluded.starts_at, ends_at = excluded.ends_at,
+      fee_fen = excluded.fee_fen, capacity = excluded.capacity,
+      remaining = greatest(0, excluded.capacity - slots.taken),
+      listed = true, revision = excluded.revision
+    where slots.revision < excluded.revision and not slots.stopped
+    returning *)
+  select id, (saved.doctor_id, saved.starts_at, saved.ends_at)
+    <> (previous.doctor_id, previous.starts_at, previous.ends_at) as has_new_doctor_or_hours
+  from saved left join slots previous using (id)`);
 
-/** Resolves to the ids of the inserted and updated slots, which `trx` has locked. */
+/** Resolves to the inserted and updated slots, which `trx` has locked. */
 const saveSlots = async (
   trx: Db,
   hospitalId: string,
@@ -80,7 +89,7 @@ const saveSlots = async (
       zh: `号源 ${moved.code} 不能更改科室、日期或时段，请为新号源使用新编码。`,
     });
   }
-  const savedRows = await upsertSlots(trx, {rows}).catch(error => {
+  return upsertSlots(trx, {rows}).catch(error => {
     throw isConstraintViolation(
       error,
       'slots_department_id_fkey',
@@ -92,7 +101,6 @@ const saveSlots = async (
         })
       : error;
   });
-  return savedRows.map(({id}) => id);
 };
 
 const saveDepartments = async (
@@ -140,56 +148,86 @@ const saveDepartments = async (
 };
 
 export const createSchedules = (
-  {db, clock}: CoreServices,
+  {db, clock, notifier}: Services,
   capacity: Capacity,
-) => ({
-  publishSchedule: (hospitalId: string, schedule: Schedule) =>
-    runTransactionWithRetry(db, async trx => {
-      const {name, grade, district, address, phone, revision} = schedule;
-      const updatedRows = await trx('hospitals')
-        .insert({
-          id: hospitalId,
-          name,
-          grade,
-          district,
-          address,
-          phone,
-          revision,
-        })
-        .onConflict('id')
-        .merge()
-        .where('hospitals.revision', '<', revision)
-        .returning('id');
-      if (updatedRows.length === 0) {
-        return;
-      }
-      await saveDepartments(trx, hospitalId, schedule);
-      const queryFutureSlots = () =>
-        trx('slots')
-          .where({hospital_id: hospitalId})
-          .where('date', '>=', toRegionalDate(clock.now()));
-      await queryFutureSlots().orderBy('id').forNoKeyUpdate().select('id');
-      const slotIds = await saveSlots(trx, hospitalId, schedule);
-      await capacity.offerFreePlaces(trx, slotIds);
-      await queryFutureSlots()
-        .where('revision', '<', revision)
-        .update({listed: false, capacity: 0, remaining: 0, revision});
-    }),
+) => {
+  const notifyOfChangedClinics = async (trx: Db, slotIds: string[]) => {
+    const ids: string[] = await trx('slots')
+      .joinRaw('join appointments using (department_id, date)')
+      .whereRaw('slots.id = any (?) and slot_id = slots.id', [slotIds])
+      .whereIn('status', ACTIVE_STATUSES)
+      .pluck('appointments.id');
+    const accounts = await selectAffectedAccounts(trx, {ids});
+    await notifier.notify(
+      trx,
+      NOTIFICATIONS.clinicChanged,
+      ...accounts.map(toAppointmentRecipient),
+    );
+  };
 
-  changeSlots: (hospitalId: string, changes: SlotChanges) =>
-    runTransactionWithRetry(db, async trx => {
-      const published: {revision: number} = requireFound(
-        await trx('hospitals')
-          .where({id: hospitalId})
-          .forShare()
-          .first('revision'),
-      );
-      if (changes.revision > published.revision) {
-        const slotIds = await saveSlots(trx, hospitalId, changes);
-        await capacity.offerFreePlaces(trx, slotIds);
-      }
-      return changes.slots.map(({code}) =>
-        derivePublishedIds(hospitalId).getSlotId(code),
-      );
-    }),
-});
+  const applySlotChanges = async (
+    trx: Db,
+    hospitalId: string,
+    changes: SlotChanges,
+  ) => {
+    const slots = await saveSlots(trx, hospitalId, changes);
+    await capacity.offerFreePlaces(
+      trx,
+      slots.map(({id}) => id),
+    );
+    await notifyOfChangedClinics(
+      trx,
+      slots.filter(slot => slot.has_new_doctor_or_hours).map(({id}) => id),
+    );
+  };
+
+  return {
+    publishSchedule: (hospitalId: string, schedule: Schedule) =>
+      runTransactionWithRetry(db, async trx => {
+        const {name, grade, district, address, phone, revision} = schedule;
+        const updatedRows = await trx('hospitals')
+          .insert({
+            id: hospitalId,
+            name,
+            grade,
+            district,
+            address,
+            phone,
+            revision,
+          })
+          .onConflict('id')
+          .merge()
+          .where('hospitals.revision', '<', revision)
+          .returning('id');
+        if (updatedRows.length === 0) {
+          return;
+        }
+        await saveDepartments(trx, hospitalId, schedule);
+        const queryFutureSlots = () =>
+          trx('slots')
+            .where({hospital_id: hospitalId})
+            .where('date', '>=', toRegionalDate(clock.now()));
+        await queryFutureSlots().orderBy('id').forNoKeyUpdate().select('id');
+        await applySlotChanges(trx, hospitalId, schedule);
+        await queryFutureSlots()
+          .where('revision', '<', revision)
+          .update({listed: false, capacity: 0, remaining: 0, revision});
+      }),
+
+    changeSlots: (hospitalId: string, changes: SlotChanges) =>
+      runTransactionWithRetry(db, async trx => {
+        const published: {revision: number} = requireFound(
+          await trx('hospitals')
+            .where({id: hospitalId})
+            .forShare()
+            .first('revision'),
+        );
+        if (changes.revision > published.revision) {
+          await applySlotChanges(trx, hospitalId, changes);
+        }
+        return changes.slots.map(({code}) =>
+          derivePublishedIds(hospitalId).getSlotId(code),
+        );
+      }),
+  };
+};

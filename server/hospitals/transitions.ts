@@ -11,6 +11,7 @@ import {
   ACTIVE_STATUSES,
   lockAppointment,
   queryAppointmentDetails,
+  selectAffectedAccounts,
   type AppointmentRecord,
 } from './appointments';
 import type {Capacity} from './capacity';
@@ -39,16 +40,6 @@ const markHoldsExpired = prepareStatement<
       and not exists (select from payments where id = payment_id and status = 'created')
     order by hold_expires_at limit ${EXPIRY_BATCH_SIZE} for no key update skip locked))
   returning id, user_id, slot_id`);
-
-/** For each appointment, the account that made it and the patient's own account, if different. */
-const selectAffectedAccounts = prepareStatement<
-  Pick<AppointmentRecord, 'id' | 'user_id'>,
-  {ids: string[]}
->(`
-  with affected as (select * from appointments where id = any (cast(:ids as uuid[])))
-  select id, user_id from affected
-  union
-  select affected.id, users.id from affected join users on users.id_hash = person_hash`);
 
 interface Dependencies {
   payments: Payments;

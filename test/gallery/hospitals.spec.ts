@@ -155,6 +155,6 @@ test('a cancelled clinic and an unpaid hold', async ({
   await app.tapControl(/¥/);
   await app.webView.getByRole('link').waitFor();
   await stack.advanceClock(15 * MINUTE);
-  await app.expectText(t('hospitals.lapsed.title'));
+  await app.expectText(t('hospitals.holdExpired.title'));
   await captureScreen('hospitals-hold-expired');
 });

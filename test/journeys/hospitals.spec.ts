@@ -131,6 +131,29 @@ test.describe('beside the back office', () => {
 
     await expect(reminders).toHaveCount(0);
   });
+
+  test('stopping a clinic closes the payment sheet of its hold', async ({
+    app,
+    page,
+    stack,
+  }) => {
+    const resident = await stack.createResident({fullName: 'Chen Guifang'});
+    const slot = await stack.createSlot({
+      feeFen: generateUniqueFee(),
+      daysAhead: 2,
+    });
+    await stack.createHold(resident, slot);
+    await openAppointment(app, resident);
+    await app.tapControl(/^Pay ¥/);
+
+    await page
+      .getByRole('listitem')
+      .filter({hasText: formatMoney(slot.feeFen)})
+      .getByRole('button', {name: 'Stop', exact: true})
+      .click();
+
+    await app.expectText('Cancelled by the hospital');
+  });
 });
 
 test('the detail shows the address, hours and phone, and shares them as text', async ({

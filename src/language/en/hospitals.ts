@@ -77,7 +77,7 @@ export const hospitals = {
     cannotCancel:
       'Cancelling closed at 18:00 the day before. Once booked, this visit can’t be cancelled or refunded.',
   },
-  lapsed: {
+  holdExpired: {
     title: 'The 15 minutes ran out',
     help: 'The place was released. If the bank took any money, it comes back to you.',
   },

@@ -70,7 +70,7 @@ export const hospitals: Translation<typeof en.hospitals> = {
     andPay: '确认并支付 {{fee}}',
     cannotCancel: '已过就诊前一天 18:00，预约成功后不能取消，也不能退款。',
   },
-  lapsed: {
+  holdExpired: {
     title: '已超过 15 分钟',
     help: '号源已释放。如果银行已扣款，将原路退回。',
   },

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import type {Theme} from '../../styles/theme';
-import {useStyles} from '../../styles/ThemeProvider';
+import {useStyles, useTheme} from '../../styles/ThemeProvider';
 
-const initialsOf = (name: string) =>
+const getInitials = (name: string) =>
   name
     .split(' ', 2)
     .map(([first]) => first)
@@ -11,6 +11,9 @@ const initialsOf = (name: string) =>
 
 const DoctorInitials = ({name}: {name: string}) => {
   const styles = useStyles(createStyles);
+  if (useTheme().isCompact) {
+    return null;
+  }
   return (
     <View aria-hidden style={styles.circle}>
       <AppText
@@ -18,7 +21,7 @@ const DoctorInitials = ({name}: {name: string}) => {
         color="action"
         allowFontScaling={false}
         style={styles.letters}>
-        {initialsOf(name)}
+        {getInitials(name)}
       </AppText>
     </View>
   );

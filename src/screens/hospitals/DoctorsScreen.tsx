@@ -44,7 +44,7 @@ const DoctorsScreen = ({route}: ScreenProps<typeof DOCTORS>) => {
           />
         }>
         {doctor => {
-          const soonest = week?.items.find(
+          const earliestSlot = week?.items.find(
             slot => slot.doctorId === doctor.id && slot.remaining > 0,
           );
           return (
@@ -56,10 +56,12 @@ const DoctorsScreen = ({route}: ScreenProps<typeof DOCTORS>) => {
                 router.open(SLOT_PICKER, {departmentId, doctorId: doctor.id})
               }>
               {week && (
-                <AppText kind="label" color={soonest ? 'good' : 'secondary'}>
-                  {soonest
+                <AppText
+                  kind="label"
+                  color={earliestSlot ? 'good' : 'secondary'}>
+                  {earliestSlot
                     ? t('hospitals.doctors.soonest', {
-                        when: formatter.formatTime(soonest),
+                        when: formatter.formatTime(earliestSlot),
                       })
                     : t('hospitals.doctors.noneFree')}
                 </AppText>

@@ -20,8 +20,8 @@ const PatientsScreen = () => {
   const formatter = useVisitFormatter();
   const router = useRouter();
   const carers = useCarers().data ?? [];
-  const remove = useRemovePatient();
-  const [removing, setRemoving] = useState<Patient>();
+  const mutation = useRemovePatient();
+  const [patientToRemove, setPatientToRemove] = useState<Patient>();
   return (
     <Screen
       title={t('hospitals.patients.title')}
@@ -47,7 +47,7 @@ const PatientsScreen = () => {
                         icon="trash-can-outline"
                         color="bad"
                         label={t('common.removeNamed', {name: patient.name})}
-                        onPress={() => setRemoving(patient)}
+                        onPress={() => setPatientToRemove(patient)}
                       />
                     )
                   }
@@ -59,13 +59,13 @@ const PatientsScreen = () => {
           </>
         )}
       </QueryPage>
-      {removing && (
+      {patientToRemove && (
         <ConfirmDialog
-          title={t('common.removeQuestion', {name: removing.name})}
+          title={t('common.removeQuestion', {name: patientToRemove.name})}
           text={t('hospitals.patients.removeEffect')}
           confirmLabel={t('common.remove')}
-          onConfirm={() => remove.mutateAsync({id: removing.id})}
-          onClose={() => setRemoving(undefined)}
+          onConfirm={() => mutation.mutateAsync({id: patientToRemove.id})}
+          onClose={() => setPatientToRemove(undefined)}
         />
       )}
     </Screen>

@@ -55,8 +55,8 @@ const PayVisitScreen = ({route}: ScreenProps<typeof PAY_VISIT>) => {
         <StateCard
           icon="timer-off-outline"
           color="warning"
-          title={t('hospitals.lapsed.title')}
-          text={t('hospitals.lapsed.help')}
+          title={t('hospitals.holdExpired.title')}
+          text={t('hospitals.holdExpired.help')}
         />
       </Page>
     </Screen>

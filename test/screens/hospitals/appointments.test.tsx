@@ -106,15 +106,41 @@ test('the phone row dials the hospital', async () => {
   expect(openUrl).toHaveBeenCalledWith('tel:050087001000');
 });
 
-test('an offer opens from Home and can be declined', async () => {
-  const app = await renderApp();
+const renderWithOffer = async (options?) => {
+  const app = await renderApp(options);
   const resident = await app.createResident();
   const slot = await app.createSlot({remaining: 0});
   await joinWaitlist(resident, slot);
   await setCapacity(app, slot, 1);
   await app.signInFromHome(resident.phone);
-
   await tapControl(/A place is kept for you until/);
+};
+
+test('an accepted offer whose reply is lost reaches payment on retry', async () => {
+  const deliverReply = jest
+    .fn(async reply => reply)
+    .mockRejectedValueOnce(new Error('timeout'));
+  await renderWithOffer({
+    decorateApi: api => ({
+      ...api,
+      hospitals: {
+        ...api.hospitals,
+        createAppointment: (...args) =>
+          api.hospitals.createAppointment(...args).then(deliverReply),
+      },
+    }),
+  });
+
+  await tapControl(/^Accept and pay/);
+  await advanceTimers(100);
+  await tapControl('Retry');
+
+  expect(await screen.findByText(/left to pay/)).toBeVisible();
+});
+
+test('an offer can be declined', async () => {
+  await renderWithOffer();
+
   await tapControl('Decline');
   await tapControl('Yes, decline');
 

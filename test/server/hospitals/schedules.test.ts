@@ -95,6 +95,25 @@ test('a fee change does not apply to an existing hold', async () => {
   expect((await getAppointment(resident, hold)).feeFen).toBe(1990);
 });
 
+test.each([
+  [{from: '09:00'}, 1],
+  [{capacity: 5}, 0],
+])(
+  'a change of %j sends a booked resident %i notifications',
+  async (changes, expectedCount) => {
+    await server.createPaidBooking(resident, slot);
+
+    await publishSlot(changes);
+    await publishSlot(changes);
+
+    expect(
+      await server
+        .db('notifications')
+        .where({user_id: resident.patientId, kind: 'clinic_changed'}),
+    ).toHaveLength(expectedCount);
+  },
+);
+
 test('a cut below the taken count cancels nobody and absorbs the next released place', async () => {
   const [first, second] = await createResidents(server, 2);
   const firstHold = await server.createHold(first, slot);
