@@ -1,7 +1,7 @@
 import {requireFound} from '../errors';
 import type {Language} from '../language';
 import type {BusPosition, LineDirection, LineSummary} from './schemas';
-import {listRuns, locateRun, toInstant, type Snapshot} from './snapshot';
+import {listRuns, locateRun, type Snapshot} from './snapshot';
 import {toStopIdentity} from './stops';
 import type {Direction, Route} from './timetable';
 
@@ -42,19 +42,18 @@ const listBuses = (snapshot: Snapshot, {patterns}: Direction) => {
 };
 
 /** The first and last departure of the current service day. */
-const getServiceHours = (
-  {serviceDays, now}: Snapshot,
-  {patterns}: Direction,
-) => {
-  const today = serviceDays.filter(({start}) => start <= now).at(-1);
+const getServiceHours = (snapshot: Snapshot, {patterns}: Direction) => {
+  const today = snapshot.serviceDays
+    .filter(({start}) => start <= snapshot.now)
+    .at(-1);
   const startTimes = patterns
     .filter(({pattern}) => today?.serviceIds.has(pattern.serviceId))
     .flatMap(({pattern: {trips}}) => [...trips.slice(0, 1), ...trips.slice(-1)])
     .map(({startTime}) => startTime);
   return today && startTimes.length > 0
     ? {
-        firstAt: toInstant(today.start + Math.min(...startTimes)),
-        lastAt: toInstant(today.start + Math.max(...startTimes)),
+        firstAt: snapshot.formatInstant(today.start + Math.min(...startTimes)),
+        lastAt: snapshot.formatInstant(today.start + Math.max(...startTimes)),
       }
     : undefined;
 };

@@ -1,5 +1,6 @@
 import {SECOND} from '../time';
 import {listServiceDays, type ServiceDay} from './calendar';
+import {getOrCreate} from './getOrCreate';
 import type {Predictions, Run} from './realtime/predictions';
 import type {Pattern, Timetable, Trip} from './timetable';
 
@@ -15,6 +16,8 @@ export interface Snapshot {
   serviceDays: ServiceDay[];
   /** Absent unless the realtime feed is fresh. */
   predictions?: Predictions;
+  /** ISO 8601. It is memoized, because many arrivals share each second. */
+  formatInstant(epochSeconds: number): string;
 }
 
 export const createSnapshot = (
@@ -26,17 +29,19 @@ export const createSnapshot = (
   const isFresh =
     predictions &&
     Math.abs(now.getTime() - predictions.generatedAt.getTime()) <= MAX_FEED_AGE;
+  const instants = new Map<number, string>();
   return {
     timetable,
     now: Math.floor(now.getTime() / SECOND),
     asOf: now.toISOString(),
     serviceDays: listServiceDays(timetable.calendar, now),
     predictions: isFresh ? predictions : undefined,
+    formatInstant: epochSeconds =>
+      getOrCreate(instants, epochSeconds, () =>
+        new Date(epochSeconds * SECOND).toISOString(),
+      ),
   };
 };
-
-export const toInstant = (epochSeconds: number): string =>
-  new Date(epochSeconds * SECOND).toISOString();
 
 /** Binary search for the index of the first trip that starts at or after `startTime`. */
 const findFirstTripIndex = (trips: Trip[], startTime: number) => {

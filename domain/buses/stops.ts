@@ -3,7 +3,7 @@ import type {Language} from '../language';
 import {LOOKAHEAD_DAYS} from './calendar';
 import type {Run} from './realtime/predictions';
 import type {Arrival, BusStop, StopIdentity, StopLine} from './schemas';
-import {listRuns, locateRun, toInstant, type Snapshot} from './snapshot';
+import {listRuns, locateRun, type Snapshot} from './snapshot';
 import type {Stop, StopRoute} from './timetable';
 
 const MAX_ARRIVALS_PER_LINE = 3;
@@ -62,7 +62,7 @@ const listArrivals = (snapshot: Snapshot, stopRoute: StopRoute) => {
       stopsAway: event.stopIndex - stopIndex,
       minutes: Math.max(0, Math.round((event.time - snapshot.now) / 60)),
       live: event.isLive,
-      arrivesAt: toInstant(event.time),
+      arrivesAt: snapshot.formatInstant(event.time),
       departed: hasDeparted,
     });
     if (arrivals.length === MAX_ARRIVALS_PER_LINE) {
@@ -78,7 +78,7 @@ const findNextService = (snapshot: Snapshot, stopRoute: StopRoute) => {
       ({time}) => time > snapshot.now + ARRIVAL_WINDOW_HOURS * 3600,
     );
     if (event) {
-      return toInstant(event.time);
+      return snapshot.formatInstant(event.time);
     }
   }
   return undefined;
@@ -120,9 +120,9 @@ export const toBusStop = (
   stop: Stop,
   language: Language,
 ): BusStop => ({
-  ...toStopIdentity(stop, language),
   lat: stop.lat,
   lng: stop.lng,
+  ...toStopIdentity(stop, language),
   lines: stop.routes
     .map(stopRoute => toStopLine(snapshot, stopRoute, language))
     .sort((a, b) => getLineRank(a) - getLineRank(b)),

@@ -1,5 +1,5 @@
 import {posix} from 'node:path';
-import type {Readable} from 'node:stream';
+import {Writable, type Readable} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {setImmediate} from 'node:timers/promises';
 import {CsvError, parse} from 'csv-parse';
@@ -46,20 +46,43 @@ async function* yieldBetweenChunks(chunks: AsyncIterable<Buffer>) {
   }
 }
 
-const readTable = (table: GtfsTable, csv: Readable, signal?: AbortSignal) => {
+/** A quoted value can span lines. */
+const countLineBreaks = (values: string[]) =>
+  values.reduce(
+    (count, value) =>
+      value.includes('\n') ? count + value.split('\n').length - 1 : count,
+    0,
+  );
+
+/** It counts lines itself, because the parser's per-record `info` object would add half to the load time. */
+const createRecordSink = (table: GtfsTable) => {
   const readRecord = createRecordReader(table);
+  let line = 1;
+  return new Writable({
+    objectMode: true,
+    write(values: string[], _encoding, callback) {
+      try {
+        readRecord(values, line);
+      } catch (error) {
+        return callback(error as Error);
+      }
+      line += 1 + countLineBreaks(values);
+      callback();
+    },
+  });
+};
+
+const readTable = (table: GtfsTable, csv: Readable, signal?: AbortSignal) => {
   const parser = parse({
     bom: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
     max_record_size: MAX_RECORD_BYTES,
-    on_record: (values, {lines}) => {
-      readRecord(values, lines);
-      return null;
-    },
   });
-  return pipeline(csv, yieldBetweenChunks, parser.resume(), {signal});
+  return pipeline(csv, yieldBetweenChunks, parser, createRecordSink(table), {
+    signal,
+  });
 };
 
 /** Parses a GTFS zip without blocking the event loop. It rejects with a `FeedError` if the feed is invalid. */

@@ -60,7 +60,7 @@ test('location and network failures', async ({
   await app.expectText(t('buses.location.noFix'));
   await captureScreen('buses-no-fix');
   await openBusesAt({app, page}, 'Approximate');
-  await app.expectText(t('buses.stop.allLines'));
+  await app.expectText(t('buses.stop.distance', {meters: 120}));
   await captureScreen('buses-approximate');
 
   await page.route('**/buses/stops?*', route => route.abort(), {times: 1});
@@ -68,7 +68,7 @@ test('location and network failures', async ({
   await app.expectText(t('common.unavailable'));
   await captureScreen('buses-error');
   await app.tapControl(t('common.retry'));
-  await app.expectText(t('buses.stop.allLines'));
+  await app.expectText(t('buses.stop.distance', {meters: 120}));
   await context.setOffline(true);
   await page.clock.fastForward('01:30');
   await app.expectText(t('buses.arrival.outdated'));

@@ -9,7 +9,7 @@ test('acceptance check 10: with location denied, Buses shows the search box and 
 }) => {
   await openBusesAt({app, page}, 'Denied');
   await app.getField(SEARCH_LABEL).fill('gulou');
-  await app.tapRow(/Drum Tower.*lines 28/);
+  await app.tapRow(/Drum Tower.*Lines 28/);
   await app.tapControl('Add Drum Tower to favourites');
   await app.tapControl('Back');
   await app.tapControl('Clear');
@@ -29,7 +29,7 @@ test('a guest allows location, opens a stop from the map and follows its line', 
   await app.openApp();
   await app.tapControl(/^Buses/);
   await app.tapControl('Find stops near me');
-  await app.expectText('310 m · lines 7, 28, N1');
+  await app.expectText('310 m · Lines 7, 28, N1');
 
   await app.tapControl('Library North on the map');
   await app.tapRow('To University Town');

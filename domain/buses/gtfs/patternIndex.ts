@@ -7,6 +7,16 @@ import {resolveTripTimes} from './tripTimes';
 /** Greater than any GTFS time, which has at most two digits of hours. */
 const TIME_RANGE = 100 * 3600;
 
+const RECENT_TRIP_COUNT = 32;
+
+/** Most trips of a pattern have the same running times as a recent one, and can share its array. */
+const findEqualStopTimes = ({trips}: Pattern, stopTimes: StopTime[]) =>
+  trips
+    .slice(-RECENT_TRIP_COUNT)
+    .find(trip =>
+      trip.stopTimes.every((stopTime, index) => stopTime === stopTimes[index]),
+    )?.stopTimes;
+
 /** Groups trips into patterns. */
 export const createPatternIndex = () => {
   const patternsByRoute = new Map<Route, Map<string, Pattern>>();
@@ -53,8 +63,10 @@ export const createPatternIndex = () => {
       const duration = stopTimes.at(-1)?.departure ?? 0;
       pattern.maxDuration = Math.max(pattern.maxDuration, duration);
 
+      const sharedStopTimes =
+        findEqualStopTimes(pattern, stopTimes) ?? stopTimes;
       const trips = [...(record.startTimes ?? [firstDeparture])].map(
-        startTime => ({pattern, startTime, stopTimes}),
+        startTime => ({pattern, startTime, stopTimes: sharedStopTimes}),
       );
       trips.forEach(trip => pattern.trips.push(trip));
       return trips;

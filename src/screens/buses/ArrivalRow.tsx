@@ -6,9 +6,10 @@ import Touchable from '../../components/Touchable';
 import {useLanguage} from '../../language/useLanguage';
 import {joinCaption} from '../../shared/utils/joinCaption';
 import type {Theme} from '../../styles/theme';
-import {useStyles} from '../../styles/ThemeProvider';
-import ArrivalFigure from './ArrivalFigure';
+import {useStyles, useTheme} from '../../styles/ThemeProvider';
+
 import LineBadge from './LineBadge';
+import LiveText from './LiveText';
 import {useBusText} from './useBusText';
 import type {DisplayLine} from './useStopLines';
 
@@ -17,6 +18,7 @@ const ArrivalRow = ({line, onPress}: {line: DisplayLine; onPress(): void}) => {
   const {t} = useTranslation();
   const language = useLanguage();
   const styles = useStyles(createStyles);
+  const {elder} = useTheme();
   const text = useBusText();
   const [next, following] = line.arrivals;
 
@@ -30,6 +32,7 @@ const ArrivalRow = ({line, onPress}: {line: DisplayLine; onPress(): void}) => {
     return joinCaption(
       next.live ? text.formatStopsAway(next) : t('buses.arrival.timetable'),
       following &&
+        !elder &&
         t('buses.arrival.then', {time: text.formatArrivalTime(following)}),
     );
   };
@@ -57,29 +60,37 @@ const ArrivalRow = ({line, onPress}: {line: DisplayLine; onPress(): void}) => {
           <AppText kind="strong">{title}</AppText>
           <AppText kind="caption">{caption}</AppText>
         </View>
-        {next && (
-          <ArrivalFigure
-            text={text.formatArrivalTime(next)}
-            isLive={next.live}
-            isOutdated={line.isOutdated}
-          />
-        )}
+        {next &&
+          (next.live ? (
+            <LiveText kind="heading" text={text.formatMinutes(next)} />
+          ) : (
+            <AppText
+              kind="heading"
+              color={line.isOutdated ? 'secondary' : 'text'}>
+              {text.formatClockTime(next)}
+            </AppText>
+          ))}
       </View>
     </Touchable>
   );
 };
 
-const createStyles = ({touch, gap, type}: Theme) =>
+const createStyles = ({touch, gap, type, isCompact}: Theme) =>
   StyleSheet.create({
     row: {
       minHeight: touch,
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap,
+      columnGap: gap,
+      rowGap: 4,
       paddingVertical: 10,
     },
     content: {
-      flex: 1,
+      flexGrow: 1,
+      flexShrink: 1,
+      // With large text, the description wraps below the badge.
+      flexBasis: isCompact ? '100%' : 0,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

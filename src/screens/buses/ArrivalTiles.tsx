@@ -5,18 +5,23 @@ import AppText from '../../components/AppText';
 import Inset from '../../components/Inset';
 import type {Theme} from '../../styles/theme';
 import {useStyles} from '../../styles/ThemeProvider';
-import ArrivalFigure from './ArrivalFigure';
+import LiveText from './LiveText';
 import {useBusText} from './useBusText';
 import type {DisplayLine} from './useStopLines';
+
+const Caption = ({text}: {text: string}) => (
+  <AppText kind="caption" color="text" align="center">
+    {text}
+  </AppText>
+);
 
 /** Each coming bus of `line`, with its minutes, its stops away and the source of both. */
 const ArrivalTiles = ({line}: {line: DisplayLine}) => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const text = useBusText();
-  const {arrivals, isOutdated} = line;
 
-  if (arrivals.length === 0) {
+  if (line.arrivals.length === 0) {
     return (
       <Inset tone="secondary">
         <AppText>{text.formatNoArrivals(line)}</AppText>
@@ -24,36 +29,48 @@ const ArrivalTiles = ({line}: {line: DisplayLine}) => {
     );
   }
 
-  const getCaptions = (arrival: Arrival) =>
-    isOutdated
-      ? [t('buses.arrival.outdated')]
-      : [
-          text.formatStopsAway(arrival),
-          t(arrival.live ? 'buses.arrival.live' : 'buses.arrival.timetable'),
-        ];
+  const renderOutdated = (arrival: Arrival) => (
+    <>
+      <AppText kind="heading">{text.formatClockTime(arrival)}</AppText>
+      <Caption text={t('buses.arrival.outdated')} />
+    </>
+  );
+
+  // Buses that have not departed all have the same `stopsAway`, so only the first shows it.
+  const renderCurrent = (arrival: Arrival, isFirst: boolean) => (
+    <>
+      <AppText
+        kind="heading"
+        color={arrival.live ? 'good' : 'text'}
+        align="center">
+        {text.formatMinutes(arrival)}
+      </AppText>
+      <Caption
+        text={
+          arrival.departed || isFirst
+            ? text.formatStopsAway(arrival)
+            : t('buses.arrival.notDeparted')
+        }
+      />
+      {arrival.live ? (
+        <LiveText kind="caption" text={t('buses.arrival.live')} />
+      ) : (
+        <Caption text={t('buses.arrival.timetable')} />
+      )}
+    </>
+  );
 
   return (
     <View style={styles.tiles}>
-      {arrivals.map((arrival, index) => (
+      {line.arrivals.map((arrival, index) => (
         <Inset
           key={index}
           accessible
           tone={arrival.live ? 'good' : 'secondary'}
           style={styles.tile}>
-          <ArrivalFigure
-            text={
-              isOutdated
-                ? text.formatClockTime(arrival)
-                : text.formatMinutes(arrival)
-            }
-            isLive={arrival.live}
-            isOutdated={isOutdated}
-          />
-          {getCaptions(arrival).map(caption => (
-            <AppText key={caption} kind="caption" color="text" align="center">
-              {caption}
-            </AppText>
-          ))}
+          {line.isOutdated
+            ? renderOutdated(arrival)
+            : renderCurrent(arrival, index === 0)}
         </Inset>
       ))}
     </View>

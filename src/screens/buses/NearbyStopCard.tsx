@@ -30,7 +30,7 @@ const NearbyStopCard = ({stop, asOf, isNearest}: Props) => {
       <StopArrivalsCard stop={stop} asOf={asOf} distanceText={distanceText} />
     );
   }
-  const lineNames = [...new Set(stop.lines.map(({line}) => line))];
+  const lineNames = stop.lines.map(({line}) => line);
   const caption = joinCaption(
     distanceText,
     formatTowards(stop),

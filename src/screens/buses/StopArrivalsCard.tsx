@@ -20,7 +20,7 @@ interface Props {
 /** A stop with the next bus of its first lines. */
 const StopArrivalsCard = ({stop, asOf, distanceText}: Props) => {
   const {t} = useTranslation();
-  const {formatTowards} = useBusText();
+  const {formatTowards, joinLineNames} = useBusText();
   const {openStop, openLineAtStop} = useBusRouter();
   const lines = useStopLines({lines: stop.lines, asOf});
   const boardingLines = lines.filter(({dropOffOnly}) => !dropOffOnly);
@@ -28,6 +28,13 @@ const StopArrivalsCard = ({stop, asOf, distanceText}: Props) => {
     0,
     MAX_VISIBLE_LINES,
   );
+  const hiddenLineNames = lines
+    .map(({line}) => line)
+    .filter(name => !visibleLines.some(({line}) => line === name));
+  const moreLabel =
+    hiddenLineNames.length > 0
+      ? t('buses.stop.moreLines', {names: joinLineNames(hiddenLineNames)})
+      : t('buses.stop.allLines');
   return (
     <StopCard
       stop={stop}
@@ -49,7 +56,7 @@ const StopArrivalsCard = ({stop, asOf, distanceText}: Props) => {
           {lines.length > visibleLines.length && (
             <Button
               kind="plain"
-              label={t('buses.stop.allLines')}
+              label={moreLabel}
               onPress={() => openStop(stop)}
             />
           )}

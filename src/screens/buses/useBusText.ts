@@ -8,6 +8,8 @@ export const useBusText = () => {
   const {t} = useTranslation();
   const formatDate = useDateFormat();
 
+  const joinLineNames = (names: string[]) =>
+    [...new Set(names)].join(t('buses.stop.lineSeparator'));
   const formatClockTime = ({arrivesAt}: Arrival) =>
     formatDate(arrivesAt, 'time');
   const formatMinutes = ({minutes}: Arrival) =>
@@ -16,6 +18,7 @@ export const useBusText = () => {
       : t('buses.arrival.due');
 
   return {
+    joinLineNames,
     formatClockTime,
     formatMinutes,
 
@@ -26,7 +29,7 @@ export const useBusText = () => {
     formatStopsAway: ({stopsAway, departed}: Arrival) =>
       stopsAway > 0
         ? t('buses.arrival.stopsAway', {count: stopsAway})
-        : t(departed ? 'buses.arrival.atStop' : 'buses.arrival.notDeparted'),
+        : t(departed ? 'buses.arrival.atStop' : 'buses.arrival.startsHere'),
 
     /** Why `line` has no arrivals. */
     formatNoArrivals({nextServiceAt, isOutdated}: DisplayLine) {
@@ -46,8 +49,8 @@ export const useBusText = () => {
     formatLineNames: (names: string[]) =>
       names.length > 0
         ? t('buses.stop.lines', {
-            count: names.length,
-            names: names.join(t('buses.stop.lineSeparator')),
+            count: new Set(names).size,
+            names: joinLineNames(names),
           })
         : t('buses.arrival.noService'),
   };

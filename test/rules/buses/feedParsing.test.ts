@@ -140,10 +140,12 @@ describe('rejected timetables', () => {
     ).rejects.toThrow(`${file} ${message}`);
   });
 
-  test('the reported line counts blank lines', async () => {
+  test('the reported line counts blank lines and quoted line breaks', async () => {
     await expect(
-      parseStopsFile(`${STOPS_HEADER}\r\n\r\nA,甲,north,120\r\n`),
-    ).rejects.toThrow('stops.txt line 3: stop_lat');
+      parseStopsFile(
+        `${STOPS_HEADER}\r\n\r\nB,"乙\r\n站",30,120\r\nA,甲,north,120\r\n`,
+      ),
+    ).rejects.toThrow('stops.txt line 5: stop_lat');
   });
 
   test('a name in GBK is rejected', async () => {

@@ -206,7 +206,7 @@ describe('refresh', () => {
     await advanceTimers(MINUTE + 10 * SECOND);
 
     expect(screen.queryAllByText(LIVE_FIGURE)).toHaveLength(0);
-    expect(screen.getByText(/last updated 09:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/Last updated 09:00/)).toBeOnTheScreen();
   });
 });
 
