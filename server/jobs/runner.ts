@@ -24,6 +24,7 @@ interface Claim {
   subject_id: string;
   revision: number;
   failures: number;
+  leased_until: Date;
 }
 
 const claimOldest = prepareStatement<
@@ -35,7 +36,7 @@ const claimOldest = prepareStatement<
     select subject_id from pending_jobs
     where kind = :kind and due_at <= :now and leased_until <= :now
     order by due_at limit 1 for update skip locked)
-  returning subject_id, revision, failures`);
+  returning subject_id, revision, failures, leased_until`);
 
 const getRetryDelay = (failureCount: number) =>
   Math.min(2 ** failureCount * SECOND, MINUTE);
@@ -64,10 +65,11 @@ export const claimNextJob = async (
 export const executeJob = async (
   {db, clock, log}: JobDependencies,
   {kind, handle}: JobDefinition,
-  {subject_id: subjectId, revision, failures}: Claim,
+  {subject_id: subjectId, revision, failures, leased_until}: Claim,
 ) => {
+  // `leased_until` identifies this claim. After a takeover the row can be a newer job with the same revision.
   const queryJob = () =>
-    db('pending_jobs').where({kind, subject_id: subjectId});
+    db('pending_jobs').where({kind, subject_id: subjectId, leased_until});
   const released = {leased_until: '-infinity', failures: 0, last_failure: null};
   const stopTimer = jobDuration.startTimer({kind});
   try {

@@ -15,8 +15,9 @@ describe('one attempt', () => {
     const job = {kind, handle, leaseDuration: 30 * SECOND};
     const {enqueue} = createJobs(core).define(kind, handle);
     const claim = () => claimNextJob(core, job);
-    const runNext = async () => executeJob(core, job, await claim());
-    return {enqueue, claim, runNext};
+    const execute = claimed => executeJob(core, job, claimed);
+    const runNext = async () => execute(await claim());
+    return {enqueue, claim, execute, runNext};
   };
 
   const defineFailingJob = (kind?) =>
@@ -51,6 +52,32 @@ describe('one attempt', () => {
     core.advanceClock(30 * SECOND);
 
     expect(await job.claim()).toMatchObject({subject_id: 'a'});
+  });
+
+  test('an attempt whose lease was taken over does not delete a newer job', async () => {
+    const job = defineJob();
+    await job.enqueue(core.db, 'a');
+    const expiredClaim = await job.claim();
+    core.advanceClock(30 * SECOND);
+    await job.runNext();
+    await job.enqueue(core.db, 'a');
+
+    await job.execute(expiredClaim);
+
+    expect(await job.claim()).toMatchObject({subject_id: 'a'});
+  });
+
+  test('an attempt whose lease was taken over does not release the new lease', async () => {
+    const job = defineFailingJob();
+    await job.enqueue(core.db, 'a');
+    const expiredClaim = await job.claim();
+    core.advanceClock(30 * SECOND);
+    await job.claim();
+
+    await job.execute(expiredClaim);
+    core.advanceClock(10 * SECOND);
+
+    expect(await job.claim()).toBeUndefined();
   });
 
   test('a job enqueued again while it runs stays due', async () => {
