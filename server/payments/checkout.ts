@@ -7,7 +7,7 @@ import {
   createPaymentInProgressError,
 } from '../../domain/payments/rules';
 import type {PaymentRequest} from '../../domain/payments/schemas';
-import {addMilliseconds} from '../../domain/time';
+import {addMilliseconds, DAY, subtractMilliseconds} from '../../domain/time';
 import type {Db} from '../db/connect';
 import type {RequestContext} from '../http/api';
 import {finishedUrl} from '../http/pages';
@@ -15,6 +15,9 @@ import type {Services} from '../services';
 import type {Ledger} from './ledger';
 import type {Payables, Quote} from './payable';
 import {paymentRows, type PaymentRow} from './rows';
+
+/** After this many unpaid payments for one subject in a day, a resident's next one blocks nobody. */
+const MAX_BLOCKING_PAYMENTS = 3;
 
 /** Returns a function that creates a payment at the quoted amount, or resumes the caller's payment in progress. */
 export const createCheckout = (
@@ -66,6 +69,17 @@ export const createCheckout = (
     });
   };
 
+  // Anyone can pay any utility account, so without a limit anyone could block it indefinitely.
+  const canBlockOthers = async (payment: PaymentRow) => {
+    const unpaidIds = await paymentRows(db)
+      .where({user_id: payment.user_id, subject_key: payment.subject_key})
+      .whereIn('status', ['failed', 'closed'])
+      .where('created_at', '>', subtractMilliseconds(payment.created_at, DAY))
+      .limit(MAX_BLOCKING_PAYMENTS)
+      .pluck('id');
+    return unpaidIds.length < MAX_BLOCKING_PAYMENTS;
+  };
+
   return async (
     request: PaymentRequest,
     context: RequestContext,
@@ -94,7 +108,7 @@ export const createCheckout = (
       if (canResume(previous)) {
         return previous;
       }
-      if (!belongsToCaller(previous)) {
+      if (!belongsToCaller(previous) && (await canBlockOthers(previous))) {
         throw createPaymentInProgressError();
       }
       previous = await ledger.closePayment(previous);

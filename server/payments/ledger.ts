@@ -33,9 +33,12 @@ const requireMatchingOrder = (payment: PaymentRow, order: BankOrder) => {
   return order;
 };
 
+const hasOpenOrder = (payment: PaymentRow) =>
+  payment.status === 'created' || payment.is_retryable;
+
 /** Backs off with the payment's age. Returns undefined when polling can stop. */
 const getNextPollTime = (payment: PaymentRow, now: Date) => {
-  if (payment.status === 'created') {
+  if (hasOpenOrder(payment)) {
     const age = +now - +payment.created_at;
     const interval = Math.max(MIN_POLL_INTERVAL, age / 2);
     return new Date(Math.min(+now + interval, +payment.expires_at));
@@ -55,7 +58,11 @@ export const createLedger = (
   const listeners: PaymentListener[] = [];
 
   const recordCharge = async (trx: Db, unpaid: PaymentRow, paidAt: Date) => {
-    const change = {status: 'paid', paid_at: paidAt} as const;
+    const change = {
+      status: 'paid',
+      paid_at: paidAt,
+      is_retryable: false,
+    } as const;
     await paymentRows(trx).where({id: unpaid.id}).update(change);
     const payment = {...unpaid, ...change};
     const isAccepted =
@@ -72,7 +79,7 @@ export const createLedger = (
   };
 
   /** Idempotent and independent of delivery order: no later state reverts a recorded charge. */
-  const recordOrder = (order: BankOrder) =>
+  const recordOrder = (order: BankOrder, {isCloseReply = false} = {}) =>
     db.transaction(async trx => {
       const selectRow = () => paymentRows(trx).where({id: order.orderNo});
       const payment = requireFound(await selectRow().forNoKeyUpdate().first());
@@ -83,15 +90,20 @@ export const createLedger = (
         if (!payment.paid_at) {
           await recordCharge(trx, payment, new Date(order.paidAt));
         }
-      } else if (order.state !== 'open' && payment.status === 'created') {
-        await selectRow().update({status: order.state});
+      } else if (order.state !== 'open' && hasOpenOrder(payment)) {
+        await selectRow().update({
+          status: payment.status === 'created' ? order.state : payment.status,
+          is_retryable: order.state === 'failed' && !isCloseReply,
+        });
       }
       return requireFound(await selectRow().first());
     });
 
   const closePayment = async (payment: PaymentRow) => {
     const order = await upstream.bank.closeOrder({orderNo: payment.id});
-    return recordOrder(requireMatchingOrder(payment, order));
+    return recordOrder(requireMatchingOrder(payment, order), {
+      isCloseReply: true,
+    });
   };
 
   /** Queries the bank for an unpaid payment, or closes it if it has expired or been released. */
@@ -101,7 +113,7 @@ export const createLedger = (
     }
     const shouldClose =
       payment.close_requested || clock.now() >= payment.expires_at;
-    if (payment.status === 'created' && shouldClose) {
+    if (hasOpenOrder(payment) && shouldClose) {
       return closePayment(payment);
     }
     const order = requireMatchingOrder(

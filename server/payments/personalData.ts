@@ -9,16 +9,22 @@ export const createPaymentDataHandler = (db: Db): PersonalDataHandler => ({
   },
 
   async findDeletionBlocker(trx, {id}) {
-    // A failed order can still be charged. The lock defers that until the account is gone, which refunds it.
-    const rows = await paymentRows(trx)
-      .where({user_id: id})
-      .whereRaw("(status in ('created', 'failed') or refund_pending)")
-      .forNoKeyUpdate()
-      .select('status', 'refund_pending');
-    if (rows.some(row => row.refund_pending)) {
+    const selectUnsettled = () =>
+      paymentRows(trx)
+        .where({user_id: id})
+        .whereRaw('(paid_at is null or refund_pending)')
+        .select('status', 'refund_pending');
+    const rows = await selectUnsettled();
+    // Any unpaid order can still be charged. The lock defers that until the account is gone, which refunds it.
+    // A transaction that has locked a payment may be waiting for the user row, so waiting here could deadlock.
+    const lockedRows = await selectUnsettled().forNoKeyUpdate().skipLocked();
+    if (lockedRows.some(row => row.refund_pending)) {
       return {en: 'A refund is on its way.', zh: '有一笔退款正在处理。'};
     }
-    if (rows.some(row => row.status === 'created')) {
+    if (
+      lockedRows.length < rows.length ||
+      lockedRows.some(row => row.status === 'created')
+    ) {
       return {en: 'A payment is in progress.', zh: '有一笔支付尚未完成。'};
     }
   },

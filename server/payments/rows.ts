@@ -21,6 +21,8 @@ export interface PaymentRow {
   status: PaymentStatus;
   refund_pending: boolean;
   close_requested: boolean;
+  /** The payment failed, but its order still accepts another card. */
+  is_retryable: boolean;
   cashier_url: string;
   created_at: Date;
   expires_at: Date;

@@ -13,6 +13,7 @@ export const up = (db: Knex) =>
       status text not null check (status in ('created', 'paid', 'failed', 'refunded', 'closed')),
       refund_pending boolean not null default false,
       close_requested boolean not null default false,
+      is_retryable boolean not null default false,
       title jsonb,
       detail jsonb,
       cashier_url text not null,
@@ -26,6 +27,7 @@ export const up = (db: Knex) =>
     create unique index one_payment_in_progress on payments (purpose, subject_key)
       where status = 'created';
     create index on payments (user_id, sequence);
+    create index on payments (ref_id) where is_retryable;
     create index on payments (paid_at);
     create index on payments (refunded_at) where refunded_at is not null;
 
