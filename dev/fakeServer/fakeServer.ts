@@ -72,6 +72,7 @@ export const startFakeServer = async ({
       fakeServerUrl: listener.url,
     }),
     createPersistentMap,
+    flushPersistentMaps: flush,
     addRoute,
     servePage: servePage.bind(null, app),
 

@@ -141,8 +141,12 @@ export const prepareProductionStack = async (baseOverrides = {}) => {
     ...baseOverrides,
   };
   const processes: ServerProcess[] = [];
+  let isStopped = false;
 
   const spawnProcess = (overrides = {}) => {
+    if (isStopped) {
+      throw new Error('A process spawned after stop() would never be killed');
+    }
     const server = spawnServer(buildDirectory, {...environment, ...overrides});
     processes.push(server);
     return server;
@@ -177,6 +181,7 @@ export const prepareProductionStack = async (baseOverrides = {}) => {
     },
 
     async stop() {
+      isStopped = true;
       await Promise.all(processes.map(server => server.stop('SIGKILL')));
       await fakePartners.close();
       await database.drop();
