@@ -94,6 +94,8 @@ export const mountCatalogue = ({api, db, search, upstream}: Services) => {
     fromPortal.publishCatalogue,
     async feed => {
       await storeFeed(db, feed);
+      // Builds the search index now, so that no resident waits for it in this process.
+      await loadCatalogue();
       return {};
     },
   );

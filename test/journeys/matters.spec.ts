@@ -161,3 +161,23 @@ test('Review scrolls to the first missing answer', async ({app, stack}) => {
 
   await expect(app.getText('Please choose from the options.')).toBeInViewport();
 });
+
+test('an approval in the back-office panel shows the result in the app', async ({
+  app,
+  page,
+  stack,
+}) => {
+  const applicant = await createApplicant(stack);
+  const id = await applicant.createApplication();
+  const {referenceNo} = await applicant.matters.getApplication({id});
+  await page.setViewportSize({width: 1280, height: 900});
+  await app.openSignedIn(applicant);
+
+  const officeCase = page.getByRole('listitem').filter({hasText: referenceNo});
+  await officeCase.getByRole('button', {name: 'Approve'}).click();
+  await expect(officeCase).toBeHidden();
+  await openMyApplications(app);
+  await app.tapRow('Approved');
+
+  await app.expectText('How to collect');
+});
