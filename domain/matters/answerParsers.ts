@@ -5,6 +5,7 @@ import {localDate, type LocalDate} from '../time';
 import {
   createTextSchema,
   getIssueMessage,
+  parseText,
   stripInvisibleCharacters,
   type ParseResult,
 } from '../validation';
@@ -12,6 +13,9 @@ import type {Answer, FieldRules} from './formSchema';
 import {REDACTED_ID_NUMBER} from './redaction';
 
 const DEFAULT_MAX_LENGTHS = {text: 100, long_text: 1000};
+
+/** Built once, because constructing a schema is too slow for every key press. */
+const storableText = createTextSchema(Infinity);
 
 export const CHOICE_REQUIRED: LocalizedText = {
   en: 'Please choose from the options.',
@@ -35,9 +39,10 @@ const parseFreeText = (rawText: string, maxLength: number): ParseResult => {
       '身份证号不会保存在手机上，请在星号处重新输入。',
     );
   }
-  const {data = '', error} = createTextSchema(maxLength).safeParse(rawText);
-  const issue = error?.issues[0];
-  return issue ? {errorMessage: getIssueMessage(issue)} : {value: data};
+  const issue = storableText.safeParse(rawText).error?.issues[0];
+  return issue
+    ? {errorMessage: getIssueMessage(issue)}
+    : parseText(rawText, maxLength);
 };
 
 const parseNumber = (

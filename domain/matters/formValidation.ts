@@ -33,16 +33,20 @@ export const getVisibleFields = <Field extends FieldRules>(
 
 /**
  * Validates a form, in the app on each change and on the server at submission. `values` holds the
- * normalized answers of the visible fields only.
+ * normalized answers of the visible fields only. `keys` restricts validation to those fields.
  */
 export const validateAnswers = (
   fields: FieldRules[],
   answers: Answers,
   today: LocalDate,
+  keys?: string[],
 ) => {
   const values: Answers = {};
   const errors: Record<string, LocalizedText> = {};
-  for (const field of getVisibleFields(fields, answers)) {
+  const selectedFields = getVisibleFields(fields, answers).filter(
+    ({key}) => !keys || keys.includes(key),
+  );
+  for (const field of selectedFields) {
     const answer = answers[field.key] ?? null;
     if (isBlankAnswer(answer)) {
       if (field.required) {

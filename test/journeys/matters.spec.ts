@@ -173,9 +173,12 @@ test('an approval in the back-office panel shows the result in the app', async (
   await page.setViewportSize({width: 1280, height: 900});
   await app.openSignedIn(applicant);
 
-  const officeCase = page.getByRole('listitem').filter({hasText: referenceNo});
-  await officeCase.getByRole('button', {name: 'Approve'}).click();
-  await expect(officeCase).toBeHidden();
+  const approveButton = page
+    .getByRole('listitem')
+    .filter({hasText: referenceNo})
+    .getByRole('button', {name: 'Approve'});
+  await approveButton.click();
+  await expect(approveButton).toBeHidden();
   await openMyApplications(app);
   await app.tapRow('Approved');
 

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Application} from '../../../domain/matters/applicationSchemas';
-import type {Answer, Answers} from '../../../domain/matters/formSchema';
+import type {Answers} from '../../../domain/matters/formSchema';
 import {residentDataCleared} from './session';
 import type {StoreState} from './store';
 
@@ -54,14 +54,15 @@ export const drafts = createSlice({
         ...getChangedDrafts(state).filter(({id}) => id !== header.id),
       ];
     },
-    answerChanged: (
+    answersChanged: (
       state,
-      {payload}: PayloadAction<{draftId: string; key: string; answer: Answer}>,
+      {
+        payload: {draftId, answers},
+      }: PayloadAction<{draftId: string; answers: Answers}>,
     ) => {
-      const {draftId, key, answer} = payload;
       state.unsavedAnswers[draftId] = {
         ...state.unsavedAnswers[draftId],
-        [key]: answer,
+        ...answers,
       };
     },
     draftSaved: (state, {payload: draftId}: PayloadAction<string>) => {
@@ -89,7 +90,7 @@ export const drafts = createSlice({
 
 export const {
   draftOpened,
-  answerChanged,
+  answersChanged,
   draftSaved,
   photosAdded,
   photoRemoved,

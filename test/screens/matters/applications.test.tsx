@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {portalBackOffice} from '../../../dev/matters/backOffice';
 import {renderApp, tapControl} from '../../support/renderApp';
 
@@ -59,7 +59,8 @@ test('a withdrawal that loses to an acceptance says so', async () => {
   await app.setFault('portal', 'refuse');
 
   await tapControl('Withdraw');
-  await tapControl('Withdraw');
+  const [confirmButton] = screen.getAllByRole('button', {name: 'Withdraw'});
+  await fireEventAsync.press(confirmButton);
 
   expect(await screen.findByText(/already accepted/)).toBeOnTheScreen();
 });

@@ -12,12 +12,9 @@ import {SECOND, toRegionalDate} from '../../../../domain/time';
 import {useLanguage} from '../../../language/useLanguage';
 import {useSaveDraft} from '../../../network/applications';
 import {selectNow} from '../../../shared/redux/clock';
-import {
-  answerChanged,
-  draftOpened,
-  draftSaved,
-} from '../../../shared/redux/drafts';
+import {draftOpened} from '../../../shared/redux/drafts';
 import {useAppStore} from '../../../shared/redux/hooks';
+import {useAnswerBuffer} from './useAnswerBuffer';
 
 const AUTOSAVE_INTERVAL = 4 * SECOND;
 
@@ -31,15 +28,17 @@ export const useDraftForm = (
   const {fields} = matter.formSchema;
   const store = useAppStore();
   const language = useLanguage();
+  const answerBuffer = useAnswerBuffer(draftId);
   const manualSave = useSaveDraft({id: draftId, matterId});
   const autosave = useSaveDraft({id: draftId, matterId}, {background: true});
   const [isSaved, setIsSaved] = useState(false);
   const [hasUnsavedIdNumber, setHasUnsavedIdNumber] = useState(false);
 
-  const resolver: Resolver<Answers> = values => {
+  // `names` is the changed field on a key press, and every field on submit.
+  const resolver: Resolver<Answers> = (values, _context, {names}) => {
     const today = toRegionalDate(selectNow(store.getState()));
     const errors = Object.entries(
-      validateAnswers(fields, values, today).errors,
+      validateAnswers(fields, values, today, names).errors,
     );
     return {
       values: {},
@@ -71,22 +70,20 @@ export const useDraftForm = (
   const recordChange = useCallback(
     (field: FormField, answer: Answer) => {
       const redactedAnswer = redactAnswer(field, answer);
-      store.dispatch(
-        answerChanged({draftId, key: field.key, answer: redactedAnswer}),
-      );
+      answerBuffer.addAnswer(field.key, redactedAnswer);
       setIsSaved(false);
       if (redactedAnswer !== answer) {
         setHasUnsavedIdNumber(true);
       }
     },
-    [store, draftId],
+    [answerBuffer],
   );
 
   const saveAnswers = ({mutate}: typeof manualSave, onSaved?: () => void) => {
     const sentAnswers = {...form.getValues()};
     mutate(sentAnswers, {
       onSuccess: () => {
-        store.dispatch(draftSaved(draftId));
+        answerBuffer.clearAnswers();
         setIsSaved(true);
         setHasUnsavedIdNumber(false);
         // Answers typed while the request was in flight are still unsaved.

@@ -51,11 +51,7 @@ const PendingPhotoRow = ({photo}: {photo: PendingPhoto}) => {
           <UploadProgress progress={progress} />
         ) : (
           <AppText kind="caption" color="warning" style={styles.status}>
-            {t(
-              isOnline
-                ? 'matters.photos.notUploaded'
-                : 'matters.photos.waitingForConnection',
-            )}
+            {t('matters.photos.notUploaded')}
           </AppText>
         )}
         <IconButton
@@ -65,7 +61,13 @@ const PendingPhotoRow = ({photo}: {photo: PendingPhoto}) => {
           onPress={() => setIsConfirming(true)}
         />
       </View>
-      {isOnline && <ErrorBanner error={error} onRetry={retry} />}
+      {isOnline ? (
+        <ErrorBanner error={error} onRetry={retry} />
+      ) : (
+        <AppText kind="caption">
+          {t('matters.photos.waitingForConnection')}
+        </AppText>
+      )}
       {isConfirming && (
         <ConfirmDialog
           title={t('matters.photos.removeQuestion')}
