@@ -8,7 +8,7 @@ import {
   searchLinesAndStops,
 } from '../../domain/buses/search';
 import {createSnapshot} from '../../domain/buses/snapshot';
-import {getBusStop, toBusStop} from '../../domain/buses/stops';
+import {getBusStop, toNearbyStop} from '../../domain/buses/stops';
 import type {Timetable} from '../../domain/buses/timetable';
 import type {Handlers, Memory} from '../memory/memory';
 import {buildPredictions, buildTimetable} from './gtfsTables';
@@ -52,7 +52,7 @@ export const createMemoryBuses = (
         asOf: snapshot.asOf,
         inRegion: isWithinBounds(position, bounds),
         items: nearbyStops.map(({stop, distanceMeters}) => ({
-          ...toBusStop(snapshot, stop, language),
+          ...toNearbyStop(snapshot, stop, language),
           distanceMeters,
         })),
       };

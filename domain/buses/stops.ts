@@ -6,7 +6,8 @@ import type {Arrival, BusStop, StopIdentity, StopLine} from './schemas';
 import {listRuns, locateRun, type Snapshot} from './snapshot';
 import type {Stop, StopRoute} from './timetable';
 
-const MAX_ARRIVALS_PER_LINE = 3;
+const ARRIVALS_PER_LINE = 3;
+const NEARBY_ARRIVALS_PER_LINE = 2;
 const ARRIVAL_WINDOW_HOURS = 3;
 
 /** The search for the next service widens in steps, since it usually ends the next morning. */
@@ -46,7 +47,11 @@ const listStopEvents = (
   return events.sort((a, b) => a.time - b.time);
 };
 
-const listArrivals = (snapshot: Snapshot, stopRoute: StopRoute) => {
+const listArrivals = (
+  snapshot: Snapshot,
+  stopRoute: StopRoute,
+  arrivalLimit: number,
+) => {
   const arrivals: Arrival[] = [];
   for (const event of listStopEvents(
     snapshot,
@@ -65,7 +70,7 @@ const listArrivals = (snapshot: Snapshot, stopRoute: StopRoute) => {
       arrivesAt: snapshot.formatInstant(event.time),
       departed: hasDeparted,
     });
-    if (arrivals.length === MAX_ARRIVALS_PER_LINE) {
+    if (arrivals.length === arrivalLimit) {
       break;
     }
   }
@@ -88,8 +93,9 @@ const toStopLine = (
   snapshot: Snapshot,
   stopRoute: StopRoute,
   language: Language,
+  arrivalLimit: number,
 ): StopLine => {
-  const arrivals = listArrivals(snapshot, stopRoute);
+  const arrivals = listArrivals(snapshot, stopRoute, arrivalLimit);
   return {
     line: stopRoute.route.shortName[language],
     lineId: stopRoute.route.id,
@@ -119,15 +125,22 @@ export const toBusStop = (
   snapshot: Snapshot,
   stop: Stop,
   language: Language,
+  arrivalLimit = ARRIVALS_PER_LINE,
 ): BusStop => ({
   lat: stop.lat,
   lng: stop.lng,
   ...toStopIdentity(stop, language),
   lines: stop.routes
-    .map(stopRoute => toStopLine(snapshot, stopRoute, language))
+    .map(stopRoute => toStopLine(snapshot, stopRoute, language, arrivalLimit))
     .sort((a, b) => getLineRank(a) - getLineRank(b)),
   favourite: false,
 });
+
+export const toNearbyStop = (
+  snapshot: Snapshot,
+  stop: Stop,
+  language: Language,
+): BusStop => toBusStop(snapshot, stop, language, NEARBY_ARRIVALS_PER_LINE);
 
 export const getBusStop = (
   snapshot: Snapshot,

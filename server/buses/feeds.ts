@@ -9,7 +9,7 @@ import {parseTimetable} from './parseTimetable';
 import {startPoller} from './poller';
 import {createStopIndex, type StopIndex} from './stopIndex';
 
-export const TIMETABLE_POLL_INTERVAL = HOUR;
+const TIMETABLE_POLL_INTERVAL = HOUR;
 export const REALTIME_POLL_INTERVAL = 15 * SECOND;
 
 /** Applies while the process has no timetable, or the last download failed. */

@@ -2,15 +2,18 @@ import {isWithinBounds} from '../../domain/buses/geo';
 import {getOrCreate} from '../../domain/buses/getOrCreate';
 import type {NearbyRequest} from '../../domain/buses/schemas';
 import {createSnapshot} from '../../domain/buses/snapshot';
-import {toBusStop} from '../../domain/buses/stops';
+import {toNearbyStop} from '../../domain/buses/stops';
 import type {Stop} from '../../domain/buses/timetable';
 import type {Bounds} from '../../domain/home/schemas';
 import type {Language} from '../../domain/language';
 import {SECOND, type Clock} from '../../domain/time';
 import {UpstreamError} from '../upstream/upstreamError';
-import type {FeedState} from './feeds';
+import {REALTIME_POLL_INTERVAL, type FeedState} from './feeds';
 
-const SNAPSHOT_TTL = 4 * SECOND;
+const DETAIL_TTL = SECOND;
+
+/** Each realtime poll invalidates the cache anyway, so a longer TTL would save nothing. */
+const NEARBY_TTL = REALTIME_POLL_INTERVAL;
 
 const createEntry = (state: FeedState, now: Date) => ({
   state,
@@ -26,27 +29,30 @@ export const createSnapshotCache = (
   clock: Clock,
   regionBounds?: Bounds,
 ) => {
-  let entry: ReturnType<typeof createEntry> | undefined;
-
-  const getEntry = () => {
-    const state = getState();
-    if (!state) {
-      throw new UpstreamError('buses', new Error('No timetable is loaded'));
-    }
-    const now = clock.now();
-    const age = now.getTime() - (entry?.createdAt ?? 0);
-    if (entry?.state !== state || age < 0 || age >= SNAPSHOT_TTL) {
-      entry = createEntry(state, now);
-    }
-    return entry;
+  const createEntryGetter = (ttl: number) => {
+    let entry: ReturnType<typeof createEntry> | undefined;
+    return () => {
+      const state = getState();
+      if (!state) {
+        throw new UpstreamError('buses', new Error('No timetable is loaded'));
+      }
+      const now = clock.now();
+      const age = now.getTime() - (entry?.createdAt ?? 0);
+      if (entry?.state !== state || age < 0 || age >= ttl) {
+        entry = createEntry(state, now);
+      }
+      return entry;
+    };
   };
+  const getDetailEntry = createEntryGetter(DETAIL_TTL);
+  const getNearbyEntry = createEntryGetter(NEARBY_TTL);
 
   return {
-    getSnapshot: () => getEntry().snapshot,
+    getSnapshot: () => getDetailEntry().snapshot,
 
     /** The JSON body of `listNearbyStops`. */
     serializeNearbyStops(request: NearbyRequest, language: Language): Buffer {
-      const {state, snapshot, stopFragments} = getEntry();
+      const {state, snapshot, stopFragments} = getNearbyEntry();
       const inRegion = isWithinBounds(
         request,
         regionBounds ?? state.timetable.bounds,
@@ -67,7 +73,7 @@ export const createSnapshotCache = (
           ),
           getOrCreate(stopFragments[language], stop, () =>
             Buffer.from(
-              JSON.stringify(toBusStop(snapshot, stop, language)),
+              JSON.stringify(toNearbyStop(snapshot, stop, language)),
             ).subarray(1),
           ),
         );

@@ -7,7 +7,6 @@ import {useLanguage} from '../../language/useLanguage';
 import {joinCaption} from '../../shared/utils/joinCaption';
 import type {Theme} from '../../styles/theme';
 import {useStyles, useTheme} from '../../styles/ThemeProvider';
-
 import LineBadge from './LineBadge';
 import LiveText from './LiveText';
 import {useBusText} from './useBusText';

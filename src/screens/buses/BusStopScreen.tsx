@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import QueryList from '../../components/QueryList';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {useBusStop} from '../../network/buses';
 import type {BUS_STOP} from '../../routes/buses';
@@ -10,7 +9,7 @@ import type {Theme} from '../../styles/theme';
 import {useStyles} from '../../styles/ThemeProvider';
 import ArrivalTiles from './ArrivalTiles';
 import FavouriteButton from './FavouriteButton';
-import LineBadge from './LineBadge';
+import LineRow from './LineRow';
 import UpdatedCaption from './UpdatedCaption';
 import {useBusRouter} from './useBusRouter';
 import {useBusText} from './useBusText';
@@ -44,8 +43,8 @@ const BusStopScreen = ({route: {params}}: ScreenProps<typeof BUS_STOP>) => {
         }>
         {line => (
           <View style={styles.line}>
-            <Row
-              leading={<LineBadge line={line.line} />}
+            <LineRow
+              line={line.line}
               title={t('buses.arrival.to', {headsign: line.headsign})}
               caption={line.dropOffOnly && t('buses.arrival.dropOffOnly')}
               onPress={() => openLineAtStop(line, stop.id)}

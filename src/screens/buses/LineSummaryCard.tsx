@@ -3,9 +3,8 @@ import {StyleSheet} from 'react-native';
 import type {BusLine} from '../../../domain/buses/schemas';
 import Card from '../../components/Card';
 import Choices from '../../components/Choices';
-import Row from '../../components/Row';
 import {useDateFormat} from '../../language/useLanguage';
-import LineBadge from './LineBadge';
+import LineRow from './LineRow';
 
 interface Props {
   line: BusLine;
@@ -31,11 +30,7 @@ const LineSummaryCard = ({line, directionIndex, onDirectionChange}: Props) => {
   }));
   return (
     <Card style={styles.card}>
-      <Row
-        leading={<LineBadge line={line.line} />}
-        title={line.name}
-        caption={caption}
-      />
+      <LineRow line={line.line} title={line.name} caption={caption} />
       <Choices
         label={t('buses.line.direction')}
         options={options}

@@ -6,7 +6,7 @@ import SectionTitle from '../../components/SectionTitle';
 import StateCard from '../../components/StateCard';
 import type {useBusSearch} from '../../network/buses';
 import {joinCaption} from '../../shared/utils/joinCaption';
-import LineBadge from './LineBadge';
+import LineRow from './LineRow';
 import type {ListItem} from './listItem';
 import {useBusRouter} from './useBusRouter';
 import {useBusText} from './useBusText';
@@ -51,13 +51,7 @@ export const useSearchItems = (
   }
   const lineRows = results.lines.map(({id, line, name}) => ({
     key: `line:${id}`,
-    element: (
-      <Row
-        leading={<LineBadge line={line} />}
-        title={name}
-        onPress={() => openLine(id)}
-      />
-    ),
+    element: <LineRow line={line} title={name} onPress={() => openLine(id)} />,
   }));
   const stopRows = results.stops.map(stop => ({
     key: `stop:${stop.id}`,
