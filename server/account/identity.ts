@@ -20,6 +20,7 @@ import type {Db} from '../db/connect';
 import {finishedUrl} from '../http/pages';
 import type {RateLimit} from '../rateLimiter';
 import type {Services} from '../services';
+import {ignoreUpstreamError} from '../upstream/upstreamError';
 import type {Moves} from './moves';
 import {
   findLatestCheck,
@@ -125,6 +126,7 @@ export const createIdentity = (
       const result = await upstream.identity.checkResult({checkId: check.id});
       if (isResultApplicable(toIdentityCheck(check), result)) {
         await applyResult(check, result);
+        await moves.warnOwner(check.id).catch(ignoreUpstreamError);
       }
     }
   };

@@ -2,10 +2,11 @@ import {maskMobile} from '../../domain/account/mobile';
 import {MOVE_DELAY} from '../../domain/account/rules';
 import type {AccountMove} from '../../domain/account/schemas';
 import {requireFound} from '../../domain/errors';
-import {addMilliseconds} from '../../domain/time';
+import {addMilliseconds, MINUTE} from '../../domain/time';
 import type {Db} from '../db/connect';
-import type {NotificationTemplate} from '../notifications/notifier';
+import {formatSms, type NotificationTemplate} from '../notifications/notifier';
 import type {Services} from '../services';
+import {UpstreamError} from '../upstream/upstreamError';
 import {
   lockUser,
   queryChecks,
@@ -16,24 +17,30 @@ import {
 import type {VerifiedResident} from './sessions';
 import type {VerificationLock} from './verificationLock';
 
-const createMoveNotification = (
-  newPhoneMasked: string,
-): NotificationTemplate => ({
-  kind: 'move_requested',
-  bySms: true,
-  title: {en: 'Is this your new number?', zh: '这是您的新手机号吗？'},
-  body: {
-    en: `Your account moves to ${newPhoneMasked} in 72 hours. If that isn’t you, open Linban and refuse it.`,
-    zh: `您的账号将在 72 小时后换绑至 ${newPhoneMasked}。如非本人操作，请打开邻办拒绝换绑。`,
-  },
-});
+/** The request that passes the check sends the warning. The job retries it after this delay. */
+const WARNING_RETRY_DELAY = MINUTE;
+
+const queryPendingMove = (db: Db, checkId: string) =>
+  queryChecks(db).where({id: checkId, state: 'moving'});
+
+const createMoveNotification = (claimant: UserRow): NotificationTemplate => {
+  const newPhoneMasked = maskMobile(claimant.phone ?? '');
+  return {
+    kind: 'move_requested',
+    title: {en: 'Is this your new number?', zh: '这是您的新手机号吗？'},
+    body: {
+      en: `Your account moves to ${newPhoneMasked} in 72 hours. If that isn’t you, open Linban and refuse it.`,
+      zh: `您的账号将在 72 小时后换绑至 ${newPhoneMasked}。如非本人操作，请打开邻办拒绝换绑。`,
+    },
+  };
+};
 
 /**
  * An ID number has one account, the owner's. When an unverified account, the claimant, passes a
  * check for that ID number, the owner's account moves to the claimant's phone number.
  */
 export const createMoves = (
-  {db, clock, jobs, notifier, privacy}: Services,
+  {db, clock, jobs, notifier, privacy, sms}: Services,
   verificationLock: VerificationLock,
 ) => {
   const moveAccount = async (trx: Db, claimant: UserRow, owner: UserRow) => {
@@ -56,25 +63,56 @@ export const createMoves = (
       .update({state: 'cancelled'});
   };
 
-  const moveJob = jobs.define('move_account', checkId =>
+  /** Each attempt restarts `MOVE_DELAY`, so an SMS outage never shortens the time to refuse. */
+  const warnOwner = async (checkId: string) => {
+    const [check] = await queryPendingMove(db, checkId)
+      .where({owner_warned: false})
+      .update({moves_at: addMilliseconds(clock.now(), MOVE_DELAY)})
+      .returning('*');
+    if (!check) {
+      return;
+    }
+    const claimant = await queryUsers(db).where({id: check.user_id}).first();
+    const owner = await queryUsers(db).where({id_hash: check.id_hash}).first();
+    // A dormant account that has lost its phone number has nobody to warn.
+    if (claimant && owner?.phone) {
+      const {body} = createMoveNotification(claimant);
+      await sms
+        .send(owner.phone, formatSms(body, owner.language))
+        .catch(error => {
+          throw new UpstreamError('sms', error);
+        });
+    }
+    await queryPendingMove(db, checkId).update({owner_warned: true});
+  };
+
+  const completeMove = (check: CheckRow) =>
     db.transaction(async trx => {
-      const queryPendingMove = () =>
-        queryChecks(trx).where({id: checkId, state: 'moving'});
-      const check = await queryPendingMove().first();
-      if (!check) {
-        return;
-      }
       const claimant = await lockUser(trx, {id: check.user_id});
       const owner = await lockUser(trx, {id_hash: check.id_hash});
-      if (claimant && owner && (await queryPendingMove().forUpdate().first())) {
+      const pendingMove = await queryPendingMove(trx, check.id)
+        .forUpdate()
+        .first();
+      if (claimant && owner && pendingMove) {
         await moveAccount(trx, claimant, owner);
       } else {
-        await queryPendingMove().update({state: 'cancelled'});
+        await queryPendingMove(trx, check.id).update({state: 'cancelled'});
       }
-    }),
-  );
+    });
+
+  const moveJob = jobs.define('move_account', async checkId => {
+    await warnOwner(checkId);
+    const check = await queryPendingMove(db, checkId).first();
+    if (check?.moves_at) {
+      return clock.now() < check.moves_at
+        ? check.moves_at
+        : completeMove(check);
+    }
+  });
 
   return {
+    warnOwner,
+
     async requestMove(
       trx: Db,
       check: CheckRow,
@@ -88,12 +126,15 @@ export const createMoves = (
       await queryChecks(trx)
         .where({id: check.id})
         .update({state: 'moving', failure: null, moves_at: movesAt});
-      await moveJob.enqueue(trx, check.id, movesAt);
-      await notifier.notify(
+      await moveJob.enqueue(
         trx,
-        createMoveNotification(maskMobile(claimant.phone ?? '')),
-        {userId: owner.id, subject: {type: 'account', id: owner.id}},
+        check.id,
+        addMilliseconds(clock.now(), WARNING_RETRY_DELAY),
       );
+      await notifier.notify(trx, createMoveNotification(claimant), {
+        userId: owner.id,
+        subject: {type: 'account', id: owner.id},
+      });
     },
 
     async listMoves({idHash}: VerifiedResident): Promise<AccountMove[]> {

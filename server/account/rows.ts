@@ -33,6 +33,8 @@ export interface CheckRow {
   failure: CheckFailure | null;
   opened_at: Date;
   moves_at: Date | null;
+  /** The SMS provider has accepted the warning about this check's move. */
+  owner_warned: boolean;
 }
 
 export const queryUsers = (db: Db) => db<UserRow>('users');

@@ -37,11 +37,15 @@ export const createVerificationLock = ({
       await queryChecks(trx)
         .where({id: check.id})
         .update({state: 'failed', failure});
-      await trx('verification_failures').insert({
-        check_id: check.id,
-        phone_hash: check.phone_hash,
-        failed_at: failedAt,
-      });
+      // A failed check fails again if the counter passes it and the owner then refuses the move.
+      await trx('verification_failures')
+        .insert({
+          check_id: check.id,
+          phone_hash: check.phone_hash,
+          failed_at: failedAt,
+        })
+        .onConflict('check_id')
+        .ignore();
     },
 
     async requireUnlocked(phone: string) {

@@ -47,7 +47,8 @@ export const up = (db: Knex) =>
       state text not null check (state in ('open', 'passed', 'failed', 'moving', 'cancelled')),
       failure text,
       opened_at timestamptz not null,
-      moves_at timestamptz
+      moves_at timestamptz,
+      owner_warned boolean not null default false
     );
     create index on identity_checks (user_id, sequence);
     create index on identity_checks (id_hash);
