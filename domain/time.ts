@@ -12,12 +12,18 @@ export interface Clock {
   now(): Date;
 }
 
+// Beyond these bounds a time zone conversion can leave years 0001 to 9999, which PostgreSQL and partners reject.
+const MIN_YEAR = '0002';
+const YEAR_UPPER_BOUND = '9999';
+
 /** A regional calendar day, as `2027-01-07`. */
-export const localDate = z.iso.date();
+export const localDate = z.iso.date().refine(text => text >= MIN_YEAR);
 export type LocalDate = z.infer<typeof localDate>;
 
-/** A moment on the wire, in ISO 8601. */
-export const instant = z.iso.datetime({offset: true});
+/** An ISO 8601 timestamp. */
+export const instant = z.iso
+  .datetime({offset: true})
+  .refine(text => text >= MIN_YEAR && text < YEAR_UPPER_BOUND);
 
 export const addMilliseconds = (moment: Date, milliseconds: number): Date =>
   new Date(moment.getTime() + milliseconds);

@@ -23,7 +23,15 @@ const tooLong = (max: number | bigint): LocalizedText => ({
 
 /** Direction marks and zero-width characters, which come along when pasting. */
 export const stripInvisibleCharacters = (rawText: string): string =>
-  rawText.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '');
+  rawText.replace(
+    /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u3164\ufeff]/g,
+    '',
+  );
+
+/** Replaces each run of whitespace and control characters with one space. */
+export const toSingleLine = (text: string): string =>
+  // eslint-disable-next-line no-control-regex -- the control characters are the intended match
+  text.replace(/[\s\x00-\x1f\x7f-\x9f]+/g, ' ');
 
 /** For numbers and codes, never names: half-width and upper case, without spaces or hyphens. */
 export const normalizeCode = (rawText: string): string =>
@@ -65,6 +73,23 @@ export const createTextSchema = (
   max: number,
   options?: {allowEmpty: boolean},
 ) => createFieldSchema(rawText => parseText(rawText, max, options));
+
+/**
+ * For an array that can be long. `z.array` reports every invalid element, which for a large body
+ * exhausts the heap, so the elements after the first invalid one are not parsed.
+ */
+export const stopAtFirstInvalidElement = <Schema extends z.ZodArray<z.ZodType>>(
+  schema: Schema,
+) =>
+  z.preprocess((value: z.input<Schema>) => {
+    if (!Array.isArray(value)) {
+      return value;
+    }
+    const index = value.findIndex(
+      element => !schema.element.safeParse(element).success,
+    );
+    return index < 0 ? value : value.slice(0, index + 1);
+  }, schema);
 
 export const getIssueMessage = (
   issue: z.core.$ZodIssue | z.core.$ZodRawIssue,

@@ -2,6 +2,7 @@ import {
   createFieldSchema,
   parseText,
   stripInvisibleCharacters,
+  toSingleLine,
 } from '../validation';
 
 const MAX_NAME_LENGTH = 100;
@@ -25,8 +26,7 @@ const SPACE_BETWEEN_IDEOGRAPHS = new RegExp(
 /** Applies no Unicode normalisation, which would replace compatibility ideographs. */
 export const personNameField = createFieldSchema(rawText =>
   parseText(
-    stripInvisibleCharacters(rawText)
-      .replace(/\s+/g, ' ')
+    toSingleLine(stripInvisibleCharacters(rawText))
       .replace(MIDDLE_DOT, '·')
       .replace(FULL_STOP_BETWEEN_IDEOGRAPHS, '$1·')
       .replace(SPACE_BETWEEN_IDEOGRAPHS, '$1'),

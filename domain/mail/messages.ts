@@ -2,6 +2,7 @@ import {formatDate} from '../dateFormats';
 import type {Language, LocalizedText} from '../language';
 import {formatMoney} from '../money';
 import type {Payment} from '../payments/schemas';
+import {toSingleLine} from '../validation';
 
 export interface MailMessage {
   subject: string;
@@ -41,7 +42,10 @@ export const formatReceiptMail = (
   language: Language,
 ): MailMessage => {
   const amount = formatMoney(amountFen);
-  const item = purpose === 'appointment' ? APPOINTMENT_TITLE[language] : title;
+  const item =
+    purpose === 'appointment'
+      ? APPOINTMENT_TITLE[language]
+      : toSingleLine(title);
   const time = formatDate(paidAt, 'fullMoment', language);
   const {subject, lines} = {
     en: {

@@ -8,6 +8,7 @@ import {
   rowId,
   type EndpointGroup,
 } from '../endpoint';
+import {stopAtFirstInvalidElement} from '../validation';
 import {notification} from './schemas';
 
 export const notificationEndpoints = {
@@ -40,7 +41,9 @@ export const notificationEndpoints = {
     method: 'post',
     path: '/notifications/delivered',
     access: 'visitor',
-    input: z.object({ids: z.array(rowId).max(MAX_PAGE_ROWS)}),
+    input: z.object({
+      ids: stopAtFirstInvalidElement(z.array(rowId).max(MAX_PAGE_ROWS)),
+    }),
     ...noContent,
   },
 } as const satisfies EndpointGroup;

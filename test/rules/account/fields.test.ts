@@ -220,17 +220,22 @@ describe('name', () => {
     ['刘䶮', '刘䶮'],
     [' 王\u3000𠮷\u200b', '王𠮷'],
     ['Mary  J. O’Neil-Smith', 'Mary J. O’Neil-Smith'],
+    ['Mary\r\n\u0085Smith', 'Mary Smith'],
     ['𠮷'.repeat(100), '𠮷'.repeat(100)],
   ])('accepts %s', (text, expectedName) => {
     expect(personNameField.parse(text)).toBe(expectedName);
   });
 
-  test.each(['', ' \u200b ', '王'.repeat(101), '王\0', '王\ud842'])(
-    'rejects %j',
-    text => {
-      expect(personNameField.safeParse(text).success).toBe(false);
-    },
-  );
+  test.each([
+    '',
+    ' \u200b ',
+    '\u0007\u3164',
+    '王'.repeat(101),
+    '王\0',
+    '王\ud842',
+  ])('rejects %j', text => {
+    expect(personNameField.safeParse(text).success).toBe(false);
+  });
 
   test('masking keeps a whole last character', () => {
     expect(maskName('王𠮷')).toBe('*𠮷');
