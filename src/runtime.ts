@@ -16,7 +16,10 @@ import {redirectOnAuthError} from './routes/authRedirect';
 import {registerPhotoCleanup} from './shared/redux/photoCleanup';
 import {selectLanguage} from './shared/redux/preferences';
 import {selectHasConsent} from './shared/redux/privacy';
-import {residentDataCleared} from './shared/redux/session';
+import {
+  residentDataCleared,
+  selectIsSignInUnavailable,
+} from './shared/redux/session';
 import {createStore, type StoreState} from './shared/redux/store';
 import type {Devices} from './shared/services/devices';
 
@@ -43,6 +46,12 @@ export const createRuntime = (api: Api, devices: Devices) => {
       selectHasConsent(previousState, 'health_data') &&
       !selectHasConsent(state, 'health_data'),
     effect: offlineCache.resetPersisted,
+  });
+  listener.startListening({
+    predicate: (_, state, previousState) =>
+      selectIsSignInUnavailable(state) &&
+      !selectIsSignInUnavailable(previousState),
+    effect: offlineCache.clearUnauthenticatedErrors,
   });
 
   listener.startListening({

@@ -13,15 +13,20 @@ import {
 import type {Api} from './api';
 import {getClientError} from './apiError';
 import {getItems, useApi, useIdempotentMutation} from './hooks';
+import {useSignInOutageReporting} from './signInOutage';
 
 export const useRequestCode = () =>
-  useIdempotentMutation(useApi().account.requestCode);
+  useIdempotentMutation(
+    useApi().account.requestCode,
+    useSignInOutageReporting(),
+  );
 
 export const useSignIn = () => {
   const api = useApi();
   const store = useAppStore();
   const queryClient = useQueryClient();
   return useMutation({
+    ...useSignInOutageReporting(),
     mutationFn: async (request: SignInRequest) => {
       const session = await api.account.signIn(request);
       const previousUser = store.getState().resident.user;

@@ -1,6 +1,6 @@
 import {offsetMeasured} from '../shared/redux/clock';
 import {selectLanguage} from '../shared/redux/preferences';
-import {sessionEnded} from '../shared/redux/session';
+import {selectIsSignInUnavailable, sessionEnded} from '../shared/redux/session';
 import type {Store} from '../shared/redux/store';
 import {wrapApi, type Api} from './api';
 import {ApiError, unavailable} from './apiError';
@@ -17,7 +17,12 @@ export const withSession = (api: Api, store: Store): Api =>
       ...options,
     }).catch((error: unknown) => {
       if (error instanceof ApiError && error.status === 401) {
-        if (currentToken() && currentToken() !== token) {
+        const isForPreviousSession = currentToken() && currentToken() !== token;
+        // A 401 would replace the cached data with a sign-in that cannot succeed.
+        const isReadDuringOutage =
+          endpoint.method === 'get' &&
+          selectIsSignInUnavailable(store.getState());
+        if (isForPreviousSession || isReadDuringOutage) {
           throw unavailable();
         }
         store.dispatch(sessionEnded());

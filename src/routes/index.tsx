@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
+import {useSignInOutageMonitor} from '../network/signInOutage';
 import {accountScreens} from '../screens/account';
 import {billScreens} from '../screens/bills';
 import {busScreens} from '../screens/buses';
@@ -26,7 +27,7 @@ import {useTheme} from '../styles/ThemeProvider';
 import {HOME} from './home';
 import {WELCOME} from './privacy';
 
-const SCREENS = [
+export const SCREENS = [
   ...homeScreens,
   ...accountScreens,
   ...hospitalScreens,
@@ -62,6 +63,7 @@ const Navigator = ({navigation}: Props) => {
   const {t} = useTranslation();
   const {dark, colors} = useTheme();
   const isFirstRun = useAppSelector(state => !state.privacy.noticeAnswer);
+  useSignInOutageMonitor();
   return (
     <NavigationContainer
       ref={navigation}

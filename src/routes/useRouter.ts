@@ -4,20 +4,19 @@ import {onlineManager} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {hasAccess} from '../../domain/endpoint';
 import {useAppStore} from '../shared/redux/hooks';
-import {selectAccess, selectCanShowCache} from '../shared/redux/session';
+import {selectAccess, selectCanBypassSignIn} from '../shared/redux/session';
 import type {StoreState} from '../shared/redux/store';
 import {SIGN_IN, VERIFY_IDENTITY} from './account';
 import {HOME} from './home';
 import type {Route} from './route';
 
-/** The destination itself, or Sign-in or Verify on the way to it. */
-const stepTowards = (next: Route, state: StoreState): Route => {
+/** Returns `next`, or the Sign-in or Verify route that must precede it. */
+const resolveRoute = (next: Route, state: StoreState): Route => {
   const grantedAccess = selectAccess(state);
-  const opensOffline =
+  const opensFromCache =
     next.availableOffline &&
-    !onlineManager.isOnline() &&
-    selectCanShowCache(state);
-  if (hasAccess(grantedAccess, next.access) || opensOffline) {
+    selectCanBypassSignIn(state, onlineManager.isOnline());
+  if (hasAccess(grantedAccess, next.access) || opensFromCache) {
     return next;
   }
   return {
@@ -36,23 +35,27 @@ export const useRouter = () => {
   const store = useAppStore();
 
   return useMemo(() => {
-    const going =
-      (go: (step: Route) => void) =>
+    const withAccessCheck =
+      (navigate: (route: Route) => void) =>
       <Params extends object | undefined>(
         to: Route<Params>,
         ...[params = to.params]: ParamsArgument<NoInfer<Params>>
       ) =>
-        go(stepTowards({...to, params}, store.getState()));
+        navigate(resolveRoute({...to, params}, store.getState()));
 
     return {
-      open: going(({name, params}) => navigation.navigate(name, params)),
-      replace: going(({name, params}) => navigation.replace(name, params)),
+      open: withAccessCheck(({name, params}) =>
+        navigation.navigate(name, params),
+      ),
+      replace: withAccessCheck(({name, params}) =>
+        navigation.replace(name, params),
+      ),
       /** Goes back to that screen if it is beneath, and otherwise replaces this one. */
-      backTo: going(({name, params}) =>
+      backTo: withAccessCheck(({name, params}) =>
         navigation.popTo(name, params, {merge: true}),
       ),
       /** Ends a flow, so that going back from there leads Home. */
-      finishAt: going(({name, params}) =>
+      finishAt: withAccessCheck(({name, params}) =>
         navigation.reset({
           routes:
             name === HOME.name ? [{name}] : [{name: HOME.name}, {name, params}],

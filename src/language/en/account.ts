@@ -22,6 +22,9 @@ export const account = {
     phone: 'Mobile number',
     code: '6-digit code',
     sentTo: 'Sent to {{phone}}. It lasts 5 minutes.',
+    outage:
+      'Sign-in isn’t available right now. Your saved check-in codes and records still open.',
+    showSaved: 'Show what’s saved',
     removeSaved: 'Remove saved data',
     removeSavedQuestion: 'Remove saved data?',
   },

@@ -25,6 +25,8 @@ export const account: Translation<typeof en.account> = {
     phone: '手机号',
     code: '6 位验证码',
     sentTo: '已发送至 {{phone}}，5 分钟内有效。',
+    outage: '暂时无法登录，本机已保存的签到码和记录仍可查看。',
+    showSaved: '查看已保存的内容',
     removeSaved: '清除本机数据',
     removeSavedQuestion: '清除本机数据？',
   },

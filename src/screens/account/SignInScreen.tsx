@@ -21,6 +21,7 @@ import {useRouter} from '../../routes/useRouter';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {residentDataCleared} from '../../shared/redux/session';
 import {useSchemaForm} from '../../shared/utils/useSchemaForm';
+import SavedDataBanner from './SavedDataBanner';
 
 const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
   const {t} = useTranslation();
@@ -78,6 +79,7 @@ const SignInScreen = ({route}: ScreenProps<typeof SIGN_IN>) => {
         </>
       }>
       <Page>
+        <SavedDataBanner nextRoute={next} />
         <BadgeCard icon="cellphone-message">
           <AppText color="secondary" align="center">
             {t('account.signIn.intro')}

@@ -5,8 +5,12 @@ import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Banner from '../../components/Banner';
 import {usePullToRefresh} from '../../components/queryStates';
+import {HOME} from '../../routes/home';
 import {useAppSelector} from '../../shared/redux/hooks';
-import {selectAccess} from '../../shared/redux/session';
+import {
+  selectAccess,
+  selectIsSignInUnavailable,
+} from '../../shared/redux/session';
 import {useCanShowPersonalData} from '../../shared/utils/useCanShowPersonalData';
 import {useOnline} from '../../shared/utils/useOnline';
 import type {Theme} from '../../styles/theme';
@@ -23,9 +27,17 @@ const Warnings = () => {
   const {t} = useTranslation();
   const isOnline = useOnline();
   const hasSavedData = useCanShowPersonalData();
+  const isSignInUnavailable = useAppSelector(selectIsSignInUnavailable);
   return (
     <>
       <MoveWarning />
+      {isOnline && isSignInUnavailable && (
+        <Banner
+          tone="warning"
+          icon="cloud-alert-outline"
+          text={t('account.signIn.outage')}
+        />
+      )}
       {!isOnline && (
         <Banner
           tone="warning"
@@ -76,6 +88,7 @@ const HomeScreen = () => {
   return (
     <View
       role="main"
+      testID={HOME.name}
       style={[
         styles.screen,
         {

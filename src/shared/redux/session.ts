@@ -13,8 +13,13 @@ export const residentDataCleared = createAction('residentDataCleared');
 /** The session token, which is never persisted. */
 export const session = createSlice({
   name: 'session',
-  initialState: {} as {token?: string},
-  reducers: {sessionEnded: () => ({})},
+  initialState: {} as {token?: string; isSignInUnavailable?: boolean},
+  reducers: {
+    sessionEnded: () => ({}),
+    signInOutageChanged: (state, {payload}: PayloadAction<boolean>) => {
+      state.isSignInUnavailable = payload;
+    },
+  },
   extraReducers: cases =>
     cases
       .addCase(signedIn, (_, {payload}) => ({token: payload.token}))
@@ -39,7 +44,7 @@ export const resident = createSlice({
       .addCase(residentDataCleared, () => ({signedInAt: 0})),
 });
 
-export const {sessionEnded} = session.actions;
+export const {sessionEnded, signInOutageChanged} = session.actions;
 export const {userRefreshed} = resident.actions;
 
 /** The user, only while there is a session. */
@@ -58,3 +63,13 @@ export const selectIsCacheExpired = (state: StoreState): boolean =>
 export const selectCanShowCache = (state: StoreState): boolean =>
   state.resident.user?.verification === 'verified' &&
   !selectIsCacheExpired(state);
+
+export const selectIsSignInUnavailable = (state: StoreState): boolean =>
+  Boolean(state.session.isSignInUnavailable);
+
+/** Without a session, the cache opens only while signing in is impossible. */
+export const selectCanBypassSignIn = (
+  state: StoreState,
+  isOnline: boolean,
+): boolean =>
+  (!isOnline || selectIsSignInUnavailable(state)) && selectCanShowCache(state);

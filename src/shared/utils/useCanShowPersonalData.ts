@@ -1,13 +1,13 @@
 import {useAppSelector} from '../redux/hooks';
-import {selectAccess, selectCanShowCache} from '../redux/session';
+import {selectAccess, selectCanBypassSignIn} from '../redux/session';
 import {useOnline} from './useOnline';
 
-/** For screens open to guests: personal data shows with a verified session, or offline from what was saved. */
+/** For screens open to guests: true with a verified session, or while the cache may replace one. */
 export const useCanShowPersonalData = (): boolean => {
-  const online = useOnline();
+  const isOnline = useOnline();
   return useAppSelector(
     state =>
       selectAccess(state) === 'verified' ||
-      (!online && selectCanShowCache(state)),
+      selectCanBypassSignIn(state, isOnline),
   );
 };
