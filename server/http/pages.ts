@@ -16,14 +16,27 @@ const LAYOUT = `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>{{heading}}</title>
 <style>
-  body { margin: 0; padding: 16px; background: #e9f0f4; color: #2b2b2b; font: 18px/1.4 system-ui, sans-serif }
-  main { max-width: 420px; margin: auto; padding: 24px 16px; border-radius: 10px; background: #fff;
+  :root { color-scheme: light dark; --page: #e9f0f4; --card: #fff; --inset: #e9f5f7; --text: #2b2b2b;
+    --secondary: #5f5f5f; --action: #07726f; --on-action: #fff }
+  @media (prefers-color-scheme: dark) {
+    :root { --page: #10171b; --card: #1c262c; --inset: #1e3539; --text: #edf2f4;
+      --secondary: #aab6bd; --action: #5bd3cf; --on-action: #062423 }
+  }
+  body { margin: 0; padding: 16px; background: var(--page); color: var(--text); font: 18px/1.4 system-ui, sans-serif }
+  main { max-width: 420px; margin: auto; padding: 24px 16px; border-radius: 10px; background: var(--card);
     text-align: center; overflow-wrap: anywhere }
   h1 { margin: 0; font-size: 20px }
-  p { margin: 8px 0 0; color: #5f5f5f }
-  strong { display: block; margin: 16px 0; padding: 16px; border-radius: 8px; background: #e9f5f7; font-size: 32px }
-  a { display: block; margin-top: 24px; padding: 18px; border-radius: 8px; background: #07726f; color: #fff;
-    font-weight: 600; text-decoration: none }
+  p { margin: 8px 0 0; color: var(--secondary) }
+  strong { display: block; margin: 16px 0; padding: 16px; border-radius: 8px; background: var(--inset); font-size: 32px }
+  a { position: sticky; bottom: 8px; display: block; margin-top: 24px; padding: 18px; border-radius: 8px;
+    background: var(--action); color: var(--on-action); font-weight: 600; text-decoration: none }
+  /* Large text in the app leaves a short web view, so the amount and the button come first. */
+  @media (max-height: 380px) {
+    body { padding: 8px }
+    main { display: flex; flex-direction: column; padding: 8px }
+    strong { order: -2; margin: 0; padding: 4px }
+    a { order: -1; margin: 8px 0; padding: 14px 8px; font-size: 24px }
+  }
 </style>
 <main><h1>{{heading}}</h1>{{> body}}</main>
 </html>`;
