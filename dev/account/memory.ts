@@ -64,9 +64,10 @@ export const createMemoryAccount = (
     requestCode: ({phone}, {language}) =>
       codes.sendCode(phone, code => formatSignInMessage(code)[language]),
 
-    signIn({phone, code}) {
+    signIn({phone, code}, {language}) {
       codes.redeemCode(phone, code);
       const user = findOrCreateUser(phone);
+      user.language = language;
       history.logAccess(user, 'sign_in', ACCESS_DESCRIPTIONS.signIn);
       return {token: createSession(user), user};
     },

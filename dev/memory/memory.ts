@@ -10,6 +10,7 @@ import type {
   NotificationTemplate,
 } from '../../server/notifications/notifier';
 import type {RequestOptions} from '../../src/network/api';
+import {generateUuid} from '../../src/shared/utils/generateUuid';
 import type {
   BackOfficeClient,
   BackOfficeEndpoint,
@@ -20,7 +21,7 @@ import type {FakePartnerPage} from '../backOffice/partnerPage';
 
 export const PAGES_ORIGIN = 'https://pages.invalid';
 
-export type MemoryUser = User & {idNumber: string};
+export type MemoryUser = User & {idNumber: string; language?: Language};
 
 export type MemoryRequestContext = RequestOptions & {
   language: Language;
@@ -37,15 +38,11 @@ export type Handlers<Group extends EndpointGroup> = {
     z.output<Group[Name]['output']> | Promise<z.output<Group[Name]['output']>>;
 };
 
-const generateId = () =>
-  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
-    Math.floor(Math.random() * 16).toString(16),
-  );
-
 /** What the areas of the in-memory Api share. */
 export const createMemory = () => {
   const controls = new Map<BackOfficeEndpoint, (input: unknown) => unknown>();
   const pages = new Map<string, FakePartnerPage & {language: Language}>();
+  const users = new Map<string, MemoryUser>();
   const dueTasks: (() => void)[] = [];
   const notifications: (NotificationTemplate &
     Recipient & {id: string; read: boolean; createdAt: string})[] = [];
@@ -63,12 +60,12 @@ export const createMemory = () => {
   const shared = createControls(addRoute);
   return {
     ...shared,
-    users: new Map<string, MemoryUser>(),
+    users,
     sessions: new Map<string, {user: MemoryUser; expiresAt: Date}>(),
     search: createSearch(),
     pages,
     notifications,
-    generateId,
+    generateId: generateUuid,
     addRoute,
     callBackOffice,
     runDueTasks,
@@ -83,14 +80,21 @@ export const createMemory = () => {
       notifications.unshift({
         ...notice,
         ...to,
-        id: generateId(),
+        id: generateUuid(),
         read: false,
         createdAt,
       });
+      const user = users.get(to.userId);
+      if (notice.bySms && user) {
+        // Unlike the server, the in-memory Api does not retry after an SMS outage.
+        shared
+          .deliver(user.phone, notice.body[user.language ?? 'zh'])
+          .catch(() => {});
+      }
     },
 
     addPage(page: FakePartnerPage, language: Language) {
-      const url = `${PAGES_ORIGIN}/${generateId()}`;
+      const url = `${PAGES_ORIGIN}/${generateUuid()}`;
       pages.set(url, {...page, language});
       return url;
     },
