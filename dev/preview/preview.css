@@ -23,6 +23,11 @@ body {
   overflow: hidden;
 }
 
+/* A phone draws no focus ring around a text input. */
+:is(.phone, [aria-modal]) :is(input, textarea) {
+  outline: none;
+}
+
 .back-office {
   flex: 1;
   overflow: auto;

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getClientError} from '../network/apiError';
 import AppText from './AppText';
 import Button from './Button';
 import ButtonRow from './ButtonRow';
@@ -37,10 +36,6 @@ const ConfirmDialog = ({
       onClose();
     } catch (error) {
       setAttempt({error});
-      // A dialog would cover the Sign-in screen that this refusal opens.
-      if (getClientError(error)?.code === 'sign_in_required') {
-        onClose();
-      }
     }
   };
 

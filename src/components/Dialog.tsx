@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {
   KeyboardAvoidingView,
@@ -17,10 +18,16 @@ interface Props {
   onClose(): void;
 }
 
-/** A modal card that is visible while it is mounted. */
+/** A modal card that is visible while it is mounted and its screen is focused. */
 const Dialog = ({title, onClose, children}: PropsWithChildren<Props>) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+
+  // A native modal covers the whole stack, including a Sign-in screen opened by a 401.
+  if (!useIsFocused()) {
+    return null;
+  }
+
   return (
     <Modal
       isVisible

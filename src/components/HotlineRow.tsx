@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import Row from './Row';
+import {usePhoneCall} from './usePhoneCall';
 
 interface Props {
   title: string;
@@ -9,15 +9,16 @@ interface Props {
 
 const HotlineRow = ({title, phoneNumber}: Props) => {
   const {t} = useTranslation();
+  const {startCall, failureBanner} = usePhoneCall(phoneNumber);
   return (
     <Row
       icon="phone-outline"
       tone="good"
       title={title}
-      caption={t('privacy.about.call', {phoneNumber})}
-      // A tablet has no dialler. The caption still shows the number.
-      onPress={() => Linking.openURL(`tel:${phoneNumber}`).catch(() => {})}
-    />
+      caption={t('common.call', {phoneNumber})}
+      onPress={startCall}>
+      {failureBanner}
+    </Row>
   );
 };
 

@@ -1,4 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useRoute} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -37,6 +37,7 @@ const Screen = ({
   const {dark} = useTheme();
   const insets = useSafeAreaInsets();
   const router = useRouter();
+  const routeName = useRoute().name;
   const isFocused = useIsFocused();
   // VoiceOver reports a screen change by itself. TalkBack does not, since the activity stays the same.
   useAnnouncement(isFocused && Platform.OS === 'android' ? title : undefined);
@@ -44,6 +45,7 @@ const Screen = ({
   return (
     <KeyboardAvoidingView
       role="main"
+      testID={routeName}
       behavior="padding"
       // The keyboard covers the bottom inset, which would otherwise be counted twice.
       keyboardVerticalOffset={-insets.bottom}

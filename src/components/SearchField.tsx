@@ -69,8 +69,6 @@ const createStyles = ({colors, touch, type, gap}: Theme) =>
       paddingHorizontal: 4,
       color: colors.text,
       fontSize: type.body.fontSize,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
   });
 

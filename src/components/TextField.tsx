@@ -107,8 +107,8 @@ const createStyles = ({colors, touch, radius, type, gap}: Theme) =>
       fontSize: type.body.fontSize,
     },
     multiline: {minHeight: touch * 2, textAlignVertical: 'top'},
-    focused: {borderColor: colors.action, outlineColor: colors.action},
-    invalid: {borderColor: colors.bad, outlineColor: colors.bad},
+    focused: {borderColor: colors.action},
+    invalid: {borderColor: colors.bad},
   });
 
 export default TextField;

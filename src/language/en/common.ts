@@ -20,6 +20,8 @@ export const common = {
   retry: 'Retry',
   search: 'Search',
   share: 'Share',
+  call: 'Call {{phoneNumber}}',
+  cannotCall: 'This device can’t make calls. Dial {{phoneNumber}} on a phone.',
   all: 'All',
   free: 'Free',
   today: 'Today',

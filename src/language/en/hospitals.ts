@@ -100,8 +100,7 @@ export const hospitals = {
     title: 'On the day',
     hours: 'Clinic hours {{hours}}',
     bring: 'Bring the patient’s ID card or insurance card.',
-    call: 'Call the hospital',
-    callFailed: 'This device can’t make calls. Dial {{phone}} from a phone.',
+    phone: 'Hospital enquiries',
   },
   share: {
     action: 'Share with a relative',

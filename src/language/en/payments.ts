@@ -41,7 +41,6 @@ export const payments = {
     purposeFilter: 'Kind of payment',
     statusFilter: 'Status',
     anyStatus: 'Any status',
-    changeStatusFilter: 'Showing: {{status}}',
     purpose: {bill: 'Bills', appointment: 'Hospital', matter_fee: 'Services'},
     empty: 'No payments yet',
     emptyHelp: 'Bills, hospital visits and service fees you pay appear here.',

@@ -159,6 +159,5 @@ export const privacy = {
     hotlines: 'Hotlines',
     serviceHotline: 'Service hotline',
     insurerHotline: 'Medical insurance hotline',
-    call: 'Call {{phoneNumber}}',
   },
 };

@@ -82,8 +82,6 @@ export const records = {
     date: 'Date',
     place: 'Place',
     amount: 'Amount',
-    call: 'Call {{hotline}}',
-    cannotCall: 'This device can’t make calls. Dial {{hotline}} on a phone.',
   },
   fund: {
     title: 'Provident fund',

@@ -22,6 +22,8 @@ export const common: Translation<typeof en.common> = {
   retry: '重试',
   search: '搜索',
   share: '分享',
+  call: '拨打 {{phoneNumber}}',
+  cannotCall: '这台设备无法拨打电话，请用手机拨打 {{phoneNumber}}。',
   all: '全部',
   free: '免费',
   today: '今天',

@@ -92,8 +92,7 @@ export const hospitals: Translation<typeof en.hospitals> = {
     title: '就诊当天',
     hours: '门诊时间 {{hours}}',
     bring: '请带就诊人身份证或医保卡',
-    call: '致电医院',
-    callFailed: '这台设备无法拨打电话，请用手机拨打 {{phone}}。',
+    phone: '医院咨询电话',
   },
   share: {
     action: '发给家人',

@@ -39,7 +39,6 @@ export const payments: Translation<typeof en.payments> = {
     purposeFilter: '费用类型',
     statusFilter: '状态',
     anyStatus: '全部状态',
-    changeStatusFilter: '当前显示：{{status}}',
     purpose: {bill: '缴费', appointment: '挂号', matter_fee: '办事'},
     empty: '还没有缴费记录',
     emptyHelp: '生活缴费、挂号费和办事费用都会记在这里。',

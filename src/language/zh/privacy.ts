@@ -150,6 +150,5 @@ export const privacy: Translation<typeof en.privacy> = {
     hotlines: '服务热线',
     serviceHotline: '政务服务热线',
     insurerHotline: '医保服务热线',
-    call: '拨打 {{phoneNumber}}',
   },
 };

@@ -80,8 +80,6 @@ export const records: Translation<typeof en.records> = {
     date: '时间',
     place: '地点',
     amount: '金额',
-    call: '拨打 {{hotline}}',
-    cannotCall: '本设备无法拨号，请用电话拨打 {{hotline}}。',
   },
   fund: {
     title: '住房公积金',

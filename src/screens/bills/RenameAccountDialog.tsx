@@ -6,7 +6,6 @@ import ButtonRow from '../../components/ButtonRow';
 import Dialog from '../../components/Dialog';
 import {ErrorBanner} from '../../components/errorStates';
 import TextField from '../../components/TextField';
-import {getClientError} from '../../network/apiError';
 import {useRenameBillAccount} from '../../network/bills';
 import {useSchemaForm} from '../../shared/utils/useSchemaForm';
 import {getAccountName} from './getAccountName';
@@ -24,15 +23,7 @@ const RenameAccountDialog = ({account, onClose}: Props) => {
   );
   const renameAccount = useRenameBillAccount();
   const saveLabel = handleSubmit(request =>
-    renameAccount.mutate(request, {
-      onSuccess: onClose,
-      onError: error => {
-        // The modal would cover the Sign-in screen that this error opens.
-        if (getClientError(error)?.code === 'sign_in_required') {
-          onClose();
-        }
-      },
-    }),
+    renameAccount.mutate(request, {onSuccess: onClose}),
   );
   return (
     <Dialog

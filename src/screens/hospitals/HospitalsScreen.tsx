@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
+import Inline from '../../components/Inline';
 import QueryList from '../../components/QueryList';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
@@ -61,24 +61,15 @@ const HospitalsScreen = () => {
             tone="bad"
             title={name}
             onPress={() => router.open(DEPARTMENTS, {hospitalId: id})}>
-            <View style={styles.details}>
+            <Inline>
               <Chip label={t('hospitals.grade', {grade, context: grade})} />
               <AppText kind="caption">{district}</AppText>
-            </View>
+            </Inline>
           </Row>
         )}
       </QueryList>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-  },
-});
 
 export default HospitalsScreen;

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Choices from '../../components/Choices';
 import QueryList from '../../components/QueryList';
 import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
 import {
   usePastAppointments,
   useUpcomingAppointments,
@@ -27,13 +27,11 @@ const MyAppointmentsScreen = () => {
         query={query}
         items={query.data}
         header={
-          <Choices
+          <SegmentedControl
             label={t('hospitals.mine.title')}
-            options={TABS.map(value => ({
-              value,
-              label: t(`hospitals.mine.${value}`),
-            }))}
-            value={tab}
+            values={TABS}
+            selectedValue={tab}
+            getLabel={value => t(`hospitals.mine.${value}`)}
             onChange={setTab}
           />
         }

@@ -1,8 +1,6 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import type {Appointment} from '../../../domain/hospitals/schemas';
-import Banner from '../../components/Banner';
+import HotlineRow from '../../components/HotlineRow';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
 import SectionTitle from '../../components/SectionTitle';
@@ -12,12 +10,6 @@ const VisitDayDetails = ({appointment}: {appointment: Appointment}) => {
   const {slot, hospital, location} = appointment;
   const {t} = useTranslation();
   const formatter = useVisitFormatter();
-  const [hasCallFailed, setHasCallFailed] = useState(false);
-
-  const callHospital = () =>
-    Linking.openURL(`tel:${hospital.phone.replace(/[^\d+]/g, '')}`).catch(() =>
-      setHasCallFailed(true),
-    );
 
   return (
     <>
@@ -35,19 +27,11 @@ const VisitDayDetails = ({appointment}: {appointment: Appointment}) => {
           })}
           caption={t('hospitals.visitDay.bring')}
         />
-        <Row
-          icon="phone-outline"
-          title={t('hospitals.visitDay.call')}
-          caption={hospital.phone}
-          onPress={callHospital}
+        <HotlineRow
+          title={t('hospitals.visitDay.phone')}
+          phoneNumber={hospital.phone}
         />
       </Rows>
-      {hasCallFailed && (
-        <Banner
-          tone="warning"
-          text={t('hospitals.visitDay.callFailed', {phone: hospital.phone})}
-        />
-      )}
     </>
   );
 };

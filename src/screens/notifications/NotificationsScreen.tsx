@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Notification} from '../../../domain/notifications/schemas';
 import {addDays, toRegionalDate} from '../../../domain/time';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import {ErrorBanner} from '../../components/errorStates';
+import Inline from '../../components/Inline';
 import QueryList from '../../components/QueryList';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -96,23 +96,19 @@ const NotificationsScreen = () => {
             title={notification.title}
             caption={notification.body}
             onPress={() => openNotification(notification)}>
-            <View style={styles.metadata}>
+            <Inline>
               {!notification.read && (
                 <Chip tone="bad" label={t('notifications.unread')} />
               )}
               <AppText kind="caption">
                 {formatDate(notification.createdAt, 'time')}
               </AppText>
-            </View>
+            </Inline>
           </Row>
         )}
       </QueryList>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  metadata: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 2},
-});
 
 export default NotificationsScreen;

@@ -1,13 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  paymentPurpose,
-  paymentStatus,
-  type PaymentStatus,
-} from '../../../domain/payments/schemas';
-import Button from '../../components/Button';
-import Choices from '../../components/Choices';
-import Dialog from '../../components/Dialog';
+import {paymentPurpose, paymentStatus} from '../../../domain/payments/schemas';
+import FilterButton from '../../components/FilterButton';
+import SegmentedControl from '../../components/SegmentedControl';
 import type {HistoryFilter} from '../../network/payments';
 
 interface Props {
@@ -17,49 +11,29 @@ interface Props {
 
 const HistoryFilters = ({filter, onChange}: Props) => {
   const {t} = useTranslation();
-  const [isStatusDialogOpen, setIsStatusDialogOpen] = useState(false);
-  const getStatusLabel = (status?: PaymentStatus) =>
-    status ? t(`payments.status.${status}`) : t('payments.history.anyStatus');
 
   return (
     <>
-      <Choices
+      <SegmentedControl
         label={t('payments.history.purposeFilter')}
-        options={[undefined, ...paymentPurpose.options].map(value => ({
-          value,
-          label: value
-            ? t(`payments.history.purpose.${value}`)
-            : t('common.all'),
-        }))}
-        value={filter.purpose}
+        values={[undefined, ...paymentPurpose.options]}
+        selectedValue={filter.purpose}
+        getLabel={purpose =>
+          t(purpose ? `payments.history.purpose.${purpose}` : 'common.all')
+        }
         onChange={purpose => onChange({...filter, purpose})}
       />
-      <Button
-        kind="plain"
+      <FilterButton
         icon="filter-variant"
-        label={t('payments.history.changeStatusFilter', {
-          status: getStatusLabel(filter.status),
-        })}
-        onPress={() => setIsStatusDialogOpen(true)}
+        label={t('payments.history.statusFilter')}
+        unsetLabel={t('payments.history.anyStatus')}
+        options={paymentStatus.options.map(value => ({
+          value,
+          label: t(`payments.status.${value}`),
+        }))}
+        value={filter.status}
+        onChange={status => onChange({...filter, status})}
       />
-      {isStatusDialogOpen && (
-        <Dialog
-          title={t('payments.history.statusFilter')}
-          onClose={() => setIsStatusDialogOpen(false)}>
-          <Choices
-            label={t('payments.history.statusFilter')}
-            options={[undefined, ...paymentStatus.options].map(value => ({
-              value,
-              label: getStatusLabel(value),
-            }))}
-            value={filter.status}
-            onChange={status => {
-              setIsStatusDialogOpen(false);
-              onChange({...filter, status});
-            }}
-          />
-        </Dialog>
-      )}
     </>
   );
 };

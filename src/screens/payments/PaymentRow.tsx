@@ -1,7 +1,7 @@
-import {StyleSheet, View} from 'react-native';
 import {formatMoney} from '../../../domain/money';
 import type {Payment} from '../../../domain/payments/schemas';
 import AppText from '../../components/AppText';
+import Inline from '../../components/Inline';
 import Row from '../../components/Row';
 import {useDateFormat} from '../../language/useLanguage';
 import {RECEIPT} from '../../routes/payments';
@@ -26,23 +26,14 @@ const PaymentRow = ({payment}: {payment: Payment}) => {
       <AppText kind="caption">
         {formatDate(payment.createdAt, 'moment')}
       </AppText>
-      <View style={styles.summary}>
+      <Inline>
         <AppText kind="heading" color={payment.paidAt ? 'text' : 'secondary'}>
           {formatMoney(payment.amountFen)}
         </AppText>
         <PaymentStatusChip payment={payment} />
-      </View>
+      </Inline>
     </Row>
   );
 };
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 10,
-  },
-});
 
 export default PaymentRow;

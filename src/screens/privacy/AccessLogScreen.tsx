@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {accessKind, type AccessKind} from '../../../domain/privacy/schemas';
-import Choices from '../../components/Choices';
 import QueryList from '../../components/QueryList';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
 import {useDateFormat} from '../../language/useLanguage';
 import {useAccessLog} from '../../network/privacy';
 
@@ -19,23 +19,20 @@ const AccessLogScreen = () => {
   const formatDate = useDateFormat();
   const [kindFilter, setKindFilter] = useState<AccessKind>();
   const accessLog = useAccessLog(kindFilter);
-  const filterOptions = [
-    {value: undefined, label: t('common.all')},
-    ...accessKind.options.map(value => ({
-      value,
-      label: t(`privacy.accessLog.kinds.${value}`),
-    })),
-  ];
+
   return (
     <Screen title={t('privacy.accessLog.title')}>
       <QueryList
         query={accessLog}
         items={accessLog.data}
         header={
-          <Choices
+          <SegmentedControl
             label={t('privacy.accessLog.filter')}
-            options={filterOptions}
-            value={kindFilter}
+            values={[undefined, ...accessKind.options]}
+            selectedValue={kindFilter}
+            getLabel={kind =>
+              t(kind ? `privacy.accessLog.kinds.${kind}` : 'common.all')
+            }
             onChange={setKindFilter}
           />
         }

@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import BadgeCard from '../../components/BadgeCard';
 import Button from '../../components/Button';
 import {ErrorBanner} from '../../components/errorStates';
+import IconBullet from '../../components/IconBullet';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
 import {useGiveConsent} from '../../network/privacy';
@@ -12,7 +13,6 @@ import type {RouteConsent} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
 import {noticeAnswered} from '../../shared/redux/privacy';
 import {useHasConsent} from '../../shared/utils/useHasConsent';
-import IconBullet from './IconBullet';
 import NoticeSummary from './NoticeSummary';
 
 interface PromptProps {

@@ -6,6 +6,7 @@ import BadgeCard from '../../components/BadgeCard';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import IconBullet from '../../components/IconBullet';
 import QueryPage from '../../components/QueryPage';
 import Screen from '../../components/Screen';
 import StateCard from '../../components/StateCard';
@@ -14,7 +15,6 @@ import {ACCOUNT_DELETED, DATA_EXPORT} from '../../routes/privacy';
 import {useRouter} from '../../routes/useRouter';
 import {residentDataCleared} from '../../shared/redux/session';
 import ProfileLinks from '../account/ProfileLinks';
-import IconBullet from './IconBullet';
 
 const DeletionBlockers = ({blockers}: {blockers: {reason: string}[]}) => {
   const {t} = useTranslation();

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import BadgeCard from '../../components/BadgeCard';
 import Button from '../../components/Button';
+import IconBullet from '../../components/IconBullet';
 import {PRIVACY_NOTICE} from '../../routes/privacy';
 import {useRouter} from '../../routes/useRouter';
-import IconBullet from './IconBullet';
 
 const BULLETS = [
   {name: 'identity', icon: 'card-account-details-outline'},

@@ -8,6 +8,7 @@ import ButtonRow from '../../components/ButtonRow';
 import Page from '../../components/Page';
 import Rows from '../../components/Rows';
 import {HOME} from '../../routes/home';
+import {WELCOME} from '../../routes/privacy';
 import {useRouter} from '../../routes/useRouter';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {noticeAnswered} from '../../shared/redux/privacy';
@@ -37,6 +38,7 @@ const WelcomeScreen = () => {
   return (
     <SafeAreaView
       role="main"
+      testID={WELCOME.name}
       edges={['top', 'left', 'right']}
       style={styles.screen}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />

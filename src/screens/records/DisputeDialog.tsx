@@ -1,14 +1,12 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import type {MedicalSpend} from '../../../domain/records/schemas';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Inset from '../../components/Inset';
 import LabeledValue from '../../components/LabeledValue';
 import {QueryFallback} from '../../components/queryStates';
+import {usePhoneCall} from '../../components/usePhoneCall';
 import {useDateFormat} from '../../language/useLanguage';
 import {useRegion} from '../../network/home';
 import {useAmounts} from './useAmounts';
@@ -24,12 +22,7 @@ const DisputeDialog = ({spend, onClose}: Props) => {
   const {formatAmount} = useAmounts();
   const region = useRegion();
   const hotline = region.data?.insurerHotline;
-  const [hasCallFailed, setHasCallFailed] = useState(false);
-
-  const callHotline = () =>
-    Linking.openURL(`tel:${hotline?.replace(/\s/g, '')}`).catch(() =>
-      setHasCallFailed(true),
-    );
+  const {startCall, failureBanner} = usePhoneCall(hotline ?? '');
 
   return (
     <Dialog title={t('records.spend.disputeTitle')} onClose={onClose}>
@@ -55,17 +48,12 @@ const DisputeDialog = ({spend, onClose}: Props) => {
         label={t('records.spend.amount')}
         value={formatAmount(spend.amountFen)}
       />
-      {hasCallFailed && (
-        <Banner
-          tone="warning"
-          text={t('records.spend.cannotCall', {hotline})}
-        />
-      )}
+      {failureBanner}
       {hotline !== undefined && (
         <Button
           icon="phone-outline"
-          label={t('records.spend.call', {hotline})}
-          onPress={callHotline}
+          label={t('common.call', {phoneNumber: hotline})}
+          onPress={startCall}
         />
       )}
       <Button kind="secondary" label={t('common.close')} onPress={onClose} />

@@ -10,13 +10,13 @@ import {
 } from '../../../domain/records/totals';
 import QueryList from '../../components/QueryList';
 import {getVisibleData} from '../../components/queryStates';
+import SegmentedControl from '../../components/SegmentedControl';
 import type {StateCardProps} from '../../components/StateCard';
 import {useDateFormat} from '../../language/useLanguage';
 import {useMedicalInsurance} from '../../network/records';
 import HeadlineCard from './HeadlineCard';
 import NoAccountPage from './NoAccountPage';
 import RecordScreen from './RecordScreen';
-import SegmentedControl from './SegmentedControl';
 import SpendRow from './SpendRow';
 import {useAmounts} from './useAmounts';
 

@@ -20,12 +20,12 @@ import Chip from '../../components/Chip';
 import QueryList from '../../components/QueryList';
 import {getVisibleData} from '../../components/queryStates';
 import Row from '../../components/Row';
+import SegmentedControl from '../../components/SegmentedControl';
 import {useDateFormat} from '../../language/useLanguage';
 import {useSocialInsurance} from '../../network/records';
 import {joinCaption} from '../../shared/utils/joinCaption';
 import ContributionSummaryCard from './ContributionSummaryCard';
 import RecordScreen from './RecordScreen';
-import SegmentedControl from './SegmentedControl';
 import {useAmounts} from './useAmounts';
 import {useRecordText} from './useRecordText';
 

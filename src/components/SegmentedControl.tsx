@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Touchable from '../../components/Touchable';
-import type {Theme} from '../../styles/theme';
-import {useStyles} from '../../styles/ThemeProvider';
+import AppText from './AppText';
+import Touchable from './Touchable';
+import type {Theme} from '../styles/theme';
+import {useStyles} from '../styles/ThemeProvider';
 
 interface Props<Value> {
   label: string;
@@ -13,7 +13,7 @@ interface Props<Value> {
 }
 
 /** A list filter that is compact enough to keep four or five short options on one line. */
-const SegmentedControl = <Value extends string>({
+const SegmentedControl = <Value extends string | undefined>({
   label,
   values,
   selectedValue,
@@ -27,7 +27,7 @@ const SegmentedControl = <Value extends string>({
         const isSelected = value === selectedValue;
         return (
           <Touchable
-            key={value}
+            key={String(value)}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(value)}

@@ -1,28 +1,28 @@
 import {useState} from 'react';
-import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
-import type {IconName} from '../../components/Icon';
-import Choices from '../../components/Choices';
+import Button from './Button';
+import Dialog from './Dialog';
+import type {IconName} from './Icon';
+import Choices from './Choices';
 
-interface Props {
+interface Props<Value> {
   label: string;
   icon: IconName;
   /** The label of the option that clears the filter. */
   unsetLabel: string;
-  options: {value: string; label: string}[];
-  value: string | undefined;
-  onChange(value: string | undefined): void;
+  options: {value: Value; label: string}[];
+  value: Value | undefined;
+  onChange(value: Value | undefined): void;
 }
 
 /** Shows the selected option, and opens a dialog to change it. */
-const FilterButton = ({
+const FilterButton = <Value extends string>({
   label,
   icon,
   unsetLabel,
   options,
   value,
   onChange,
-}: Props) => {
+}: Props<Value>) => {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
   return (

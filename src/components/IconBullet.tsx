@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Icon, {type IconName} from '../../components/Icon';
-import type {Theme} from '../../styles/theme';
-import {useStyles} from '../../styles/ThemeProvider';
+import AppText from './AppText';
+import Icon, {type IconName} from './Icon';
+import type {Theme} from '../styles/theme';
+import {useStyles} from '../styles/ThemeProvider';
 
 /** One sentence of a list, with an icon as its bullet. */
 const IconBullet = ({icon, text}: {icon: IconName; text: string}) => {
