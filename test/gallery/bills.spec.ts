@@ -1,5 +1,6 @@
 import {RESULT_TIMEOUT} from '../../domain/payments/rules';
 import {createPaymentDriver} from '../server/payments/paymentDriver';
+import {createApplicant, PAID_MATTER_ID} from '../support/applications';
 import {expect} from '../support/browser';
 import {test} from './fixtures';
 
@@ -112,4 +113,15 @@ test('saved accounts and history', async ({
   await app.tapRow(mother);
   await app.expectText(t('payments.receipt.refundedAt'));
   await captureScreen('payments-receipt-refunded');
+});
+
+test('paying a matter’s fee', async ({app, stack, captureScreen}) => {
+  const applicant = await createApplicant(stack);
+  await applicant.createApplication('submitted', PAID_MATTER_ID);
+  await app.openSignedIn(applicant);
+  await app.tapRow('¥40.00');
+  await app.tapControl(app.t('payments.pay', {amount: '¥40.00'}));
+  await app.webView.getByRole('link').waitFor();
+  await captureScreen('payments-matter-fee');
+  await expect(app.webView.getByRole('link')).toBeInViewport({ratio: 1});
 });

@@ -1,4 +1,8 @@
+import {SAMPLE_STOPS} from '../../dev/buses/sampleCity';
+import {generateIdNumber} from '../../dev/samples/people';
 import {DAY} from '../../domain/time';
+import {createApplicant} from '../support/applications';
+import {openBusesAt} from '../support/previewLocation';
 import {test} from './fixtures';
 
 const openSearch = async ({t, getControl, getField}) => {
@@ -7,6 +11,50 @@ const openSearch = async ({t, getControl, getField}) => {
     .click();
   return getField(t('home.search.placeholder'));
 };
+
+test('Home with a supplement, a visit and a favourite stop', async ({
+  app,
+  page,
+  stack,
+  captureScreen,
+}) => {
+  const {t, language} = app;
+  const resident = await createApplicant(stack, {
+    fullName: {en: 'Chen Jing', zh: '陈静'}[language],
+  });
+  await resident.createApplication('supplement_requested');
+  const mother = await resident.api.patients.addPatient({
+    name: {en: 'Chen Guifang', zh: '陈桂芳'}[language],
+    idNumber: generateIdNumber('1948-09-02', '126'),
+    relation: 'parent',
+  });
+  await stack.createPaidBooking(resident, await stack.createSlot(), mother.id);
+  const stopName = SAMPLE_STOPS['civic-centre'].name[language];
+  await openBusesAt({app, page}, 'In town');
+  await app.tapControl(t('buses.favourites.add', {name: stopName}));
+  await app.tapControl(t('common.back'));
+  await captureScreen('home-guest');
+
+  await app.tapRow(t('account.nextStep.guest'));
+  await app.signIn(resident.phone);
+  await app.expectText(t('matters.upNext.supplement'));
+  await app.expectText(mother.name);
+  await app.expectText(stopName);
+  await app.getControl(t('common.appName'), 'heading').scrollIntoViewIfNeeded();
+  await captureScreen('home');
+  await app.tapControl(t('account.profile.title'));
+  await captureScreen('account-profile');
+  await app.tapRow(t('account.profile.patients'));
+  await app.expectText(mother.idNumberMasked);
+  await captureScreen('hospitals-patients');
+
+  await page.route('**/api/**', route => route.abort());
+  await app.openApp();
+  await app.expectText(mother.name);
+  await captureScreen('home-server-down');
+  await app.tapRow(t('account.nextStep.guest'));
+  await captureScreen('account-sign-in-outage');
+});
 
 test('Home and notifications', async ({app, page, stack, captureScreen}) => {
   const {t} = app;
