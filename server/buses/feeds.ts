@@ -80,7 +80,11 @@ export const startFeeds = ({
       {stopCount: timetable.stops.size, lineCount: timetable.routes.size},
       'bus timetable loaded',
     );
-    await realtimePoller.runNow();
+    // An active run may be resolving against the previous timetable.
+    await realtimePoller.waitForActiveRun();
+    if (!signal.aborted) {
+      await realtimePoller.runNow();
+    }
   };
 
   const timetablePoller = startPoller({

@@ -47,6 +47,7 @@ export const startPoller = ({
 
   return {
     runNow,
+    waitForActiveRun: async () => activeRun?.done,
     async stop() {
       clearInterval(timer);
       activeRun?.controller.abort();
