@@ -21,6 +21,7 @@ export const mountFakeHospitals = (fakeServer: FakeServer) => {
   const slotsByAppointmentId =
     fakeServer.createPersistentMap<Slot>('hospital bookings');
   const checkInCodes = new Map<string, string>();
+  const bookingRevisions = new Map<string, number>();
   let revision = Date.now() * 1000;
   let lastPublishedDate: string | undefined;
 
@@ -45,20 +46,23 @@ export const mountFakeHospitals = (fakeServer: FakeServer) => {
 
   for (const {id: hospitalId} of SAMPLE_HOSPITALS) {
     const hospital = fakeServer.createPartner(hospitalId, 'hospitals');
-    hospital.handleMessage(
-      toHospital.book,
-      ({appointmentId, slotCode, checkInCode}, {shouldReject}) => {
-        if (shouldReject) {
-          throw new AppError(403, 'refused', UNAVAILABLE);
-        }
-        const slotId = derivePublishedIds(hospitalId).getSlotId(slotCode);
-        const slot = store.toUnbookedSlot(store.getClinic(slotId), 'en');
-        slotsByAppointmentId.set(appointmentId, slot);
-        checkInCodes.set(appointmentId, checkInCode);
+    hospital.handleMessage(toHospital.book, (booking, {shouldReject}) => {
+      const {appointmentId, slotCode, checkInCode} = booking;
+      if (shouldReject) {
+        throw new AppError(403, 'refused', UNAVAILABLE);
+      }
+      if (booking.revision < (bookingRevisions.get(appointmentId) ?? 0)) {
         return {};
-      },
-    );
+      }
+      const slotId = derivePublishedIds(hospitalId).getSlotId(slotCode);
+      const slot = store.toUnbookedSlot(store.getClinic(slotId), 'en');
+      bookingRevisions.set(appointmentId, booking.revision);
+      slotsByAppointmentId.set(appointmentId, slot);
+      checkInCodes.set(appointmentId, checkInCode);
+      return {};
+    });
     hospital.handleMessage(toHospital.cancel, ({appointmentId}) => {
+      bookingRevisions.set(appointmentId, Infinity);
       slotsByAppointmentId.delete(appointmentId);
       return {};
     });

@@ -4,7 +4,10 @@ import {period} from '../../domain/hospitals/schemas';
 import {catalogueText} from '../../domain/language';
 import {yuanToFen} from '../../domain/money';
 import {localDate} from '../../domain/time';
-import {createTextSchema} from '../../domain/validation';
+import {
+  createTextSchema,
+  stopAtFirstInvalidElement,
+} from '../../domain/validation';
 import type {Partners} from '../settings/partners';
 import {
   createPartnerClient,
@@ -24,15 +27,12 @@ const revision = z.int().min(0);
 const createUniqueCodeArray = <Item extends z.ZodType<{code: string}>>(
   item: Item,
 ) =>
-  z
-    .array(item)
-    .refine(
-      items =>
-        new Set(items.map(element => element.code)).size === items.length,
-      {
-        params: {errorMessage: {en: 'A code appears twice.', zh: '编码重复。'}},
-      },
-    );
+  stopAtFirstInvalidElement(z.array(item)).refine(
+    items => new Set(items.map(element => element.code)).size === items.length,
+    {
+      params: {errorMessage: {en: 'A code appears twice.', zh: '编码重复。'}},
+    },
+  );
 
 const publishedSlot = z
   .object({
@@ -123,8 +123,10 @@ export const fromHospital = {
 export const toHospital = {
   book: {
     type: 'booking.put',
-    summary: 'The current state of a booking. It replaces any with the same id',
+    summary:
+      'The current state of a booking. Ignore it after a higher revision or a cancellation',
     data: appointment.extend({
+      revision: z.int().min(1).default(1),
       slotCode: z.string(),
       checkInCode: z.string(),
       patient: z.object({name: z.string(), idNumber: z.string()}),
@@ -133,7 +135,8 @@ export const toHospital = {
   },
   cancel: {
     type: 'booking.cancel',
-    summary: 'A booking was cancelled. It may name one never sent',
+    summary:
+      'A booking was cancelled. This is final, even for one not received yet',
     data: appointment,
     reply: acknowledged,
   },

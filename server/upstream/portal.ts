@@ -9,6 +9,7 @@ import {
 } from '../../domain/matters/matterSchemas';
 import {fen} from '../../domain/money';
 import {instant} from '../../domain/time';
+import {stopAtFirstInvalidElement} from '../../domain/validation';
 import type {Partners} from '../settings/partners';
 import {
   createPartnerClient,
@@ -31,7 +32,9 @@ export type Applicant = z.infer<typeof applicant>;
 const catalogueFeed = z.object({
   /** A feed is ignored unless its revision is higher than the last one stored. */
   revision: z.int().min(1),
-  matters: z.array(matterDefinition).min(1).refine(hasUniqueIds),
+  matters: stopAtFirstInvalidElement(z.array(matterDefinition).min(1)).refine(
+    hasUniqueIds,
+  ),
 });
 export type CatalogueFeed = z.infer<typeof catalogueFeed>;
 

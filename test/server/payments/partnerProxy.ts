@@ -1,12 +1,26 @@
 import {text} from 'node:stream/consumers';
+import {getPartnerKeys} from '../../../dev/fakeServer/environment';
 import {listenOnLoopback} from '../../../dev/fakeServer/listen';
+import {SAMPLE_HOSPITALS} from '../../../dev/hospitals/samples';
 import {startTestStack, type TestStack} from '../../support/testStack';
 
 const FORWARDED_HEADERS = /^(content-type|webhook-)/;
 
+const buildProxySettings = (partnerId, proxyUrl) => {
+  const getUrl = id => `${proxyUrl}/systems/${id}`;
+  const hospitals = SAMPLE_HOSPITALS.map(({id}) => ({
+    id,
+    url: getUrl(id),
+    keys: getPartnerKeys(id),
+  }));
+  return partnerId === 'hospitals'
+    ? {HOSPITALS: JSON.stringify(hospitals)}
+    : {[`${partnerId.toUpperCase()}_URL`]: getUrl(partnerId)};
+};
+
 /**
- * Starts a server whose messages to the fake `partnerId` pass through a loopback proxy. The proxy
- * records them and lets a test replace the reply. An interceptor that throws resets the connection.
+ * Starts a server whose messages to the fake `partnerId`, or to all `hospitals`, pass through a loopback
+ * proxy. It records them and lets a test replace the reply. An interceptor that throws resets the connection.
  */
 export const setUpServerWithProxy = (partnerId, environment = {}) => {
   const stack = {} as TestStack;
@@ -19,16 +33,13 @@ export const setUpServerWithProxy = (partnerId, environment = {}) => {
     const message = JSON.parse(body);
     messages.push(message);
     const forward = async () => {
-      const response = await fetch(
-        `${stack.backOfficeUrl}/systems/${partnerId}`,
-        {
-          method: 'POST',
-          headers: Object.entries(req.headers).filter(([name]) =>
-            FORWARDED_HEADERS.test(name),
-          ),
-          body,
-        },
-      );
+      const response = await fetch(stack.backOfficeUrl + req.url, {
+        method: 'POST',
+        headers: Object.entries(req.headers).filter(([name]) =>
+          FORWARDED_HEADERS.test(name),
+        ),
+        body,
+      });
       res.statusCode = response.status;
       return response.json();
     };
@@ -47,7 +58,7 @@ export const setUpServerWithProxy = (partnerId, environment = {}) => {
       stack,
       await startTestStack({
         ...environment,
-        [`${partnerId.toUpperCase()}_URL`]: listener.url,
+        ...buildProxySettings(partnerId, listener.url),
       }),
     );
   });
