@@ -12,18 +12,18 @@ export interface Clock {
   now(): Date;
 }
 
-// Beyond these bounds a time zone conversion can leave years 0001 to 9999, which PostgreSQL and partners reject.
-const MIN_YEAR = '0002';
-const YEAR_UPPER_BOUND = '9999';
+/** ISO 8601 allows year 0000, and an offset can move a timestamp past 9999. PostgreSQL and partners reject both. */
+const hasSupportedYear = (text: string) => {
+  const year = new Date(text).getUTCFullYear();
+  return year >= 1000 && year <= 9999;
+};
 
 /** A regional calendar day, as `2027-01-07`. */
-export const localDate = z.iso.date().refine(text => text >= MIN_YEAR);
+export const localDate = z.iso.date().refine(hasSupportedYear);
 export type LocalDate = z.infer<typeof localDate>;
 
 /** An ISO 8601 timestamp. */
-export const instant = z.iso
-  .datetime({offset: true})
-  .refine(text => text >= MIN_YEAR && text < YEAR_UPPER_BOUND);
+export const instant = z.iso.datetime({offset: true}).refine(hasSupportedYear);
 
 export const addMilliseconds = (moment: Date, milliseconds: number): Date =>
   new Date(moment.getTime() + milliseconds);

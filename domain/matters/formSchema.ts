@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {catalogueText} from '../language';
+import {stopAtFirstInvalidElement} from '../validation';
 
 const fieldKey = z
   .string()
@@ -83,7 +84,7 @@ const answer = z.union([
   z.string(),
   z.number(),
   z.boolean(),
-  z.array(z.string()),
+  stopAtFirstInvalidElement(z.array(z.string())),
   z.null(),
 ]);
 export type Answer = z.infer<typeof answer>;
