@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express from 'express';
 import {createNotFoundError} from '../domain/errors';
 import {mountAccount} from './account';
@@ -28,6 +29,9 @@ import {mountBuses} from './buses';
 import {mountNotifications} from './notifications';
 import {mountPrivacy} from './privacy';
 import {mountMail} from './mail';
+
+/** Long records and lists are compressed. The frequent, smaller responses are not worth the CPU time. */
+const COMPRESSION_THRESHOLD = '32kb';
 
 const mountAreas = (core: CoreServices) => {
   const sessions = createSessions(core);
@@ -85,6 +89,7 @@ export const startServer = async (dependencies: ServerDependencies) => {
       res.setHeader('Cache-Control', 'no-store');
       next();
     })
+    .use(compression({threshold: COMPRESSION_THRESHOLD}))
     .use(api.router)
     .use('/partners', upstream.webhooks.router)
     .use(() => {

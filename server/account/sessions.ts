@@ -4,7 +4,7 @@ import {SESSION_LIFETIME} from '../../domain/account/rules';
 import {addMilliseconds, HOUR} from '../../domain/time';
 import type {CoreServices} from '../services';
 import type {Db} from '../db/connect';
-import {prepareStatement} from '../db/statements';
+import {createBatchedLookup} from '../db/batchedLookup';
 import type {ConsentKind} from '../../domain/privacy/schemas';
 
 interface Visitor {
@@ -24,19 +24,16 @@ export interface VerifiedResident extends Omit<Visitor, 'access'> {
 
 export type Resident = Visitor | VerifiedResident;
 
-const selectSessionResident = prepareStatement<
-  Resident,
-  {tokenHash: Buffer; now: Date}
->(`
+const SESSION_RESIDENT = `
   select users.id, phone, withdrawn_consents as "withdrawnConsents",
     real_name as "realName", id_hash as "idHash", id_encrypted as "idEncrypted",
     case when verified_at is null then 'visitor' else 'verified' end as access
   from sessions join users on users.id = user_id
-  where token_hash = :tokenHash and expires_at > :now`);
+  where token_hash = decode(:tokenHash, 'hex') and expires_at > :now`;
 
-const hashOf = (token: string) => hash('sha256', token, 'buffer');
+const hashToken = (token: string) => hash('sha256', token, 'buffer');
 
-const tokenOf = (req: Request) =>
+const getBearerToken = (req: Request) =>
   /^Bearer (\S+)$/i.exec(req.headers.authorization ?? '')?.[1];
 
 export const createSessions = ({db, clock, jobs}: CoreServices) => {
@@ -44,11 +41,16 @@ export const createSessions = ({db, clock, jobs}: CoreServices) => {
     db('sessions').where('expires_at', '<', clock.now()).delete(),
   );
 
+  const findSessionResident = createBatchedLookup<
+    Resident,
+    {tokenHash: string; now: Date}
+  >(db, {tokenHash: 'text', now: 'timestamptz'}, SESSION_RESIDENT);
+
   return {
     async open(trx: Db, userId: string): Promise<string> {
       const token = randomBytes(32).toString('base64url');
       await trx('sessions').insert({
-        token_hash: hashOf(token),
+        token_hash: hashToken(token),
         user_id: userId,
         expires_at: addMilliseconds(clock.now(), SESSION_LIFETIME),
       });
@@ -57,17 +59,19 @@ export const createSessions = ({db, clock, jobs}: CoreServices) => {
 
     /** Never cached, so that signing out works at once in every process. */
     async findResident(req: Request): Promise<Resident | undefined> {
-      const token = tokenOf(req);
+      const token = getBearerToken(req);
       if (!token) {
         return undefined;
       }
-      const values = {tokenHash: hashOf(token), now: clock.now()};
-      return (await selectSessionResident(db, values))[0];
+      return findSessionResident({
+        tokenHash: hashToken(token).toString('hex'),
+        now: clock.now(),
+      });
     },
 
     async end(req: Request) {
       await db('sessions')
-        .where({token_hash: hashOf(tokenOf(req) ?? '')})
+        .where({token_hash: hashToken(getBearerToken(req) ?? '')})
         .delete();
     },
   };

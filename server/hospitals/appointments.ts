@@ -94,7 +94,6 @@ export const createAppointments = ({db, clock, vault}: CoreServices) => {
   const toAppointment = (row: AppointmentRow, viewer: Viewer): Appointment => {
     const bookedByOther = row.user_id !== viewer.resident.id;
     return {
-      ...toVisit(row, viewer, vault),
       status: row.status,
       paymentId: (!bookedByOther && row.payment_id) || undefined,
       checkInCode:
@@ -108,6 +107,7 @@ export const createAppointments = ({db, clock, vault}: CoreServices) => {
       location: row.location
         ? localizeText(row.location, viewer.language)
         : undefined,
+      ...toVisit(row, viewer, vault),
     };
   };
 

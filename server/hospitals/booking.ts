@@ -1,3 +1,4 @@
+import {LRUCache} from 'lru-cache';
 import {requireFound} from '../../domain/errors';
 import {
   findBookingError,
@@ -15,9 +16,11 @@ import type {Services} from '../services';
 import {lockAppointment, type Appointments} from './appointments';
 import {
   consumeWaitlistEntry,
+  createBookingStateLookup,
   insertAppointment,
   moveAppointment,
   releasePastSeats,
+  type BookingStateRow,
   type Reservation,
 } from './bookingStatements';
 import {lockSlots, type Capacity} from './capacity';
@@ -28,13 +31,28 @@ import {
 } from './conflicts';
 import type {HospitalSync} from './hospitalSync';
 import {NOTIFICATIONS, toAppointmentRecipient} from './notifications';
-import {buildReservation, getBookingState} from './reservations';
+import {
+  buildReservation,
+  getBookingState,
+  toBookingState,
+} from './reservations';
+
+const MAX_SOLD_OUT_SLOTS = 10_000;
 
 const requireBookable = (state: BookingState) => {
   const error = findBookingError(state);
   if (error) {
     throw error;
   }
+};
+
+/** False for a repeated request. Throws if a rule rejects the booking. */
+const shouldInsert = (state: BookingState & BookingStateRow) => {
+  if (state.appointmentExists) {
+    return false;
+  }
+  requireBookable(state);
+  return true;
 };
 
 /** Takes the patient's offered place, or else a public one. `trx` must have locked the slot. */
@@ -59,6 +77,23 @@ export const createBooking = (
   hospitalSync: HospitalSync,
 ) => {
   const {db, notifier} = services;
+  const findBookingState = createBookingStateLookup(db);
+
+  // Only decides which statement runs first. The database decides every outcome.
+  const soldOutSlotIds = new LRUCache<string, true>({max: MAX_SOLD_OUT_SLOTS});
+
+  const getStateWithoutLock = async (reservation: Reservation) => {
+    const state = toBookingState(
+      await findBookingState(reservation),
+      reservation,
+    );
+    if (state.remaining === 0) {
+      soldOutSlotIds.set(reservation.slotId, true);
+    } else {
+      soldOutSlotIds.delete(reservation.slotId);
+    }
+    return state;
+  };
 
   /** The common case: one statement and no explicit transaction. */
   const tryInsert = async (reservation: Reservation) => {
@@ -73,22 +108,12 @@ export const createBooking = (
     }
   };
 
-  /** Resolves to false for a repeated request, and throws if a rule rejects `reservation`. */
-  const shouldInsert = async (connection: Db, reservation: Reservation) => {
-    const state = await getBookingState(connection, reservation);
-    if (state.appointmentExists) {
-      return false;
-    }
-    requireBookable(state);
-    return true;
-  };
-
   /** For a patient with a waitlist entry, a seat held by a past visit, or a concurrent booking. */
   const insertWithLock = (reservation: Reservation) =>
     runTransactionWithRetry(db, async trx => {
       await releasePastSeats(trx, reservation);
       await lockSlots(trx, [reservation.slotId]);
-      if (await shouldInsert(trx, reservation)) {
+      if (shouldInsert(await getBookingState(trx, reservation))) {
         await reservePlace(trx, insertAppointment, reservation);
       }
     });
@@ -127,7 +152,9 @@ export const createBooking = (
       context: RequestContext,
     ): Promise<Appointment> {
       const reservation = buildReservation(services, request, context);
-      const row = await tryInsert(reservation);
+      const row = soldOutSlotIds.has(reservation.slotId)
+        ? undefined
+        : await tryInsert(reservation);
       if (row) {
         return appointments.toAppointment(
           {...row, remaining: row.updated_remaining},
@@ -135,7 +162,7 @@ export const createBooking = (
         );
       }
       // Validating before locking keeps rejected requests off a contended slot's row lock.
-      if (await shouldInsert(db, reservation)) {
+      if (shouldInsert(await getStateWithoutLock(reservation))) {
         await insertWithLock(reservation);
       }
       return appointments.getAppointment(reservation.appointmentId, context);

@@ -1,6 +1,8 @@
 import type {BookingState} from '../../domain/hospitals/booking';
 import type {BookingRequest} from '../../domain/hospitals/schemas';
 import type {LocalDate} from '../../domain/time';
+import {createBatchedLookup} from '../db/batchedLookup';
+import type {Db} from '../db/connect';
 import {prepareStatement} from '../db/statements';
 import {buildAppointmentQuery, type AppointmentRow} from './appointments';
 import {
@@ -88,10 +90,14 @@ export const releasePastSeats = prepareStatement<never, Reservation>(`
   where person_hash = (select id_hash from patients where id = :patientId)
     and seat is not null and date < :today`);
 
-export const selectBookingState = prepareStatement<
-  Omit<BookingState, 'now' | 'lastOpenDate'> & {appointmentExists: boolean},
-  Reservation
->(`
+export interface BookingStateRow extends Omit<
+  BookingState,
+  'now' | 'lastOpenDate'
+> {
+  appointmentExists: boolean;
+}
+
+const BOOKING_STATE = `
   with patient as (${PATIENT_OF_APPOINTMENT})
   select slots.date, ends_at as "endsAt", slots.listed as "isListed", remaining,
     min_age as "minAge", max_age as "maxAge", birth_date as "birthDate",
@@ -112,4 +118,27 @@ export const selectBookingState = prepareStatement<
   from patient
   join slots on slots.id = :slotId
   join departments on departments.id = slots.department_id
-  left join daily_booking_counts counts on counts.user_id = :userId and counts.date = :today`);
+  left join daily_booking_counts counts on counts.user_id = :userId and counts.date = :today`;
+
+export const selectBookingState = prepareStatement<
+  BookingStateRow,
+  Reservation
+>(BOOKING_STATE);
+
+/** `selectBookingState` for use outside a transaction. */
+export const createBookingStateLookup = (db: Db) =>
+  createBatchedLookup<
+    BookingStateRow,
+    Omit<Reservation, 'lastOpenDate' | 'holdExpiresAt'>
+  >(
+    db,
+    {
+      slotId: 'uuid',
+      patientId: 'uuid',
+      appointmentId: 'uuid',
+      userId: 'uuid',
+      now: 'timestamptz',
+      today: 'date',
+    },
+    BOOKING_STATE,
+  );

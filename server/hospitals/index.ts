@@ -17,6 +17,7 @@ import {createHospitalDataHandler} from './personalData';
 import {countLimitErrors} from './reservations';
 import {createSchedules, derivePublishedIds} from './schedules';
 import {createDirectorySearch} from './search';
+import {createSlotWeeks} from './slotWeeks';
 import {createTransitions, type Transitions} from './transitions';
 import {createVisitFeePayable} from './visitFee';
 import {createWaitlist, type Waitlist} from './waitlist';
@@ -24,6 +25,7 @@ import {createWaitlist, type Waitlist} from './waitlist';
 const addDirectoryRoutes = (services: Services) => {
   const {api, search} = services;
   const directory = createDirectory(services);
+  const slotWeeks = createSlotWeeks(services);
   const directorySearch = createDirectorySearch(services);
 
   api.addRoute(endpoints.listHospitals, async (_, {language}) => ({
@@ -36,7 +38,7 @@ const addDirectoryRoutes = (services: Services) => {
     items: await directory.listDoctors(id, language),
   }));
   api.addRoute(endpoints.listSlots, ({id}, {language}) =>
-    directory.listSlots(id, language),
+    slotWeeks.serializeSlots(id, language),
   );
   api.addRoute(endpoints.listSpecialties, async (_, {language}) => ({
     items: await directorySearch.listSpecialties(language),

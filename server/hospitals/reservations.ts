@@ -6,7 +6,11 @@ import {addMilliseconds, toRegionalDate} from '../../domain/time';
 import type {Db} from '../db/connect';
 import type {RequestContext} from '../http/api';
 import type {CoreServices} from '../services';
-import {selectBookingState, type Reservation} from './bookingStatements';
+import {
+  selectBookingState,
+  type BookingStateRow,
+  type Reservation,
+} from './bookingStatements';
 import {incrementDailyCounts} from './dailyCounts';
 
 /** `requestId` becomes the appointment id, so a retried request finds the row that it created. */
@@ -29,10 +33,14 @@ export const buildReservation = (
   };
 };
 
+export const toBookingState = (
+  row: BookingStateRow | undefined,
+  {now, lastOpenDate}: Reservation,
+) => ({now, lastOpenDate, ...requireFound(row)});
+
 export const getBookingState = async (db: Db, reservation: Reservation) => {
   const [row] = await selectBookingState(db, reservation);
-  const {now, lastOpenDate} = reservation;
-  return {...requireFound(row), now, lastOpenDate};
+  return toBookingState(row, reservation);
 };
 
 /** Limit errors reveal something about a patient's bookings, so an account gets only a few each day. */

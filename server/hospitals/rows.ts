@@ -1,4 +1,9 @@
-import type {Hospital, Period, Slot} from '../../domain/hospitals/schemas';
+import type {
+  Department,
+  Hospital,
+  Period,
+  Slot,
+} from '../../domain/hospitals/schemas';
 import {
   localizeText,
   type CatalogueText,
@@ -13,6 +18,15 @@ export interface HospitalRow {
   district: CatalogueText;
   address: CatalogueText;
   phone: string;
+}
+
+export interface DepartmentRow {
+  id: string;
+  hospital_id: string;
+  name: CatalogueText;
+  location: CatalogueText | null;
+  min_age: number | null;
+  max_age: number | null;
 }
 
 /** A row of the `slot_details` view. */
@@ -40,6 +54,18 @@ export const toHospital = (row: HospitalRow, language: Language): Hospital => ({
   district: localizeText(row.district, language),
   address: localizeText(row.address, language),
   phone: row.phone,
+});
+
+export const toDepartment = (
+  row: DepartmentRow,
+  language: Language,
+): Department => ({
+  id: row.id,
+  hospitalId: row.hospital_id,
+  name: localizeText(row.name, language),
+  location: row.location ? localizeText(row.location, language) : undefined,
+  minAge: row.min_age ?? undefined,
+  maxAge: row.max_age ?? undefined,
 });
 
 export const toSlot = (row: SlotRow, language: Language): Slot => ({

@@ -16,7 +16,7 @@ export const logRequests =
         status: res.writableFinished ? res.statusCode : 'aborted',
       };
       requestDuration.observe(labels, duration / SECOND);
-      log.info({...labels, ms: Math.round(duration)});
+      log.info({ms: Math.round(duration), ...labels});
     });
     next();
   };

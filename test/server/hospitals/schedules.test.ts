@@ -87,6 +87,39 @@ test('publishing a schedule again frees no sold place', async () => {
   expect(await getRemainingCount()).toBe(1);
 });
 
+describe('a week that was already served', () => {
+  const getListedSlot = async () =>
+    (await resident.api.hospitals.listSlots({id: slot.departmentId})).items[0];
+
+  beforeEach(getListedSlot);
+
+  test('shows a changed fee', async () => {
+    await connectAs(HOSPITAL_ID).changeSlots({
+      revision: ++revision,
+      slots: [{...publishedSlot, fee: '80'}],
+    });
+
+    expect(await getListedSlot()).toMatchObject({feeFen: 8000});
+  });
+
+  test('shows a renamed doctor', async () => {
+    await connectAs(HOSPITAL_ID).publishSchedule(
+      buildSchedule([publishedSlot], '曾岚'),
+    );
+
+    expect(await getListedSlot()).toMatchObject({doctor: '曾岚'});
+  });
+
+  test('omits a slot that has ended', async () => {
+    await server.setClock(publishedSlot.date, '11:59');
+    await getListedSlot();
+
+    await server.setClock(publishedSlot.date, '12:00');
+
+    expect(await getListedSlot()).toBeUndefined();
+  });
+});
+
 test('a fee change does not apply to an existing hold', async () => {
   const hold = await server.createHold(resident, slot);
 
