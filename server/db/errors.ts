@@ -6,7 +6,7 @@ import {z} from 'zod';
  * Connection exceptions, rejected credentials, insufficient resources and operator intervention;
  * then a read-only standby, a missing database and one that accepts no connections.
  */
-const UNAVAILABLE_SQLSTATE = /^(08|28|53|57|25006|3D000|55000)/;
+const UNAVAILABLE_SQLSTATE = /^(080|28|53|57|25006|3D000|55000)/;
 
 const connectionError = z.union([
   z.object({

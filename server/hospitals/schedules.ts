@@ -103,6 +103,9 @@ const saveSlots = async (
   });
 };
 
+/** PostgreSQL accepts at most 65,535 bind parameters in a statement. */
+const INSERT_BATCH_SIZE = 1000;
+
 const saveDepartments = async (
   trx: Db,
   hospitalId: string,
@@ -141,8 +144,9 @@ const saveDepartments = async (
     departments: departmentRows,
     doctors: doctorRows,
   })) {
-    if (rows.length > 0) {
-      await trx(table).insert(rows).onConflict('id').merge();
+    for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+      const batch = rows.slice(start, start + INSERT_BATCH_SIZE);
+      await trx(table).insert(batch).onConflict('id').merge();
     }
   }
 };
