@@ -27,6 +27,8 @@ export interface AppointmentRow extends VisitRow {
   payment_id: string | null;
   refund: 'pending' | 'refunded' | null;
   cancelled_by_hospital: boolean;
+  /** Increases with each reschedule. */
+  revision: number;
   created_at: Date;
   hold_expires_at: Date;
 }
@@ -54,7 +56,7 @@ export const buildAppointmentQuery = (relation: string) =>
   buildVisitQuery(
     relation,
     `source.status, source.fee_fen, source.payment_id, source.cancelled_by_hospital,
-    source.created_at, source.hold_expires_at,
+    source.revision, source.created_at, source.hold_expires_at,
     (select case when refund_pending then 'pending' when status = 'refunded' then 'refunded' end
       from payments where id = source.payment_id) as refund`,
   );

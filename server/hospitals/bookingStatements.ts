@@ -71,7 +71,8 @@ export const insertAppointment = prepareStatement<
 
 export const moveAppointment = prepareStatement<{id: string}, Reservation>(`
   with ${buildPlaceReservation(PATIENT_OF_APPOINTMENT, OTHER_APPOINTMENT)}
-  update appointments set slot_id = place.id, date = place.date
+  update appointments
+  set slot_id = place.id, date = place.date, revision = appointments.revision + 1
   from place where appointments.id = :appointmentId
   returning appointments.id`);
 

@@ -4,7 +4,7 @@ import {deriveCheckInCode, queryAppointmentDetails} from './appointments';
 
 export const HOSPITAL_SYNC_JOB = 'sync_appointment';
 
-/** The job sends the appointment's current state, not an event, so updates cannot arrive out of order. */
+/** Sends the appointment's current state. An attempt that timed out can arrive last, so it carries `revision`. */
 export const createHospitalSync = ({
   db,
   jobs,
@@ -22,6 +22,7 @@ export const createHospitalSync = ({
       const {code} = await db('slots').where({id: row.slot_id}).first('code');
       await upstream.hospitals(row.hospital_id).book({
         appointmentId,
+        revision: row.revision,
         slotCode: code,
         checkInCode: deriveCheckInCode(vault, row.id),
         patient: {

@@ -28,7 +28,7 @@ import type {Waitlist} from './waitlist';
 
 const EXPIRY_BATCH_SIZE = 1000;
 
-// A hold with a payment in progress expires only after the bank has reported that payment's result.
+// A hold with an open order, declined ones included, expires only after the bank has closed it.
 const markHoldsExpired = prepareStatement<
   Pick<AppointmentRecord, 'id' | 'user_id' | 'slot_id'>,
   {now: Date}
@@ -38,6 +38,7 @@ const markHoldsExpired = prepareStatement<
     select id from appointments
     where status = 'pending_payment' and hold_expires_at <= :now
       and not exists (select from payments where id = payment_id and status = 'created')
+      and not exists (select from payments where ref_id = appointments.id and is_retryable)
     order by hold_expires_at limit ${EXPIRY_BATCH_SIZE} for no key update skip locked))
   returning id, user_id, slot_id`);
 

@@ -97,6 +97,7 @@ export const up = (db: Knex) =>
       fee_fen bigint not null,
       payment_id uuid references payments,
       cancelled_by_hospital boolean not null default false,
+      revision integer not null default 1,
       created_at timestamptz not null,
       hold_expires_at timestamptz not null,
       check (seat is null or status in ('pending_payment', 'booked'))
