@@ -29,6 +29,8 @@ export const up = (db: Knex) =>
       fee_unpaid boolean not null default false,
       fee_report_pending boolean not null default false,
       payment_id uuid references payments,
+      -- The resident's latest submit, supplement or withdraw request.
+      last_request_id uuid,
       updated_at timestamptz not null,
       check ((applicant_encrypted is null) = (status = 'draft'))
     );
