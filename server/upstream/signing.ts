@@ -1,6 +1,5 @@
-import {randomUUID} from 'node:crypto';
+import {createHmac, randomUUID, timingSafeEqual} from 'node:crypto';
 import type {IncomingHttpHeaders} from 'node:http';
-import {Webhook, WebhookVerificationError} from 'standardwebhooks';
 import {z} from 'zod';
 import {AppError, createValidationError} from '../../domain/errors';
 import {MINUTE, SECOND} from '../../domain/time';
@@ -30,18 +29,29 @@ const createSignatureError = () =>
     zh: '签名不正确，或已超过五分钟。',
   });
 
+/** The Standard Webhooks signature. Its reference library hashes in JavaScript, which blocks the event loop on a large feed. */
+const computeSignature = (
+  key: string,
+  headers: Omit<SignatureHeaders, 'webhook-signature'>,
+  body: string | Buffer,
+) => {
+  const secret = Buffer.from(key.replace(/^whsec_/, ''), 'base64');
+  const digest = createHmac('sha256', secret)
+    .update(`${headers['webhook-id']}.${headers['webhook-timestamp']}.`)
+    .update(body)
+    .digest('base64');
+  return `v1,${digest}`;
+};
+
 export const createSignedHeaders = (keys: string[], body: string) => {
-  const id = randomUUID();
-  // System time, not the injected clock: the receiver compares it with its own.
-  const sentAt = new Date();
-  return {
+  const headers = {
     'content-type': 'application/json',
-    'webhook-id': id,
-    'webhook-timestamp': String(Math.floor(sentAt.getTime() / SECOND)),
-    'webhook-signature': keys
-      .map(key => new Webhook(key).sign(id, sentAt, body))
-      .join(' '),
+    'webhook-id': randomUUID(),
+    // System time, not the injected clock: the receiver compares it with its own.
+    'webhook-timestamp': String(Math.floor(Date.now() / SECOND)),
   };
+  const signatures = keys.map(key => computeSignature(key, headers, body));
+  return {...headers, 'webhook-signature': signatures.join(' ')};
 };
 
 /** The checks that need no body: the headers are well formed and the timestamp is fresh. */
@@ -56,21 +66,30 @@ export const parseSignatureHeaders = (
   return data;
 };
 
+const isSignedWith = (key: string, headers: SignatureHeaders, body: Buffer) => {
+  const expected = Buffer.from(computeSignature(key, headers, body));
+  return headers['webhook-signature']
+    .split(' ')
+    .map(signature => Buffer.from(signature))
+    .some(
+      received =>
+        received.length === expected.length &&
+        timingSafeEqual(received, expected),
+    );
+};
+
 /** Returns the parsed JSON of `body` if one of `keys` signed it. */
 export const verifySignedBody = (
   keys: string[],
   headers: SignatureHeaders,
   body: Buffer,
 ): unknown => {
-  for (const key of keys) {
-    try {
-      return new Webhook(key).verify(body, headers);
-    } catch (error) {
-      if (!(error instanceof WebhookVerificationError)) {
-        // The signature is valid, but the body is not JSON.
-        throw createValidationError({});
-      }
-    }
+  if (!keys.some(key => isSignedWith(key, headers, body))) {
+    throw createSignatureError();
   }
-  throw createSignatureError();
+  try {
+    return JSON.parse(body.toString());
+  } catch {
+    throw createValidationError({});
+  }
 };
