@@ -55,6 +55,13 @@ export const mountFakeBank = (fakeServer: FakeServer) => {
       : order;
   };
 
+  const closeOrder = (orderNo: string) => {
+    const order = getOrder(orderNo);
+    return order.state === 'paid'
+      ? order
+      : saveOrder({...order, state: 'closed'});
+  };
+
   const getCharge = (orderNo: string): Charge => {
     const {order, refunds} = getEntry(orderNo);
     return {
@@ -106,12 +113,10 @@ export const mountFakeBank = (fakeServer: FakeServer) => {
     },
   );
   bank.handleMessage(toBank.queryOrder, ({orderNo}) => getOrder(orderNo));
-  bank.handleMessage(toBank.closeOrder, ({orderNo}) => {
-    const order = getOrder(orderNo);
-    return order.state === 'paid'
-      ? order
-      : saveOrder({...order, state: 'closed'});
-  });
+  bank.handleMessage(toBank.closeOrder, ({orderNo}) => closeOrder(orderNo));
+  bank.handleMessage(toBank.closeOrders, ({orderNos}) => ({
+    orders: orderNos.filter(orderNo => entries.has(orderNo)).map(closeOrder),
+  }));
   bank.handleMessage(
     toBank.refund,
     ({orderNo, refundNo, amountFen}, {shouldReject}) => {

@@ -7,6 +7,7 @@ import type {Services} from '../services';
 import {fromBank} from '../upstream/bank';
 import {ignoreUpstreamError} from '../upstream/upstreamError';
 import {createCheckout} from './checkout';
+import {scheduleExpiry} from './expiry';
 import {createLedger} from './ledger';
 import type {Payable, Payables} from './payable';
 import {createPaymentDataHandler} from './personalData';
@@ -101,6 +102,7 @@ export const mountPayments = (services: Services) => {
   );
 
   privacy.registerHandler(createPaymentDataHandler(db));
+  scheduleExpiry(services, ledger);
   scheduleReconciliation(services, ledger, refunds);
 
   return {

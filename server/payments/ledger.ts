@@ -9,6 +9,8 @@ import type {Refunds} from './refunds';
 import {paymentRows, type PaymentRow} from './rows';
 
 const MIN_POLL_INTERVAL = 10 * SECOND;
+/** An expired order is normally closed in a batch. Its own job tries after this long. */
+const EXPIRY_FALLBACK_DELAY = MINUTE;
 /** A bank can charge an order as it closes, so polling continues this long after expiry. */
 const LATE_CHARGE_WINDOW = 15 * MINUTE;
 
@@ -41,7 +43,8 @@ const getNextPollTime = (payment: PaymentRow, now: Date) => {
   if (hasOpenOrder(payment)) {
     const age = +now - +payment.created_at;
     const interval = Math.max(MIN_POLL_INTERVAL, age / 2);
-    return new Date(Math.min(+now + interval, +payment.expires_at));
+    const fallbackAt = +payment.expires_at + EXPIRY_FALLBACK_DELAY;
+    return new Date(Math.min(+now + interval, fallbackAt));
   }
   const pollingEndsAt = addMilliseconds(payment.expires_at, LATE_CHARGE_WINDOW);
   return payment.paid_at || now >= pollingEndsAt

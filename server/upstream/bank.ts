@@ -21,6 +21,7 @@ export const bankOrder = z.discriminatedUnion('state', [
 export type BankOrder = z.infer<typeof bankOrder>;
 
 export const STATEMENT_PAGE_SIZE = 1000;
+export const CLOSE_BATCH_SIZE = 1000;
 
 const statementEntry = z.object({
   kind: z.enum(['charge', 'refund']),
@@ -53,6 +54,12 @@ export const toBank = {
     summary: 'Close an order. One that was already paid stays paid',
     data: orderNumber,
     reply: bankOrder,
+  },
+  closeOrders: {
+    type: 'orders.close',
+    summary: 'Apply `order.close` to each order. The reply omits unknown ones',
+    data: z.object({orderNos: z.array(rowId).max(CLOSE_BATCH_SIZE)}),
+    reply: z.object({orders: z.array(bankOrder).max(CLOSE_BATCH_SIZE)}),
   },
   refund: {
     type: 'order.refund',

@@ -28,6 +28,7 @@ export const up = (db: Knex) =>
       where status = 'created';
     create index on payments (user_id, sequence);
     create index on payments (ref_id) where is_retryable;
+    create index on payments (expires_at) where status = 'created' or is_retryable;
     create index on payments (paid_at);
     create index on payments (refunded_at) where refunded_at is not null;
 
