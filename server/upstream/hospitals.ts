@@ -126,7 +126,7 @@ export const toHospital = {
     summary:
       'The current state of a booking. Ignore it after a higher revision or a cancellation',
     data: appointment.extend({
-      revision: z.int().min(1).default(1),
+      revision: z.int().min(1),
       slotCode: z.string(),
       checkInCode: z.string(),
       patient: z.object({name: z.string(), idNumber: z.string()}),
