@@ -21,8 +21,6 @@ const DEPARTMENTS = SAMPLE_HOSPITALS.flatMap(hospital =>
   })),
 );
 
-const SELECT_STYLE = {maxWidth: '100%'};
-
 const describeSlot = ({doctor, period, feeFen}: Slot) =>
   `${doctor}, ${period}, ${formatMoney(feeFen)}`;
 
@@ -45,7 +43,7 @@ const Schedule = ({today}: {today: LocalDate}) => {
       <div className="controls">
         <select
           aria-label="Department"
-          style={SELECT_STYLE}
+
           onChange={({target}) => setDepartmentIndex(target.selectedIndex)}>
           {DEPARTMENTS.map(({label}) => (
             <option key={label}>{label}</option>

@@ -3,10 +3,10 @@ import {
   QueryClientProvider,
   useMutationState,
 } from '@tanstack/react-query';
-import {useWindowDimensions} from 'react-native';
 import type {BackOfficeClient} from '../backOffice/endpoint';
 import {
   ClockPanel,
+  ConnectionPanel,
   FaultsPanel,
   InboxPanel,
   LoginsPanel,
@@ -20,7 +20,13 @@ import BillsPanel from '../bills/BillsPanel';
 import BusesPanel from '../buses/BusesPanel';
 import NotificationsPanel from '../notifications/NotificationsPanel';
 
-const queries = new QueryClient({defaultOptions: {queries: {retry: false}}});
+// The app and the back office share React Query's online state, which must not pause the panels.
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {retry: false, networkMode: 'always'},
+    mutations: {networkMode: 'always'},
+  },
+});
 
 const LastFailure = () => (
   <p role="alert">
@@ -28,29 +34,39 @@ const LastFailure = () => (
   </p>
 );
 
-const BackOffice = ({callBackOffice}: {callBackOffice: BackOfficeClient}) =>
-  useWindowDimensions().width >= 800 && (
-    <BackOfficeContext value={callBackOffice}>
-      <QueryClientProvider client={queries}>
-        <aside lang="en" className="back-office">
-          <h1>Back office</h1>
-          <LastFailure />
-          <div className="panels">
+const BackOffice = ({callBackOffice}: {callBackOffice: BackOfficeClient}) => (
+  <BackOfficeContext value={callBackOffice}>
+    <QueryClientProvider client={queryClient}>
+      <aside lang="en" className="back-office">
+        <h1>Back office</h1>
+        <p>
+          Stand-ins for the phone and for every outside system. To start, sign
+          in with a sample login and copy its code from the inbox.
+        </p>
+        <LastFailure />
+        <div className="panels">
+          <div>
             <LoginsPanel />
             <InboxPanel />
+            <NotificationsPanel />
+            <ConnectionPanel />
+            <BusesPanel />
+          </div>
+          <div>
             <ClockPanel />
             <FaultsPanel />
+            <BillsPanel />
+          </div>
+          <div>
             <AccountPanel />
             <PortalPanel />
             <HospitalsPanel />
             <RecordsPanel />
-            <BillsPanel />
-            <BusesPanel />
-            <NotificationsPanel />
           </div>
-        </aside>
-      </QueryClientProvider>
-    </BackOfficeContext>
-  );
+        </div>
+      </aside>
+    </QueryClientProvider>
+  </BackOfficeContext>
+);
 
 export default BackOffice;

@@ -2,6 +2,7 @@ import {formatDate} from '../../domain/dateFormats';
 import {controlEndpoints, MODES, SYSTEMS} from '../backOffice/controls';
 import {SAMPLE_PEOPLE} from '../samples/people';
 import {useBackOfficeMutation, useBackOfficeQuery} from './backOfficeHooks';
+import {isAeroplaneModeOn, setAeroplaneMode} from './devices/connection';
 
 export const LoginsPanel = () => (
   <section>
@@ -41,6 +42,21 @@ export const InboxPanel = () => {
   );
 };
 
+export const ConnectionPanel = () => (
+  <section>
+    <h2>Phone connection</h2>
+    <label className="controls">
+      <input
+        type="checkbox"
+        defaultChecked={isAeroplaneModeOn()}
+        onChange={({target}) => setAeroplaneMode(target.checked)}
+      />
+      Aeroplane mode
+    </label>
+    <small>Reloading the page restarts the app.</small>
+  </section>
+);
+
 const STEPS = {'+1 min': 60, '+15 min': 900, '+1 hour': 3600, '+1 day': 86_400};
 
 export const ClockPanel = () => {
@@ -70,6 +86,10 @@ export const FaultsPanel = () => {
   return (
     <section>
       <h2>Faults</h2>
+      <small>
+        A slow system answers after 5 seconds, one that is down fails, and one
+        that refuses says no.
+      </small>
       {SYSTEMS.map(system => (
         <div key={system} role="group" aria-label={system} className="controls">
           <span>{system}</span>

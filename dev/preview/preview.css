@@ -7,7 +7,9 @@ body {
   margin: 0;
   background: #d3dce2;
   font:
-    14px/1.4 system-ui,
+    13px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
 }
 
@@ -33,17 +35,22 @@ body {
   overflow: auto;
   padding: 24px 24px 24px 0;
   color: #2b2b2b;
+  accent-color: #07726f;
 
   h1 {
+    margin: 0;
+    font-size: 20px;
+  }
+  p {
     margin: 0 0 12px;
-    font-size: 18px;
   }
   h2 {
     margin: 0 0 8px;
     font-size: 15px;
   }
   .panels {
-    columns: 340px;
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(310px, 1fr));
     column-gap: 12px;
   }
   section {
@@ -67,6 +74,7 @@ body {
   }
   small {
     display: block;
+    font-size: 12px;
     color: #5f5f5f;
   }
   .controls {
@@ -79,10 +87,21 @@ body {
   .controls > span {
     flex: 1;
   }
+  .controls > span::first-letter {
+    text-transform: uppercase;
+  }
+  form.controls > input {
+    flex: 1;
+    width: 0;
+  }
+  li.controls {
+    margin-top: 0;
+  }
   button,
   input,
   select {
-    padding: 4px 10px;
+    max-width: 100%;
+    padding: 4px 6px;
     border: 1px solid #9aa8b0;
     border-radius: 6px;
     background: #fff;
@@ -92,12 +111,21 @@ body {
   button {
     cursor: pointer;
   }
+  button:disabled {
+    opacity: 0.5;
+    cursor: default;
+  }
   button[aria-pressed='true'] {
     border-color: #07726f;
     background: #07726f;
     color: #fff;
   }
-  [role='alert'] {
+  [role='alert']:not(:empty) {
+    position: sticky;
+    top: 0;
+    padding: 10px 14px;
+    border-radius: 8px;
+    background: #fdecea;
     color: #b3261e;
   }
 }
