@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import type {Theme, Tone} from '../styles/theme';
-import {useStyles} from '../styles/ThemeProvider';
+import {useStyles, useTheme} from '../styles/ThemeProvider';
 import AppText from './AppText';
 import Button, {type ButtonProps} from './Button';
 import Icon, {type IconName} from './Icon';
@@ -13,6 +13,9 @@ const ICONS = {
   warning: 'alert-outline',
   bad: 'alert-circle-outline',
 } satisfies Partial<Record<Tone, IconName>>;
+
+/** Some tints are close to the page colour, so a faint border outlines the banner. */
+const BORDER_ALPHA_HEX = '33';
 
 interface Props {
   tone: keyof typeof ICONS;
@@ -31,14 +34,24 @@ const Banner = ({
   edgeToEdge,
 }: Props) => {
   const styles = useStyles(createStyles);
+  const {colors, isCompact} = useTheme();
   const isAlert = tone !== 'info';
   useAnnouncement(isAlert ? text : undefined);
   return (
-    <Inset tone={tone} style={[styles.banner, edgeToEdge && styles.edgeToEdge]}>
+    <Inset
+      tone={tone}
+      style={[
+        styles.banner,
+        edgeToEdge
+          ? styles.edgeToEdge
+          : {borderWidth: 1, borderColor: colors[tone] + BORDER_ALPHA_HEX},
+      ]}>
       <View style={styles.message}>
-        <View style={styles.icon}>
-          <Icon name={icon} color={tone} scale={0.9} />
-        </View>
+        {!isCompact && (
+          <View style={styles.icon}>
+            <Icon name={icon} color={tone} scale={0.9} />
+          </View>
+        )}
         <AppText
           role={isAlert ? 'alert' : undefined}
           color={tone}

@@ -19,7 +19,12 @@ const ButtonRow = ({children}: PropsWithChildren) => {
 const createStyles = ({gap, type}: Theme) =>
   StyleSheet.create({
     row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: gap, rowGap: 8},
-    cell: {flexGrow: 1, flexShrink: 1, flexBasis: type.strong.fontSize * 7.5},
+    cell: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: type.strong.fontSize * 7.5,
+      justifyContent: 'center',
+    },
   });
 
 export default ButtonRow;

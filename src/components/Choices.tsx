@@ -18,17 +18,20 @@ const Choices = <Value,>({label, options, value, onChange}: Props<Value>) => {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
-        const chosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Touchable
             key={String(option.value)}
             role="radio"
-            aria-checked={chosen}
+            aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.option, chosen && styles.chosen]}>
-            {chosen && <Icon name="check" color="onAction" scale={0.75} />}
-            <AppText color={chosen ? 'onAction' : 'text'} style={styles.text}>
+            style={[styles.option, isSelected && styles.selected]}>
+            {isSelected && <Icon name="check" color="onAction" scale={0.75} />}
+            <AppText
+              color={isSelected ? 'onAction' : 'text'}
+              align="center"
+              style={styles.text}>
               {option.label}
             </AppText>
           </Touchable>
@@ -56,7 +59,7 @@ const createStyles = ({colors, touch, radius}: Theme) =>
       borderColor: colors.line,
       backgroundColor: colors.card,
     },
-    chosen: {backgroundColor: colors.action, borderColor: colors.action},
+    selected: {backgroundColor: colors.action, borderColor: colors.action},
     text: {flexShrink: 1},
   });
 

@@ -9,15 +9,18 @@ const IconBullet = ({icon, text}: {icon: IconName; text: string}) => {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
-      <Icon name={icon} color="brand" scale={0.9} />
+      <View style={styles.icon}>
+        <Icon name={icon} color="brand" scale={0.9} />
+      </View>
       <AppText style={styles.text}>{text}</AppText>
     </View>
   );
 };
 
-const createStyles = ({gap}: Theme) =>
+const createStyles = ({gap, type}: Theme) =>
   StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'flex-start', gap},
+    icon: {minHeight: type.body.lineHeight, justifyContent: 'center'},
     text: {flex: 1},
   });
 

@@ -1,31 +1,35 @@
 import {StyleSheet, View} from 'react-native';
+import type {Theme} from '../styles/theme';
+import {useStyles} from '../styles/ThemeProvider';
 import AppText from './AppText';
 
-/** A label and its value. It shows nothing if there is no value. */
-const LabeledValue = ({
-  label,
-  value,
-}: {
+interface Props {
   label: string;
   value: string | undefined;
-}) =>
-  value ? (
-    <View accessible style={styles.fact}>
+}
+
+/** Renders nothing without a `value`. In the compact layout the value goes below its label. */
+const LabeledValue = ({label, value}: Props) => {
+  const styles = useStyles(createStyles);
+  return value ? (
+    <View accessible style={styles.container}>
       <AppText kind="caption">{label}</AppText>
-      <AppText align="right" style={styles.value}>
-        {value}
-      </AppText>
+      <AppText style={styles.value}>{value}</AppText>
     </View>
   ) : null;
+};
 
-const styles = StyleSheet.create({
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 16,
-  },
-  value: {flexGrow: 1, flexShrink: 1},
-});
+const createStyles = ({isCompact}: Theme) =>
+  StyleSheet.create({
+    container: isCompact
+      ? {}
+      : {
+          flexDirection: 'row',
+          flexWrap: 'wrap',
+          alignItems: 'baseline',
+          columnGap: 16,
+        },
+    value: isCompact ? {} : {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
+  });
 
 export default LabeledValue;

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import type {Theme} from '../styles/theme';
 import {useStyles, useTheme} from '../styles/ThemeProvider';
@@ -23,8 +23,17 @@ interface Props<Item> {
   /** Adjacent items with the same `title` are grouped into one card. */
   sectionOf?(item: Item): {title: string; note?: string};
   errorText?: string;
+  offlineText?: string;
   children(item: Item): ReactNode;
 }
+
+interface CellProps {
+  index: number;
+  renderRow(index: number): ReactNode;
+}
+
+/** `renderRow` changes only when the screen renders, so scrolling renders only the new rows. */
+const Cell = memo(({index, renderRow}: CellProps) => renderRow(index));
 
 /** A virtualised list that renders one query, with its loading, empty, offline and error states. */
 const QueryList = <Item extends {id: string}>({
@@ -34,6 +43,7 @@ const QueryList = <Item extends {id: string}>({
   header,
   sectionOf,
   errorText,
+  offlineText,
   children,
 }: Props<Item>) => {
   const styles = useStyles(createStyles);
@@ -41,7 +51,11 @@ const QueryList = <Item extends {id: string}>({
   const {isCompact} = useTheme();
   const rows = getVisibleData(query) === undefined ? undefined : items;
 
-  const renderRow = ({item, index}: {item: Item; index: number}) => {
+  const renderRow = (index: number) => {
+    const item = rows?.[index];
+    if (!item) {
+      return null;
+    }
     const section = sectionOf?.(item);
     const isSectionBoundary = (adjacentItem?: Item) =>
       !adjacentItem || sectionOf?.(adjacentItem).title !== section?.title;
@@ -60,11 +74,13 @@ const QueryList = <Item extends {id: string}>({
   const canLoadMore = query.hasNextPage && !query.error;
   return (
     <>
-      {!isCompact && <StaleDataBanner query={query} />}
+      {!isCompact && (
+        <StaleDataBanner query={query} offlineText={offlineText} />
+      )}
       <FlatList
         tabIndex={0}
         data={rows}
-        renderItem={renderRow}
+        renderItem={({index}) => <Cell index={index} renderRow={renderRow} />}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -76,7 +92,11 @@ const QueryList = <Item extends {id: string}>({
           header || isCompact ? (
             <View style={[styles.spaced, styles.bottomMargin]}>
               {isCompact && (
-                <StaleDataBanner query={query} edgeToEdge={false} />
+                <StaleDataBanner
+                  query={query}
+                  offlineText={offlineText}
+                  edgeToEdge={false}
+                />
               )}
               {header}
             </View>

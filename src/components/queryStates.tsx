@@ -53,9 +53,11 @@ export const QueryFallback = ({
 export const StaleDataBanner = ({
   query,
   edgeToEdge = true,
+  offlineText,
 }: {
   query: Query<unknown>;
   edgeToEdge?: boolean;
+  offlineText?: string;
 }) => {
   const {t} = useTranslation();
   const online = useOnline();
@@ -68,7 +70,7 @@ export const StaleDataBanner = ({
         edgeToEdge={edgeToEdge}
         tone="warning"
         icon="cloud-off-outline"
-        text={t('common.offlineSaved')}
+        text={offlineText ?? t('common.offlineSaved')}
       />
     );
   }

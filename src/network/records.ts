@@ -1,11 +1,16 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useIsRestoring, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import type {Page} from '../../domain/endpoint';
 import type {Vehicle, ViolationReport} from '../../domain/records/schemas';
 import {MINUTE} from '../../domain/time';
 import {getItems, useApi, useIdempotentMutation} from './hooks';
+import {RESTORATION_KEY} from './queryClient';
 import {useOnDemandQuery} from './useOnDemandQuery';
 
 const VEHICLES_KEY = ['vehicles'];
+const SOCIAL_KEY = ['records', 'social'];
+const MEDICAL_KEY = ['records', 'medical'];
+const FUND_KEY = ['records', 'fund'];
 const VIOLATIONS_KEY = ['records', 'violations'];
 
 /** Opening a record from the hub reuses the hub's response instead of querying the holder again. */
@@ -29,35 +34,40 @@ const useRecord = <Data>(
 
 export const useSocialInsurance = (options?: RecordOptions) => {
   const {getSocialInsurance} = useApi().records;
-  return useRecord(
-    ['records', 'social'],
-    () => getSocialInsurance({}),
-    options,
-  );
+  return useRecord(SOCIAL_KEY, () => getSocialInsurance({}), options);
 };
 
 export const useMedicalInsurance = (options?: RecordOptions) => {
   const {getMedicalInsurance} = useApi().records;
-  return useRecord(
-    ['records', 'medical'],
-    () => getMedicalInsurance({}),
-    options,
-  );
+  return useRecord(MEDICAL_KEY, () => getMedicalInsurance({}), options);
 };
 
 export const useSpendDetail = (id: string) => {
   const {getSpendDetail} = useApi().records;
-  return useRecord(['records', 'medical', id], () => getSpendDetail({id}));
+  return useRecord([...MEDICAL_KEY, id], () => getSpendDetail({id}));
 };
 
 export const useProvidentFund = (options?: RecordOptions) => {
   const {getProvidentFund} = useApi().records;
-  return useRecord(['records', 'fund'], () => getProvidentFund({}), options);
+  return useRecord(FUND_KEY, () => getProvidentFund({}), options);
 };
 
 export const useViolationReport = (options?: RecordOptions) => {
   const {getViolationReport} = useApi().records;
   return useRecord(VIOLATIONS_KEY, () => getViolationReport({}), options);
+};
+
+/** Reads the stored records after the caller's first render, so that the hub opens with its figures. */
+export const useRecordRestoration = ({enabled}: RecordOptions) => {
+  const queryClient = useQueryClient();
+  const isRestoringStartupQueries = useIsRestoring();
+  useEffect(() => {
+    if (enabled && !isRestoringStartupQueries) {
+      for (const key of [SOCIAL_KEY, MEDICAL_KEY, FUND_KEY, VIOLATIONS_KEY]) {
+        void queryClient.prefetchQuery({queryKey: [RESTORATION_KEY, ...key]});
+      }
+    }
+  }, [enabled, isRestoringStartupQueries, queryClient]);
 };
 
 export const useVehicles = () => {

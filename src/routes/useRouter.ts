@@ -2,6 +2,7 @@ import {useNavigation, type ParamListBase} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {onlineManager} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {Keyboard} from 'react-native';
 import {hasAccess} from '../../domain/endpoint';
 import {useAppStore} from '../shared/redux/hooks';
 import {selectAccess, selectCanBypassSignIn} from '../shared/redux/session';
@@ -40,8 +41,11 @@ export const useRouter = () => {
       <Params extends object | undefined>(
         to: Route<Params>,
         ...[params = to.params]: ParamsArgument<NoInfer<Params>>
-      ) =>
+      ) => {
+        // The input stays mounted lower in the stack, and its keyboard must not cover the next screen.
+        Keyboard.dismiss();
         navigate(resolveRoute({...to, params}, store.getState()));
+      };
 
     return {
       open: withAccessCheck(({name, params}) =>

@@ -98,6 +98,7 @@ export const createTheme = ({
   const scale =
     textScale * (elder ? Math.max(systemFontScale, 1) : systemFontScale);
   const type = createTypography(elder, scale);
+  const isCompact = screenWidth < type.body.fontSize * COMPACT_WIDTH_EMS;
 
   return {
     dark,
@@ -105,12 +106,12 @@ export const createTheme = ({
     /** The in-app and system scales combined. */
     textScale: Math.min(scale, 2),
     /** The text is large for the screen, so decorative icons are omitted. */
-    isCompact: screenWidth < type.body.fontSize * COMPACT_WIDTH_EMS,
+    isCompact,
     colors: dark ? DARK : LIGHT,
     tints: dark ? DARK_TINTS : LIGHT_TINTS,
     /** Rendered sizes, which include `systemFontScale`, so that layouts can be derived from them. */
     type,
-    gutter: 16,
+    gutter: isCompact ? 12 : 16,
     gap: 12,
     radius: {card: 10, control: 8},
     touch: elder ? 60 : 48,

@@ -1,6 +1,6 @@
 import {SAMPLE_STOPS} from '../../dev/buses/sampleCity';
 import {generateIdNumber} from '../../dev/samples/people';
-import {DAY} from '../../domain/time';
+import {DAY, MINUTE} from '../../domain/time';
 import {createApplicant} from '../support/applications';
 import {openBusesAt} from '../support/previewLocation';
 import {test} from './fixtures';
@@ -28,7 +28,11 @@ test('Home with a supplement, a visit and a favourite stop', async ({
     idNumber: generateIdNumber('1948-09-02', '126'),
     relation: 'parent',
   });
-  await stack.createPaidBooking(resident, await stack.createSlot(), mother.id);
+  const {items: slots} = await resident.api.hospitals.listEarliestSlots({
+    q: 'Cardiology',
+  });
+  await stack.createPaidBooking(resident, slots.at(-1), mother.id);
+  await stack.advanceClock(MINUTE);
   const stopName = SAMPLE_STOPS['civic-centre'].name[language];
   await openBusesAt({app, page}, 'In town');
   await app.tapControl(t('buses.favourites.add', {name: stopName}));

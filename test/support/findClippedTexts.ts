@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-/** Returns the visible texts that overflow an ancestor sideways, outside any horizontal scroll view. */
+/** Returns the visible texts that overflow their parent or a clipping ancestor sideways, outside any horizontal scroll view. */
 export const findClippedTexts = (page: Page) =>
   page.evaluate(() => {
     const TOLERANCE_PX = 1;
@@ -25,7 +25,9 @@ export const findClippedTexts = (page: Page) =>
           textBounds.right > right + TOLERANCE_PX;
         if (
           isOutside &&
-          (overflowX === 'hidden' || ancestor === document.body)
+          (overflowX === 'hidden' ||
+            ancestor === element.parentElement ||
+            ancestor === document.body)
         ) {
           return true;
         }

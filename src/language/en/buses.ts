@@ -1,5 +1,6 @@
 export const buses = {
   title: 'Buses',
+  offline: 'You’re offline. Times aren’t updating.',
   search: {
     label: 'Search a line or stop',
     lines: 'Lines',

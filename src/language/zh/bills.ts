@@ -33,7 +33,7 @@ export const bills: Translation<typeof en.bills> = {
   paymentInProgress:
     '您有一笔 {{amount}} 的支付尚未完成，可以继续支付，不会重复扣款。',
   paidRecently: '您已于 {{time}} 为此账户缴费 {{amount}}。',
-  viewReceipt: '查看凭证',
+  viewReceipt: '查看收据',
   viewPayment: '查看这笔支付',
   unavailable: {
     water: '水务公司暂时没有回应，您没有被扣款。',
@@ -51,6 +51,6 @@ export const bills: Translation<typeof en.bills> = {
     rename: '改备注',
     renameNamed: '修改{{name}}的备注',
     removeEffect:
-      '缴费凭证仍保留在缴费记录中。此账户尚未完成的支付会被关闭，如已扣款将原路退回。',
+      '支付收据仍保留在支付记录中。此账户尚未完成的支付会被关闭，如已扣款将原路退回。',
   },
 };

@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 
 export const buses: Translation<typeof en.buses> = {
   title: '公交到站',
+  offline: '没有网络，到站时间暂停更新。',
   search: {
     label: '搜索线路或车站',
     lines: '线路',

@@ -35,7 +35,7 @@ export const common: Translation<typeof en.common> = {
   notSentYet: '刚才的内容尚未提交，已为您保留，请再试一次。',
   offline: '当前没有网络',
   offlineEmpty: '此页面还没有保存过内容，联网后会自动加载。',
-  offlineSaved: '当前没有网络，正在显示已保存的记录。',
+  offlineSaved: '没有网络，以下为已保存的记录。',
   noWallet: '手机上没有安装该支付应用，请换一种方式支付。',
   crashed: '页面出了点问题',
   crashedHelp: '您的预约、缴费和草稿都不受影响。',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 import type {Translation} from '../translation';
 
 export const records: Translation<typeof en.records> = {
-  title: '我的记录',
+  title: '社保医保',
   asOf: '截至 {{time}}',
   balance: '余额',
   hideAmounts: '隐藏金额',

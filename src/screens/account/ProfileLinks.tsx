@@ -19,7 +19,7 @@ const LINKS = {
   paymentHistory: {route: PAYMENT_HISTORY, icon: 'receipt-text-outline'},
   notifications: {route: NOTIFICATIONS, icon: 'bell-outline'},
   patients: {route: PATIENTS, icon: 'account-heart-outline'},
-  billAccounts: {route: BILL_ACCOUNTS, icon: 'water-outline'},
+  billAccounts: {route: BILL_ACCOUNTS, icon: 'card-account-details-outline'},
   vehicles: {route: VEHICLES, icon: 'car-outline'},
   display: {route: DISPLAY_SETTINGS, icon: 'format-size'},
   email: {route: EMAIL_RECEIPTS, icon: 'email-outline'},

@@ -75,7 +75,7 @@ const BillsScreen = () => {
         )}
         <Rows>
           <Row
-            icon="history"
+            icon="receipt-text-outline"
             title={t('payments.history.title')}
             caption={t('payments.history.caption')}
             onPress={() => router.open(PAYMENT_HISTORY)}

@@ -45,6 +45,7 @@ const BusLineScreen = ({route: {params}}: ScreenProps<typeof BUS_LINE>) => {
       }>
       <QueryList
         query={query}
+        offlineText={t('buses.offline')}
         items={rows}
         empty={{icon: 'bus', title: t('buses.arrival.noService')}}
         header={

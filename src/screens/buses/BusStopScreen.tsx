@@ -27,6 +27,7 @@ const BusStopScreen = ({route: {params}}: ScreenProps<typeof BUS_STOP>) => {
     <Screen title={stop.name} action={<FavouriteButton stop={stop} />}>
       <QueryList
         query={query}
+        offlineText={t('buses.offline')}
         items={lines}
         empty={{
           icon: 'bus-stop',

@@ -47,7 +47,9 @@ const BusesScreen = () => {
   // One list serves both modes, so that the search field keeps its focus and its pinyin composition.
   return (
     <Screen title={t('buses.title')}>
-      {!isSearching && <StaleDataBanner query={nearby} />}
+      {!isSearching && (
+        <StaleDataBanner query={nearby} offlineText={t('buses.offline')} />
+      )}
       <FlatList
         tabIndex={0}
         data={isSearching ? searchItems : stopItems}

@@ -38,9 +38,7 @@ export const useBusUpNext = (): UpNextItem[] => {
       }),
       caption: joinCaption(
         t('buses.arrival.to', {headsign: line.headsign}),
-        arrival.live
-          ? text.formatStopsAway(arrival)
-          : t('buses.arrival.timetable'),
+        !arrival.live && t('buses.arrival.timetable'),
         text.formatArrivalTime(arrival),
       ),
       actionLabel: t('buses.upNext.action'),

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -155,4 +156,4 @@ const createStyles = ({colors, elder, gutter, gap, radius, touch}: Theme) =>
     },
   });
 
-export default HomeHeader;
+export default memo(HomeHeader);

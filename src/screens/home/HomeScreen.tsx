@@ -5,6 +5,7 @@ import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Banner from '../../components/Banner';
 import {usePullToRefresh} from '../../components/queryStates';
+import {useRecordRestoration} from '../../network/records';
 import {HOME} from '../../routes/home';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {
@@ -80,6 +81,7 @@ const HomeScreen = () => {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const queryClient = useQueryClient();
+  useRecordRestoration({enabled: useCanShowPersonalData()});
   const refreshControl = usePullToRefresh(
     {refetch: () => queryClient.refetchQueries({type: 'active'})},
     'onHeader',

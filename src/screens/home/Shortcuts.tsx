@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
@@ -59,4 +60,4 @@ const createStyles = ({textScale, type}: Theme) =>
     },
   });
 
-export default Shortcuts;
+export default memo(Shortcuts);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
@@ -26,7 +27,7 @@ const LIST_AREAS = [
   'matters',
 ] as const;
 
-export const TileGrid = () => {
+export const TileGrid = memo(() => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const router = useRouter();
@@ -55,10 +56,10 @@ export const TileGrid = () => {
       })}
     </View>
   );
-};
+});
 
 /** Elder mode's single column of tiles. */
-export const TileList = () => {
+export const TileList = memo(() => {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const {isCompact} = useTheme();
@@ -78,7 +79,7 @@ export const TileList = () => {
       </Touchable>
     );
   });
-};
+});
 
 const createStyles = ({gap, isCompact, type}: Theme) =>
   StyleSheet.create({
@@ -96,6 +97,7 @@ const createStyles = ({gap, isCompact, type}: Theme) =>
     gridCard: {
       flexGrow: 1,
       flexDirection: isCompact ? 'row' : 'column',
+      alignItems: isCompact ? 'center' : 'stretch',
       gap: 8,
       padding: 14,
       paddingRight: 6,

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import Rows from '../../components/Rows';
@@ -32,4 +33,4 @@ const VerificationBanner = () => {
   );
 };
 
-export default VerificationBanner;
+export default memo(VerificationBanner);

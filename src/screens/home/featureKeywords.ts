@@ -104,12 +104,16 @@ export const FEATURE_KEYWORDS: Record<FeatureId, Keywords> = {
       手机充值: 'shou ji chong zhi',
     },
   },
-  billAccounts: {english: [], chinese: {缴费户号: 'jiao fei hu hao'}},
+  billAccounts: {
+    english: [],
+    chinese: {缴费账户: 'jiao fei zhang hu', 户号: 'hu hao'},
+  },
   paymentHistory: {
     english: ['receipts', 'refunds'],
     chinese: {
       缴费记录: 'jiao fei ji lu',
       支付记录: 'zhi fu ji lu',
+      收据: 'shou ju',
       凭证: 'ping zheng',
       退款: 'tui kuan',
     },

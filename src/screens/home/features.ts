@@ -25,6 +25,7 @@ import {
 } from '../../routes/records';
 import type {Route} from '../../routes/route';
 import type {Tone} from '../../styles/theme';
+import {BILL_ICONS} from '../bills/billIcons';
 
 export type FeatureId = keyof typeof home.features;
 
@@ -34,7 +35,10 @@ interface Feature {
   tone?: Tone;
 }
 
-const createBillRoute = (params: typeof BILL.params) => ({...BILL, params});
+const createBillFeature = (type: keyof typeof BILL_ICONS): Feature => ({
+  route: {...BILL, params: {type}},
+  ...BILL_ICONS[type],
+});
 
 /** The destinations of Home's tiles, shortcuts and search results. */
 export const FEATURES: Record<FeatureId, Feature> = {
@@ -52,40 +56,27 @@ export const FEATURES: Record<FeatureId, Feature> = {
   medicalInsurance: {
     route: MEDICAL_INSURANCE,
     icon: 'medical-bag',
-    tone: 'info',
+    tone: 'good',
   },
   providentFund: {
     route: PROVIDENT_FUND,
     icon: 'home-city-outline',
-    tone: 'info',
   },
-  violations: {route: VIOLATIONS, icon: 'traffic-light-outline', tone: 'info'},
+  violations: {
+    route: VIOLATIONS,
+    icon: 'traffic-light-outline',
+    tone: 'warning',
+  },
   vehicles: {route: VEHICLES, icon: 'car-outline', tone: 'info'},
   records: {route: RECORDS, icon: 'folder-account-outline', tone: 'info'},
   bills: {route: BILLS, icon: 'water-outline', tone: 'warning'},
-  waterBill: {
-    route: createBillRoute({type: 'water'}),
-    icon: 'water-outline',
-    tone: 'warning',
-  },
-  gasBill: {
-    route: createBillRoute({type: 'gas'}),
-    icon: 'fire',
-    tone: 'warning',
-  },
-  cableBill: {
-    route: createBillRoute({type: 'cable'}),
-    icon: 'television',
-    tone: 'warning',
-  },
-  mobileTopUp: {
-    route: createBillRoute({type: 'mobile'}),
-    icon: 'cellphone',
-    tone: 'warning',
-  },
+  waterBill: createBillFeature('water'),
+  gasBill: createBillFeature('gas'),
+  cableBill: createBillFeature('cable'),
+  mobileTopUp: createBillFeature('mobile'),
   billAccounts: {
     route: BILL_ACCOUNTS,
-    icon: 'bookmark-outline',
+    icon: 'card-account-details-outline',
     tone: 'warning',
   },
   paymentHistory: {

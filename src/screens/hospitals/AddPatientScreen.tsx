@@ -6,9 +6,9 @@ import {requiresGuardianConsent} from '../../../domain/hospitals/patients';
 import {createNewPatientSchema} from '../../../domain/hospitals/schemas';
 import {toRegionalDate} from '../../../domain/time';
 import AppText from '../../components/AppText';
+import BadgeCard from '../../components/BadgeCard';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import Choices from '../../components/Choices';
 import {ErrorBanner} from '../../components/errorStates';
 import Field from '../../components/Field';
@@ -69,7 +69,7 @@ const AddPatientScreen = () => {
         </>
       }>
       <Page>
-        <Card>
+        <BadgeCard icon="account-plus-outline">
           <TextField
             control={control}
             name="name"
@@ -102,7 +102,7 @@ const AddPatientScreen = () => {
               onChange={given => setConsent(given ? 'given' : 'unchecked')}
             />
           )}
-        </Card>
+        </BadgeCard>
         <AppText kind="caption">{t('hospitals.patients.checked')}</AppText>
       </Page>
       {discardDialog}

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {canCheckIn} from '../../../domain/hospitals/rules';
 import Button from '../../components/Button';
@@ -19,6 +20,8 @@ const AppointmentScreen = ({route}: ScreenProps<typeof APPOINTMENT>) => {
   const now = useNow();
   const shareVisit = useShareVisit();
   const query = useAppointment(route.params.id);
+  // The check-in code is painted before the content below it renders.
+  const isFirstPaintDone = useDeferredValue(true, false);
   const loadedAppointment = getVisibleData(query);
   const isBooked = loadedAppointment && canCheckIn(loadedAppointment, now);
   return (
@@ -38,7 +41,7 @@ const AppointmentScreen = ({route}: ScreenProps<typeof APPOINTMENT>) => {
         {appointment => (
           <>
             <AppointmentCard appointment={appointment} />
-            {isBooked && (
+            {isBooked && isFirstPaintDone && (
               <>
                 <VisitDayDetails appointment={appointment} />
                 <Button

@@ -30,6 +30,7 @@ const DepartmentsScreen = ({route}: ScreenProps<typeof DEPARTMENTS>) => {
         header={<SectionTitle title={t('hospitals.departments.choose')} />}>
         {department => (
           <Row
+            icon="stethoscope"
             title={department.name}
             caption={joinCaption(
               department.location,

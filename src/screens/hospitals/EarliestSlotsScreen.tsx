@@ -28,6 +28,7 @@ const SpecialtyList = ({onSelect}: {onSelect(name: string): void}) => {
       }}>
       {({name, hospitalCount}) => (
         <Row
+          icon="stethoscope"
           title={name}
           caption={t('hospitals.earliest.hospitalCount', {
             count: hospitalCount,

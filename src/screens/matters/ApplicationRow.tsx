@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Application} from '../../../domain/matters/applicationSchemas';
 import {formatMoney} from '../../../domain/money';
 import Chip from '../../components/Chip';
+import Inline from '../../components/Inline';
 import Row from '../../components/Row';
 import {useDateFormat} from '../../language/useLanguage';
 import {APPLICATION, APPLICATION_FORM} from '../../routes/matters';
@@ -34,7 +34,7 @@ const ApplicationRow = ({
           ? router.open(APPLICATION_FORM, {matterId, draftId: id})
           : router.open(APPLICATION, {id})
       }>
-      <View style={styles.chips}>
+      <Inline>
         <Chip
           tone={STATUS_TONES[status]}
           label={t(`matters.status.${status}`)}
@@ -47,13 +47,9 @@ const ApplicationRow = ({
             })}
           />
         )}
-      </View>
+      </Inline>
     </Row>
   );
 };
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4},
-});
 
 export default ApplicationRow;

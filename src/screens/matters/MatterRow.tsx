@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Matter} from '../../../domain/matters/matterSchemas';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
+import Inline from '../../components/Inline';
 import Row from '../../components/Row';
 import {MATTER} from '../../routes/matters';
 import {useRouter} from '../../routes/useRouter';
@@ -24,7 +24,7 @@ const MatterRow = ({
       title={matter.name}
       caption={showDepartment ? matter.department : undefined}
       onPress={() => router.open(MATTER, {id: matter.id})}>
-      <View style={styles.facts}>
+      <Inline>
         <AppText kind="caption">
           {t('matters.workingDays', {count: matter.limitDays})}
         </AppText>
@@ -35,19 +35,9 @@ const MatterRow = ({
             matter.fullyOnline ? 'matters.fullyOnline' : 'matters.officeVisit',
           )}
         />
-      </View>
+      </Inline>
     </Row>
   );
 };
-
-const styles = StyleSheet.create({
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    rowGap: 4,
-  },
-});
 
 export default memo(MatterRow);

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {Matter} from '../../../domain/matters/matterSchemas';
 import {formatMoney} from '../../../domain/money';
 import AppText from '../../components/AppText';
@@ -8,7 +8,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
-import Icon from '../../components/Icon';
+import IconBullet from '../../components/IconBullet';
 import Inset from '../../components/Inset';
 import LabeledValue from '../../components/LabeledValue';
 import QueryPage from '../../components/QueryPage';
@@ -63,10 +63,11 @@ const MatterDetails = ({matter}: {matter: Matter}) => {
           <SectionTitle title={t('matters.matter.requirements')} />
           <Card>
             {matter.requirements.map(requirement => (
-              <View key={requirement} style={styles.requirement}>
-                <Icon name="check-circle-outline" color="brand" scale={0.9} />
-                <AppText style={styles.requirementText}>{requirement}</AppText>
-              </View>
+              <IconBullet
+                key={requirement}
+                icon="check-circle-outline"
+                text={requirement}
+              />
             ))}
           </Card>
         </>
@@ -123,10 +124,5 @@ const MatterScreen = ({route}: ScreenProps<typeof MATTER>) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  requirement: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
-  requirementText: {flex: 1},
-});
 
 export default MatterScreen;

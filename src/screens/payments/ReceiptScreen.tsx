@@ -38,7 +38,7 @@ const RelatedLinks = ({payment: {purpose, refId}}: {payment: Payment}) => {
         />
       )}
       <Row
-        icon="history"
+        icon="receipt-text-outline"
         title={t('payments.history.title')}
         onPress={() => router.backTo(PAYMENT_HISTORY)}
       />

@@ -136,7 +136,7 @@ const RecordsHubScreen = () => {
         />
         <HubCard
           title={t('records.violations.title')}
-          icon="car-outline"
+          icon="traffic-light-outline"
           tone="warning"
           query={violations}
           lockedText={lockedText}

@@ -101,7 +101,7 @@ test('the phone row dials the hospital', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderWithBooking();
 
-  await tapControl(/Call the hospital/);
+  await tapControl(/Hospital enquiries/);
 
   expect(openUrl).toHaveBeenCalledWith('tel:050087001000');
 });

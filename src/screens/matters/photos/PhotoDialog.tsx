@@ -9,8 +9,6 @@ import {
   useAttachmentPreview,
   useDeleteAttachment,
 } from '../../../network/attachments';
-import {useAppSelector} from '../../../shared/redux/hooks';
-import {selectAccess} from '../../../shared/redux/session';
 
 export interface PhotoProps {
   applicationId: string;
@@ -32,10 +30,6 @@ const PhotoDialog = ({
   const {mutate, error, isPending} = useDeleteAttachment(applicationId);
   const removePhoto = () => mutate(attachmentId);
 
-  // After a 401 the dialog would cover Sign-in.
-  if (useAppSelector(selectAccess) !== 'verified') {
-    return null;
-  }
   return (
     <Dialog title={title} onClose={onClose}>
       <View style={styles.frame}>
