@@ -31,6 +31,7 @@ test('a guest finds a matter, signs in, applies with a large photo and survives 
 
   await app.openApp();
   await app.tapRow('Apply and track online');
+  await app.expectText('Passport');
   await app.getField('Search by name or pinyin').fill('jzz');
   await expect(app.getText('Passport')).toBeHidden();
   await app.tapRow('Residence permit');
