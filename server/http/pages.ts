@@ -22,7 +22,7 @@ const LAYOUT = `<!doctype html>
     :root { --page: #10171b; --card: #1c262c; --inset: #1e3539; --text: #edf2f4;
       --secondary: #aab6bd; --action: #5bd3cf; --on-action: #062423 }
   }
-  body { margin: 0; padding: 16px; background: var(--page); color: var(--text); font: 18px/1.4 system-ui, sans-serif }
+  body { margin: 0; padding: 16px; background: var(--page); color: var(--text); font: 18px/1.4 -apple-system, Roboto, sans-serif }
   main { max-width: 420px; margin: auto; padding: 24px 16px; border-radius: 10px; background: var(--card);
     text-align: center; overflow-wrap: anywhere }
   h1 { margin: 0; font-size: 20px }
