@@ -1,7 +1,7 @@
 import {isWithinBounds} from '../../domain/buses/geo';
 import {getOrCreate} from '../../domain/buses/getOrCreate';
 import type {NearbyRequest} from '../../domain/buses/schemas';
-import {createSnapshot} from '../../domain/buses/snapshot';
+import {createSnapshot, MAX_FEED_AGE} from '../../domain/buses/snapshot';
 import {toNearbyStop} from '../../domain/buses/stops';
 import type {Stop} from '../../domain/buses/timetable';
 import type {Bounds} from '../../domain/home/schemas';
@@ -15,13 +15,18 @@ const DETAIL_TTL = SECOND;
 /** Each realtime poll invalidates the cache anyway, so a longer TTL would save nothing. */
 const NEARBY_TTL = REALTIME_POLL_INTERVAL;
 
-const createEntry = (state: FeedState, now: Date) => ({
-  state,
-  createdAt: now.getTime(),
-  snapshot: createSnapshot(state.timetable, state.predictions, now),
-  /** Each stop's JSON without its opening brace. */
-  stopFragments: {zh: new Map<Stop, Buffer>(), en: new Map<Stop, Buffer>()},
-});
+const createEntry = (state: FeedState, now: Date, ttl: number) => {
+  const snapshot = createSnapshot(state.timetable, state.predictions, now);
+  const feedTime = snapshot.predictions?.generatedAt.getTime() ?? Infinity;
+  return {
+    state,
+    snapshot,
+    createdAt: now,
+    expiresAt: new Date(Math.min(now.getTime() + ttl, feedTime + MAX_FEED_AGE)),
+    /** Each stop's JSON without its opening brace. */
+    stopFragments: {zh: new Map<Stop, Buffer>(), en: new Map<Stop, Buffer>()},
+  };
+};
 
 /** Shares one snapshot between requests, so that a stop is computed and serialized at most once per TTL. */
 export const createSnapshotCache = (
@@ -37,9 +42,12 @@ export const createSnapshotCache = (
         throw new UpstreamError('buses', new Error('No timetable is loaded'));
       }
       const now = clock.now();
-      const age = now.getTime() - (entry?.createdAt ?? 0);
-      if (entry?.state !== state || age < 0 || age >= ttl) {
-        entry = createEntry(state, now);
+      if (
+        entry?.state !== state ||
+        now < entry.createdAt ||
+        now >= entry.expiresAt
+      ) {
+        entry = createEntry(state, now, ttl);
       }
       return entry;
     };
