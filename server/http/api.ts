@@ -130,7 +130,12 @@ export const createApi = (
         const reply = await (resident &&
         idempotentRequestId &&
         !handlesIdempotency
-          ? idempotency.runOnce(idempotentRequestId, resident.id, runHandler)
+          ? idempotency.runOnce(
+              idempotentRequestId,
+              resident.id,
+              runHandler,
+              () => !res.closed,
+            )
           : runHandler());
 
         res.status(endpoint.status ?? 200);

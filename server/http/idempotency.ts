@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {createUnavailableError} from '../../domain/errors';
 import {subtractMilliseconds, DAY, HOUR, SECOND} from '../../domain/time';
 import {prepareStatement} from '../db/statements';
 import type {CoreServices} from '../services';
@@ -53,6 +54,7 @@ export const createIdempotencyStore = ({
       requestId: string,
       userId: string | null,
       handle: () => Promise<unknown>,
+      isClientConnected = () => true,
     ): Promise<unknown> {
       const queryKey = () =>
         db('idempotency_keys').where({request_id: requestId});
@@ -65,6 +67,10 @@ export const createIdempotencyStore = ({
           return JSON.parse(vault.decrypt(stored.response_encrypted));
         }
         await sleep(pollInterval);
+        // Running an abandoned request later could overwrite what its client has sent since.
+        if (!isClientConnected()) {
+          throw createUnavailableError();
+        }
         pollInterval = Math.min(2 * pollInterval, MAX_POLL_INTERVAL);
       }
 

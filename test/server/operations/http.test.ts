@@ -133,6 +133,20 @@ describe('Idempotency-Key', () => {
     const [[, firstContext], [, secondContext]] = handle.mock.calls;
     expect(secondContext.requestId).toBe(firstContext.requestId);
   });
+
+  test('a repeat stops waiting for the first attempt when its client disconnects', async () => {
+    const {runOnce} = createIdempotencyStore(createServices());
+    const stalledAttempt = createDeferred();
+    handle.mockReturnValueOnce(stalledAttempt.promise);
+    const firstAttempt = runOnce(key, USER_ID, handle);
+    await waitUntil(() => expect(handle).toHaveBeenCalled());
+
+    const repeat = runOnce(key, USER_ID, handle, () => false);
+
+    await expect(repeat).rejects.toMatchObject({status: 503});
+    stalledAttempt.resolve({});
+    await firstAttempt;
+  });
 });
 
 describe('error handler', () => {
