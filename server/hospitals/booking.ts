@@ -36,6 +36,7 @@ import {
   getBookingState,
   toBookingState,
 } from './reservations';
+import {updateReceipt} from './visitFee';
 
 const MAX_SOLD_OUT_SLOTS = 10_000;
 
@@ -136,6 +137,7 @@ export const createBooking = (
 
       await reservePlace(trx, moveAppointment, reservation);
       await capacity.releasePlaces(trx, [row.slot_id]);
+      await updateReceipt(trx, row.id);
       await hospitalSync.enqueue(trx, row.id);
       if (row.user_id !== userId) {
         await notifier.notify(

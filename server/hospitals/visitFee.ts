@@ -5,6 +5,7 @@ import {describeVisitFee} from '../../domain/hospitals/visitFee';
 import type {Db} from '../db/connect';
 import type {Payments} from '../payments';
 import type {Payable} from '../payments/payable';
+import {paymentRows} from '../payments/rows';
 import type {Services} from '../services';
 import {queryAppointmentDetails} from './appointments';
 import type {HospitalSync} from './hospitalSync';
@@ -12,6 +13,18 @@ import {NOTIFICATIONS, toAppointmentRecipient} from './notifications';
 
 const queryHold = (trx: Db, id: string) =>
   trx('appointments').where({id, status: 'pending_payment'});
+
+/** The receipt names the visit's date, so a reschedule must update it. */
+export const updateReceipt = async (trx: Db, appointmentId: string) => {
+  const row = requireFound(
+    await queryAppointmentDetails(trx).where({id: appointmentId}).first(),
+  );
+  if (row.payment_id) {
+    await paymentRows(trx)
+      .where({id: row.payment_id})
+      .update(describeVisitFee(row.hospital.name, row.patient_name, row.date));
+  }
+};
 
 /** Quotes a hold's fee, and turns the hold into a booking when it is paid in time. */
 export const createVisitFeePayable = (

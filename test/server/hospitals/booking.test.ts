@@ -1,6 +1,7 @@
 import {hospitalBackOffice} from '../../../dev/hospitals/backOffice';
 import {bankBackOffice} from '../../../dev/payments/backOffice';
 import {generateIdNumber} from '../../../dev/samples/people';
+import {formatDate} from '../../../domain/dateFormats';
 import {addDays, MINUTE} from '../../../domain/time';
 import {matchApiError} from '../../support/apiDriver';
 import {setUpServer} from '../../support/backends';
@@ -323,6 +324,21 @@ describe('rescheduling', () => {
 
     expect((await getAppointment(daughter, booking)).slotId).toBe(slot.id);
   });
+});
+
+test('the receipt of a rescheduled visit names the new date', async () => {
+  const booking = await server.createPaidBooking(
+    resident,
+    await server.createSlot(),
+  );
+  const slot = await server.createSlot({daysAhead: 4});
+
+  await reschedule(resident, booking, slot);
+
+  const {detail} = await resident.api.payments.getPayment({
+    id: booking.paymentId,
+  });
+  expect(detail).toContain(formatDate(slot.date, 'day', 'en'));
 });
 
 describe('the hospital', () => {
