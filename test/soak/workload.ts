@@ -21,14 +21,14 @@ const SCENARIOS = [
   [20, runApplication],
 ];
 
-const WORKER_COUNT = 24;
 const MAX_ACTIVE_SCENARIOS = 200;
 /** After this long a worker starts its next scenario, so retries do not reduce the load. */
 const SLOW_SCENARIO_THRESHOLD = 2 * SECOND;
 const SCENARIOS_PER_SLOT_GROUP = 45;
 
 /** Runs scenarios until `stop` is called. The seed and a scenario's index determine its random choices. */
-export const startWorkload = (fixtures, deadlines, {seed}, history) => {
+export const startWorkload = (fixtures, deadlines, options, history) => {
+  const {seed, workerCount} = options;
   const {slotGroups} = fixtures;
   const scenarios = createTaskSet();
   let isRunning = true;
@@ -60,7 +60,7 @@ export const startWorkload = (fixtures, deadlines, {seed}, history) => {
     }
   };
 
-  for (let index = 0; index < WORKER_COUNT; index++) {
+  for (let index = 0; index < workerCount; index++) {
     void runWorker();
   }
 
