@@ -29,8 +29,8 @@ describe('the route table', () => {
     const undeclaredLayers = [
       // Signatures authenticate partners.
       'POST /partners/:partnerId',
-      // The request log, two for response headers, the 404 fallback and the error handler.
-      ...Array(5).fill('USE /*'),
+      // The request log, two for response headers, compression, the 404 fallback and the error handler.
+      ...Array(6).fill('USE /*'),
     ];
 
     expect(listLayers(stack.server.app.router).sort()).toEqual(
