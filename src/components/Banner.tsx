@@ -42,9 +42,8 @@ const Banner = ({
       tone={tone}
       style={[
         styles.banner,
-        edgeToEdge
-          ? styles.edgeToEdge
-          : {borderWidth: 1, borderColor: colors[tone] + BORDER_ALPHA_HEX},
+        {borderColor: colors[tone] + BORDER_ALPHA_HEX},
+        edgeToEdge && styles.edgeToEdge,
       ]}>
       <View style={styles.message}>
         {!isCompact && (
@@ -66,8 +65,8 @@ const Banner = ({
 
 const createStyles = ({gutter, type}: Theme) =>
   StyleSheet.create({
-    banner: {gap: 10},
-    edgeToEdge: {borderRadius: 0, paddingHorizontal: gutter},
+    banner: {gap: 10, borderWidth: 1},
+    edgeToEdge: {borderRadius: 0, borderWidth: 0, paddingHorizontal: gutter},
     message: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
     icon: {minHeight: type.body.lineHeight, justifyContent: 'center'},
     text: {flex: 1},

@@ -11,6 +11,7 @@ import type {
 } from '../../domain/payments/schemas';
 import {getClientError} from './apiError';
 import {BILL_DUE_KEY} from './bills';
+import {useRegion} from './home';
 import {useApi, useIdempotentMutation, usePaginatedQuery} from './hooks';
 
 export type HistoryFilter = Pick<HistoryRequest, 'purpose' | 'status'>;
@@ -55,6 +56,8 @@ export interface OpenPaymentRequest extends PaymentRequest {
 
 export const useOpenPayment = () => {
   const {payments} = useApi();
+  // The sheet needs the region's allowed origins, so they load in parallel with the payment.
+  useRegion();
   return useIdempotentMutation(
     async ({resumeId, ...request}: OpenPaymentRequest, options) => {
       const previousPayment = resumeId

@@ -6,7 +6,10 @@ import {ROUTE_SCREENSHOTS} from './routeScreenshots';
 const ANIMATION_DURATION_MS = 300;
 
 const findAxeViolations = async page => {
-  const {violations} = await new AxeBuilder({page})
+  // Evaluating axe's source costs more than the analysis, so it is injected once per page load.
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  const axeSource = isInjected ? ';' : undefined;
+  const {violations} = await new AxeBuilder({page, axeSource})
     .options({resultTypes: ['violations']})
     .setLegacyMode()
     .exclude('iframe')

@@ -32,7 +32,8 @@ test('Home with a supplement, a visit and a favourite stop', async ({
     q: 'Cardiology',
   });
   await stack.createPaidBooking(resident, slots.at(-1), mother.id);
-  await stack.advanceClock(MINUTE);
+  // At 09:05 the next bus in the sample timetable has a live position.
+  await stack.advanceClock(5 * MINUTE);
   const stopName = SAMPLE_STOPS['civic-centre'].name[language];
   await openBusesAt({app, page}, 'In town');
   await app.tapControl(t('buses.favourites.add', {name: stopName}));
