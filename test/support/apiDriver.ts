@@ -30,7 +30,7 @@ export const createApiDriver = (api: Api, callBackOffice: BackOfficeClient) => {
   };
 
   const getLatestCode = async to =>
-    (await getMessages(to))[0]?.match(/\d{6}/)?.[0];
+    (await getMessages(to)).join('\n').match(/\b\d{6}\b/)?.[0];
 
   const setClock = (date, time) =>
     callBackOffice(controlEndpoints.setClock, {

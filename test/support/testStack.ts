@@ -1,35 +1,25 @@
-import {randomUUID} from 'node:crypto';
-import {
-  dropDatabase,
-  ensureDatabase,
-  givenDatabaseUrl,
-  withDatabaseName,
-} from '../../dev/database';
 import {createBackOfficeClient} from '../../dev/backOffice/endpoint';
 import {getPartnerKeys} from '../../dev/fakeServer/environment';
 import {startStack} from '../../dev/stack';
 import {createPartnerClient} from '../../server/upstream/messages';
 import {createHttpApi} from '../../src/network/httpApi';
 import {createApiDriver} from './apiDriver';
+import {createTemporaryDatabase} from './temporaryDatabase';
 
-/** The real server and its stand-ins, on a database of their own that is dropped afterwards. */
+/** Starts the real server and the fake partners on a temporary database. */
 export const startTestStack = async (environment = {}) => {
-  const databaseUrl = withDatabaseName(
-    givenDatabaseUrl(),
-    `linban_test_${randomUUID().slice(0, 8)}`,
-  );
-  await ensureDatabase(databaseUrl);
+  const database = await createTemporaryDatabase();
   const logLines: string[] = [];
-  const write = line => {
+  const recordLogLine = line => {
     logLines.push(line);
     if (line.startsWith('{"level":50')) {
       process.stderr.write(line);
     }
   };
   const stack = await startStack({
-    databaseUrl,
+    databaseUrl: database.url,
     environment: {LOG_LEVEL: 'info', ...environment},
-    logTo: {write},
+    logTo: {write: recordLogLine},
   });
 
   return {
@@ -39,10 +29,10 @@ export const startTestStack = async (environment = {}) => {
       createBackOfficeClient(stack.backOfficeUrl),
     ),
     db: stack.server.db,
-    databaseUrl,
+    databaseUrl: database.url,
     logLines,
 
-    /** Sends a partner's signed messages by hand. */
+    /** Creates a client that sends `messages` to the server, signed as the partner `id`. */
     partner: (id, messages, keys = getPartnerKeys(id)) =>
       createPartnerClient(
         {id, keys, url: `${stack.apiUrl}/partners/${id}`},
@@ -51,7 +41,7 @@ export const startTestStack = async (environment = {}) => {
 
     async stop() {
       await stack.stop();
-      await dropDatabase(databaseUrl);
+      await database.drop();
     },
   };
 };
