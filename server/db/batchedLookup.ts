@@ -2,42 +2,48 @@ import {setImmediate as waitForNextIteration} from 'node:timers/promises';
 import type {Db} from './connect';
 import {prepareStatement} from './statements';
 
-interface Batch<Row, Values> {
-  inputs: Values[];
-  rowsByIndex: Promise<Map<number, Row>>;
-}
+/** `inputs` is a JSON array. The statement returns at most one row for each of its elements. */
+type BatchStatement<Row> = (
+  db: Db,
+  values: {inputs: string},
+) => Promise<(Row & {inputIndex: number})[]>;
 
 /**
- * A query of at most one row, with `:named` values of the SQL types in `valueTypes`. Calls made in
- * one event loop iteration share one round trip. The query starts after every call that it answers,
- * so unlike a cache it never returns a row older than the call.
+ * Turns `sql`, a query of at most one row with `:named` values of the SQL types in `valueTypes`,
+ * into a query that runs it for each element of `:inputs` and adds that element's `inputIndex`.
+ * `offset 0` makes PostgreSQL plan `sql` on its own, with the index lookups it would use for one call.
  */
-export const createBatchedLookup = <Row, Values extends object>(
-  db: Db,
-  valueTypes: Record<keyof Values, string>,
+export const buildBatchQuery = (
+  valueTypes: Record<string, string>,
   sql: string,
 ) => {
   const inputColumns = Object.entries(valueTypes)
     .map(([name, type]) => `"${name}" ${type}`)
     .join(', ');
-  const selectRows = prepareStatement<
-    Row & {inputIndex: number},
-    {inputs: string}
-  >(`
+  return `
     select ordinality - 1 as "inputIndex", result.*
     from rows from (json_to_recordset(:inputs) as (${inputColumns})) with ordinality as input,
-      lateral (${sql.replace(/:(\w+)/g, 'input."$1"')} limit 1) result`);
+      lateral (${sql.replace(/:(\w+)/g, 'input."$1"')} offset 0) result`;
+};
 
-  let openBatch: Batch<Row, Values> | undefined;
+/**
+ * Calls made in one event loop iteration share one run of `statement`. It starts after every call
+ * that it answers, so unlike a cache it never returns a row older than the call.
+ */
+export const batchCalls = <Row, Values>(
+  db: Db,
+  statement: BatchStatement<Row>,
+) => {
+  let openBatch: ReturnType<typeof createBatch> | undefined;
 
-  const runBatch = async (inputs: Values[]) => {
+  const runBatch = async (inputs: Values[]): Promise<Map<number, Row>> => {
     await waitForNextIteration();
     openBatch = undefined;
-    const rows = await selectRows(db, {inputs: JSON.stringify(inputs)});
+    const rows = await statement(db, {inputs: JSON.stringify(inputs)});
     return new Map(rows.map(row => [row.inputIndex, row]));
   };
 
-  const createBatch = (): Batch<Row, Values> => {
+  const createBatch = () => {
     const inputs: Values[] = [];
     return {inputs, rowsByIndex: runBatch(inputs)};
   };
@@ -49,3 +55,13 @@ export const createBatchedLookup = <Row, Values extends object>(
     return (await rowsByIndex).get(inputIndex);
   };
 };
+
+export const createBatchedLookup = <Row, Values extends object>(
+  db: Db,
+  valueTypes: Record<keyof Values, string>,
+  sql: string,
+) =>
+  batchCalls<Row, Values>(
+    db,
+    prepareStatement(buildBatchQuery(valueTypes, sql)),
+  );

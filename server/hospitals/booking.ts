@@ -10,6 +10,7 @@ import type {
   BookingRequest,
   RescheduleRequest,
 } from '../../domain/hospitals/schemas';
+import {batchCalls} from '../db/batchedLookup';
 import type {Db} from '../db/connect';
 import type {RequestContext} from '../http/api';
 import type {Services} from '../services';
@@ -18,6 +19,7 @@ import {
   consumeWaitlistEntry,
   createBookingStateLookup,
   insertAppointment,
+  insertAppointments,
   moveAppointment,
   releasePastSeats,
   type BookingStateRow,
@@ -78,6 +80,7 @@ export const createBooking = (
   hospitalSync: HospitalSync,
 ) => {
   const {db, notifier} = services;
+  const insertInBatch = batchCalls(db, insertAppointments);
   const findBookingState = createBookingStateLookup(db);
 
   // Only decides which statement runs first. The database decides every outcome.
@@ -96,11 +99,10 @@ export const createBooking = (
     return state;
   };
 
-  /** The common case: one statement and no explicit transaction. */
+  /** The common case: one statement and one commit, shared with concurrent bookings. */
   const tryInsert = async (reservation: Reservation) => {
     try {
-      const [row] = await insertAppointment(db, reservation);
-      return row;
+      return await insertInBatch(reservation);
     } catch (error) {
       if (!isWriteConflict(error)) {
         throw error;

@@ -1,7 +1,7 @@
 import type {BookingState} from '../../domain/hospitals/booking';
 import type {BookingRequest} from '../../domain/hospitals/schemas';
 import type {LocalDate} from '../../domain/time';
-import {createBatchedLookup} from '../db/batchedLookup';
+import {buildBatchQuery, createBatchedLookup} from '../db/batchedLookup';
 import type {Db} from '../db/connect';
 import {prepareStatement} from '../db/statements';
 import {buildAppointmentQuery, type AppointmentRow} from './appointments';
@@ -22,6 +22,17 @@ export interface Reservation extends BookingRequest {
   holdExpiresAt: Date;
 }
 
+const RESERVATION_TYPES = {
+  slotId: 'uuid',
+  patientId: 'uuid',
+  appointmentId: 'uuid',
+  userId: 'uuid',
+  now: 'timestamptz',
+  today: 'date',
+  lastOpenDate: 'date',
+  holdExpiresAt: 'timestamptz',
+};
+
 const PATIENT = `
   select * from patients where id = :patientId and user_id = :userId and not removed`;
 
@@ -37,40 +48,69 @@ const PATIENT_WAITLIST_ENTRY = `
   and ${buildVisibilityCondition('entry')}`;
 
 /**
- * Defines `place`: the slot with one place taken, or no row. The conditions only avoid failed
- * writes; under concurrency the constraints enforce the limits.
+ * Selects one row if the reservation is allowed. The conditions only avoid failed writes; under
+ * concurrency the constraints enforce the limits.
  */
-const buildPlaceReservation = (patientQuery: string, filter: string) => `
-  patient as (${patientQuery}),
-  free_seat as (select number from patient, lateral (${buildFreeSeatQuery(filter)}) seats),
-  place as (
-    update slots set taken = taken + 1, remaining = remaining - 1
-    from patient, free_seat, departments
-    where slots.id = :slotId and departments.id = slots.department_id
-      and remaining > 0 and ends_at > :now and date <= :lastOpenDate
-      and ${buildEligibilityCondition(filter)}
-      and not exists (select from waitlist_entries entry where ${PATIENT_WAITLIST_ENTRY})
-    returning slots.*)`;
+const buildCandidateQuery = (patientQuery: string, filter: string) => `
+  select slots.id as slot_id, remaining, patient.id as patient_id, user_id, id_hash, free_seat.number as seat
+  from (${patientQuery}) patient, lateral (${buildFreeSeatQuery(filter)}) free_seat,
+    slots join departments on departments.id = slots.department_id
+  where slots.id = :slotId and remaining > 0 and ends_at > :now and date <= :lastOpenDate
+    and ${buildEligibilityCondition(filter)}
+    and not exists (select from waitlist_entries entry where ${PATIENT_WAITLIST_ENTRY})`;
 
-export const insertAppointment = prepareStatement<
-  AppointmentRow & {updated_remaining: number},
-  Reservation
+const NEW_APPOINTMENT = `
+  select :appointmentId as id, :now as created_at, :holdExpiresAt as hold_expires_at, candidate.*
+  from (${buildCandidateQuery(PATIENT, 'true')}) candidate`;
+
+/**
+ * Books a JSON array of reservations in one commit. Each slot's places go to its first reservations.
+ * One that is not allowed, finds no place or conflicts with another gets no row and takes no place.
+ *
+ * `least` is needed because PostgreSQL first checks `never_oversold` on the row as it was before the lock.
+ */
+export const insertAppointments = prepareStatement<
+  AppointmentRow & {inputIndex: number; updated_remaining: number},
+  {inputs: string}
 >(`
-  with ${buildPlaceReservation(PATIENT, 'true')},
+  with candidates as (
+    select *, row_number() over (partition by slot_id order by "inputIndex") as place_number
+    from (${buildBatchQuery(RESERVATION_TYPES, NEW_APPOINTMENT)}) allowed),
+  locked as (
+    select id, department_id, date, fee_fen, remaining from slots
+    where id = any (array(select slot_id from candidates)) order by id for no key update),
   inserted as (
     insert into appointments (id, user_id, patient_id, person_hash, slot_id, department_id, date,
       seat, status, fee_fen, created_at, hold_expires_at)
-    select :appointmentId, user_id, patient.id, id_hash, place.id, department_id, date,
-      number, case when fee_fen = 0 then 'booked' else 'pending_payment' end,
-      fee_fen, :now, :holdExpiresAt
-    from place, patient, free_seat
+    select candidates.id, user_id, patient_id, id_hash, slot_id, department_id, date,
+      seat, case when fee_fen = 0 then 'booked' else 'pending_payment' end,
+      fee_fen, created_at, hold_expires_at
+    from candidates join locked on locked.id = slot_id
+    where place_number <= least(locked.remaining, candidates.remaining)
+    order by id_hash, "inputIndex"
+    on conflict do nothing
     returning *,
-      case when fee_fen = 0 then enqueue_job('${HOSPITAL_SYNC_JOB}', cast(id as text)) end as job)
-  select details.*, place.remaining as updated_remaining
-  from (${buildAppointmentQuery('inserted')}) details, place`);
+      case when fee_fen = 0 then enqueue_job('${HOSPITAL_SYNC_JOB}', cast(id as text)) end as job),
+  updated as (
+    update slots set taken = taken + place_count, remaining = remaining - place_count
+    from (select slot_id, count(*) as place_count from inserted group by slot_id) counts
+    where slots.id = slot_id
+    returning slot_id, remaining)
+  select details.*, "inputIndex", updated.remaining as updated_remaining
+  from (${buildAppointmentQuery('inserted')}) details
+  join updated using (slot_id)
+  join candidates on candidates.id = details.id`);
 
+export const insertAppointment = (trx: Db, reservation: Reservation) =>
+  insertAppointments(trx, {inputs: JSON.stringify([reservation])});
+
+/** The transaction must have locked the target slot. */
 export const moveAppointment = prepareStatement<{id: string}, Reservation>(`
-  with ${buildPlaceReservation(PATIENT_OF_APPOINTMENT, OTHER_APPOINTMENT)}
+  with place as (
+    update slots set taken = taken + 1, remaining = slots.remaining - 1
+    from (${buildCandidateQuery(PATIENT_OF_APPOINTMENT, OTHER_APPOINTMENT)}) candidate
+    where slots.id = candidate.slot_id
+    returning slots.id, slots.date)
   update appointments
   set slot_id = place.id, date = place.date, revision = appointments.revision + 1
   from place where appointments.id = :appointmentId
@@ -128,18 +168,8 @@ export const selectBookingState = prepareStatement<
 
 /** `selectBookingState` for use outside a transaction. */
 export const createBookingStateLookup = (db: Db) =>
-  createBatchedLookup<
-    BookingStateRow,
-    Omit<Reservation, 'lastOpenDate' | 'holdExpiresAt'>
-  >(
+  createBatchedLookup<BookingStateRow, Reservation>(
     db,
-    {
-      slotId: 'uuid',
-      patientId: 'uuid',
-      appointmentId: 'uuid',
-      userId: 'uuid',
-      now: 'timestamptz',
-      today: 'date',
-    },
+    RESERVATION_TYPES,
     BOOKING_STATE,
   );
