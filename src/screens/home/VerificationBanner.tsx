@@ -7,10 +7,12 @@ import type {Route} from '../../routes/route';
 import {useRouter} from '../../routes/useRouter';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectUser} from '../../shared/redux/session';
+import {useMaskedIdFormat} from '../../shared/utils/useMaskedIdFormat';
 import {STANDING_LOOKS} from '../account/standing';
 
 const VerificationBanner = () => {
   const {t} = useTranslation();
+  const formatMaskedId = useMaskedIdFormat();
   const router = useRouter();
   const user = useAppSelector(selectUser);
   const standing = user?.verification ?? 'guest';
@@ -22,7 +24,7 @@ const VerificationBanner = () => {
         title={t(`account.standing.${standing}`)}
         caption={
           standing === 'verified'
-            ? user?.idNumberMasked
+            ? user && formatMaskedId(user.idNumberMasked)
             : t(`account.nextStep.${standing}`)
         }
         onPress={() =>

@@ -8,6 +8,7 @@ import ToggleRow from '../../components/ToggleRow';
 import {usePatients} from '../../network/patients';
 import {ADD_PATIENT} from '../../routes/hospitals';
 import {useRouter} from '../../routes/useRouter';
+import {useMaskedIdFormat} from '../../shared/utils/useMaskedIdFormat';
 import {useVisitFormatter} from './useVisitFormatter';
 
 /** Selects `initialPatientId` or else the resident. A patient added meanwhile becomes the selection. */
@@ -35,6 +36,7 @@ const PatientChoice = ({
   selectPatient,
 }: ReturnType<typeof usePatientChoice>) => {
   const {t} = useTranslation();
+  const formatMaskedId = useMaskedIdFormat();
   const formatter = useVisitFormatter();
   const router = useRouter();
   return (
@@ -47,7 +49,7 @@ const PatientChoice = ({
               key={patient.id}
               role="radio"
               label={formatter.formatPatient(patient)}
-              caption={patient.idNumberMasked}
+              caption={formatMaskedId(patient.idNumberMasked)}
               checked={patient.id === patientId}
               onChange={() => selectPatient(patient.id)}
             />

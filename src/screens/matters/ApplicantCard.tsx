@@ -6,10 +6,12 @@ import Card from '../../components/Card';
 import LabeledValue from '../../components/LabeledValue';
 import SectionTitle from '../../components/SectionTitle';
 import {useAppSelector} from '../../shared/redux/hooks';
+import {useMaskedIdFormat} from '../../shared/utils/useMaskedIdFormat';
 
 /** Display only: the server adds the unmasked values at submission. */
 const ApplicantCard = () => {
   const {t} = useTranslation();
+  const formatMaskedId = useMaskedIdFormat();
   const user = useAppSelector(state => state.resident.user);
   return (
     user && (
@@ -22,7 +24,7 @@ const ApplicantCard = () => {
           />
           <LabeledValue
             label={t('matters.applicant.idNumber')}
-            value={user.idNumberMasked}
+            value={formatMaskedId(user.idNumberMasked)}
           />
           <LabeledValue
             label={t('matters.applicant.phone')}
