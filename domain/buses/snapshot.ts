@@ -16,6 +16,8 @@ export interface Snapshot {
   serviceDays: ServiceDay[];
   /** Absent unless the realtime feed is fresh. */
   predictions?: Predictions;
+  /** Memoizes `listRuns`, because every stop of a pattern needs the same runs. */
+  runsByEndTime: Map<number, Map<Pattern, Run[]>>;
   /** ISO 8601. It is memoized, because many arrivals share each second. */
   formatInstant(epochSeconds: number): string;
 }
@@ -36,6 +38,7 @@ export const createSnapshot = (
     asOf: now.toISOString(),
     serviceDays: listServiceDays(timetable.calendar, now),
     predictions: isFresh ? predictions : undefined,
+    runsByEndTime: new Map(),
     formatInstant: epochSeconds =>
       getOrCreate(instants, epochSeconds, () =>
         new Date(epochSeconds * SECOND).toISOString(),
@@ -58,8 +61,7 @@ const findFirstTripIndex = (trips: Trip[], startTime: number) => {
   return low;
 };
 
-/** The predicted runs of `pattern`, and its scheduled runs that can be in progress between `snapshot.now` and `endTime`. */
-export const listRuns = (
+const computeRuns = (
   {now, serviceDays, predictions}: Snapshot,
   pattern: Pattern,
   endTime: number,
@@ -82,6 +84,22 @@ export const listRuns = (
     }
   }
   return runs;
+};
+
+/** The predicted runs of `pattern`, and its scheduled runs that can be in progress between `snapshot.now` and `endTime`. */
+export const listRuns = (
+  snapshot: Snapshot,
+  pattern: Pattern,
+  endTime: number,
+): readonly Run[] => {
+  const runsByPattern = getOrCreate(
+    snapshot.runsByEndTime,
+    endTime,
+    () => new Map(),
+  );
+  return getOrCreate(runsByPattern, pattern, () =>
+    computeRuns(snapshot, pattern, endTime),
+  );
 };
 
 /** The last stop that `run` has reached at `now`, and whether it is still there. Before its start a run is at stop 0. */
