@@ -29,6 +29,7 @@ import type {Waitlist} from './waitlist';
 const EXPIRY_BATCH_SIZE = 1000;
 
 // A hold with an open order, declined ones included, expires only after the bank has closed it.
+// With `not exists`, statistics from before a rush make PostgreSQL scan every open order for each hold.
 const markHoldsExpired = prepareStatement<
   Pick<AppointmentRecord, 'id' | 'user_id' | 'slot_id'>,
   {now: Date}
@@ -37,8 +38,8 @@ const markHoldsExpired = prepareStatement<
   where id = any (array(
     select id from appointments
     where status = 'pending_payment' and hold_expires_at <= :now
-      and not exists (select from payments where id = payment_id and status = 'created')
-      and not exists (select from payments where ref_id = appointments.id and is_retryable)
+      and (select status from payments where id = payment_id) is distinct from 'created'
+      and (select count(*) from payments where ref_id = appointments.id and is_retryable) = 0
     order by hold_expires_at limit ${EXPIRY_BATCH_SIZE} for no key update skip locked))
   returning id, user_id, slot_id`);
 

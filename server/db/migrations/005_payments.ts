@@ -24,11 +24,13 @@ export const up = (db: Knex) =>
       check ((paid_at is not null) = (status in ('paid', 'refunded'))),
       check (status = 'paid' or not refund_pending)
     );
+    -- The null tests keep lookups by id off these indexes, which the statistics show as empty before a rush.
     create unique index one_payment_in_progress on payments (purpose, subject_key)
-      where status = 'created';
+      where status = 'created' and subject_key is not null;
     create index on payments (user_id, sequence);
     create index on payments (ref_id) where is_retryable;
-    create index on payments (expires_at) where status = 'created' or is_retryable;
+    create index on payments (expires_at)
+      where (status = 'created' or is_retryable) and expires_at is not null;
     create index on payments (paid_at);
     create index on payments (refunded_at) where refunded_at is not null;
 

@@ -107,7 +107,9 @@ export const up = (db: Knex) =>
       where status in ('pending_payment', 'booked', 'attended');
     create unique index one_per_seat on appointments (person_hash, seat) where seat is not null;
     create index on appointments (patient_id);
-    create index on appointments (hold_expires_at) where status = 'pending_payment';
+    -- The null test keeps lookups by id off this index, which the statistics show as empty before a rush.
+    create index on appointments (hold_expires_at)
+      where status = 'pending_payment' and hold_expires_at is not null;
 
     -- Open entries only. A row changes only while its slot row is locked.
     create table waitlist_entries (
