@@ -84,7 +84,7 @@ export const createMemory = () => {
         read: false,
         createdAt,
       });
-      const user = users.get(to.userId);
+      const user = [...users.values()].find(({id}) => id === to.userId);
       if (notice.bySms && user) {
         // Unlike the server, the in-memory Api does not retry after an SMS outage.
         shared
