@@ -4,4 +4,6 @@ module.exports = {
   bracketSpacing: false,
   singleQuote: true,
   trailingComma: 'all',
+  // Leaves wide Markdown tables unpadded.
+  proseWrap: 'never',
 };

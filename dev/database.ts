@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL =
+const DEFAULT_DATABASE_URL =
   'postgres://postgres:postgres@127.0.0.1:5432/linban';
 
 export const givenDatabaseUrl = () =>

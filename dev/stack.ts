@@ -6,7 +6,7 @@ import {partnerSettings} from '../server/settings/partners';
 import {readSettings} from '../server/settings/read';
 import {serverSettings} from '../server/settings/server';
 import {connectUpstream} from '../server/upstream';
-import {serveResidents} from './account/residents';
+import {mountResidentFactory} from './account/residents';
 import {listenOnLoopback} from './fakeServer/listen';
 import {startFakePartners} from './fakePartners';
 import {busSettings} from '../server/settings/buses';
@@ -15,12 +15,12 @@ export interface StackOptions {
   databaseUrl: string;
   apiPort?: number;
   backOfficePort?: number;
-  /** Settings that replace the stand-ins' own. */
+  /** Overrides the default development settings. */
   environment?: Record<string, string | undefined>;
   logTo?: DestinationStream;
 }
 
-/** The real server among stand-ins for everything outside it. */
+/** Starts the real server with a fake of every partner system. */
 export const startStack = async (options: StackOptions) => {
   const {
     databaseUrl,
@@ -30,7 +30,7 @@ export const startStack = async (options: StackOptions) => {
     logTo,
   } = options;
 
-  // The port is taken first, because the stand-ins need the server's address.
+  // The port is bound first, because the fake partners need the API's URL.
   let app: RequestListener | undefined;
   let isSeeded = false;
   const listener = await listenOnLoopback(apiPort, (req, res) =>
@@ -66,7 +66,7 @@ export const startStack = async (options: StackOptions) => {
   });
   app = server.app;
 
-  const residents = serveResidents(fakePartners, server.account);
+  const residents = mountResidentFactory(fakePartners, server.account);
   await fakePartners.publish();
   await residents.seed();
   await server.waitForBusTimetable();

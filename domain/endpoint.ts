@@ -5,7 +5,7 @@ import type {ConsentKind} from './privacy/schemas';
 /** Guests have no session; visitors have one but are not verified. */
 export type Access = 'guest' | 'visitor' | 'verified';
 
-/** One API call. The server's route, the app's client and the OpenAPI file all come from it. */
+/** Declares one endpoint. The server's route, the app's client and the OpenAPI document are derived from it. */
 export interface Endpoint {
   summary: string;
   method: 'get' | 'post' | 'put' | 'delete';

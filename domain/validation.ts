@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {isStorable, type LocalizedText} from './language';
 import {createValidationError} from './errors';
 
-/** What a person typed, tidied, or why it cannot be taken. */
+/** The normalized value of a text input, or its validation error. */
 export type ParseResult<Value = string> =
   {value: Value} | {errorMessage: LocalizedText};
 
@@ -16,7 +16,7 @@ const UNREADABLE: LocalizedText = {
   zh: '含有无法保存的字符，请重新输入。',
 };
 
-const tooLong = (max: number | bigint): LocalizedText => ({
+const createTooLongMessage = (max: number | bigint): LocalizedText => ({
   en: `Use at most ${max} characters.`,
   zh: `最多 ${max} 个字符。`,
 });
@@ -40,7 +40,7 @@ export const normalizeCode = (rawText: string): string =>
     .replace(/[\s\u2010-\u2015\u2212-]/g, '')
     .toUpperCase();
 
-/** Makes a reader into the one schema that both the form and the server use. */
+/** Wraps a parser in a zod schema, shared by the form and the server. */
 export const createFieldSchema = <Value>(
   read: (rawText: string) => ParseResult<Value>,
 ) =>
@@ -65,7 +65,7 @@ export const parseText = (
     return {errorMessage: REQUIRED};
   }
   return Array.from(value).length > max
-    ? {errorMessage: tooLong(max)}
+    ? {errorMessage: createTooLongMessage(max)}
     : {value};
 };
 
@@ -99,13 +99,13 @@ export const getIssueMessage = (
   }
   if (issue.code === 'too_big') {
     return issue.origin === 'string'
-      ? tooLong(issue.maximum)
+      ? createTooLongMessage(issue.maximum)
       : {en: `The limit is ${issue.maximum}.`, zh: `上限为 ${issue.maximum}。`};
   }
   return {en: 'This is missing or not valid.', zh: '此项缺失或格式不正确。'};
 };
 
-/** Refuses bad input with each field's problem. */
+/** Throws a 400 error with a message for each invalid field of `input`. */
 export const parseInput = <Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,

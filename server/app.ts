@@ -15,7 +15,7 @@ import {createApi} from './http/api';
 import {createErrorHandler} from './http/errors';
 import {createIdempotencyStore} from './http/idempotency';
 import {serveHealth} from './http/health';
-import {securityHeaders, serveFinishedPage} from './http/pages';
+import {createSecurityHeaders, mountReturnPage} from './http/pages';
 import {logRequests} from './http/requestLog';
 import {createJobs} from './jobs/jobs';
 import {createNotifier} from './notifications/notifier';
@@ -47,7 +47,7 @@ const mountAreas = (core: CoreServices) => {
   };
 
   const health = serveHealth(services);
-  serveFinishedPage(services);
+  mountReturnPage(services);
   mountHome(services);
   const account = mountAccount(services, sessions);
   const payments = mountPayments(services);
@@ -82,7 +82,7 @@ export const startServer = async (dependencies: ServerDependencies) => {
   const app = express()
     .set('trust proxy', settings.trustedProxies)
     .disable('etag')
-    .use(logRequests(log), securityHeaders(settings))
+    .use(logRequests(log), createSecurityHeaders(settings))
     .use((_req, res, next) => {
       // The app sets its countdowns and deadlines by this header.
       res.setHeader('Date', clock.now().toUTCString());
@@ -112,5 +112,3 @@ export const startServer = async (dependencies: ServerDependencies) => {
     },
   };
 };
-
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;

@@ -9,7 +9,7 @@ import {generateIdNumber, generatePhone} from '../samples/people';
 
 export type Person = IdentityClaim & {phone: string};
 
-export interface MadeResident {
+export interface CreatedResident {
   token: string;
   phone: string;
   idNumber: string;
@@ -30,7 +30,7 @@ const checkOutcome = z.object({
 export type CheckOutcome = z.infer<typeof checkOutcome>;
 
 export const accountBackOffice = {
-  makeResident: defineBackOfficeEndpoint<MadeResident>(
+  createResident: defineBackOfficeEndpoint<CreatedResident>(
     'post',
     '/residents',
   )({

@@ -10,7 +10,10 @@ import {
 import type {accountEndpoints} from '../../domain/account/endpoints';
 import {maskIdNumber} from '../../domain/account/idNumber';
 import {maskMobile} from '../../domain/account/mobile';
-import {identityClaim, type IdentityClaim} from '../../domain/account/schemas';
+import {
+  createIdentityClaimSchema,
+  type IdentityClaim,
+} from '../../domain/account/schemas';
 import {requireFound} from '../../domain/errors';
 import {ACCESS_DESCRIPTIONS} from '../../domain/privacy/accessDescriptions';
 import {toRegionalDate} from '../../domain/time';
@@ -108,7 +111,7 @@ export const createMemoryIdentity = (memory: Memory) => {
       if (user.verification === 'verified') {
         throw createAlreadyVerifiedError();
       }
-      parseInput(identityClaim(toRegionalDate(clock.now())), claim);
+      parseInput(createIdentityClaimSchema(toRegionalDate(clock.now())), claim);
       requireUnlocked(getFailureTimes(user), clock.now());
       const {shouldReject} = await memory.applyFault('identity');
 

@@ -53,7 +53,7 @@ export const createMemoryAccount = (
     .filter(person => person.verified)
     .forEach(createResident);
 
-  memory.addRoute(accountBackOffice.makeResident, person => {
+  memory.addRoute(accountBackOffice.createResident, person => {
     const user = createResident(person);
     return {...person, token: createSession(user), patientId: user.id};
   });

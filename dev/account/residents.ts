@@ -6,7 +6,10 @@ import {SAMPLE_PEOPLE} from '../samples/people';
 import {accountBackOffice, type Person} from './backOffice';
 
 /** Test logins: residents who skip the SMS code, but pass the real identity check. */
-export const serveResidents = (fakeServer: FakeServer, account: Account) => {
+export const mountResidentFactory = (
+  fakeServer: FakeServer,
+  account: Account,
+) => {
   const api = createHttpApi(fakeServer.apiUrl);
   const callBackOffice = createBackOfficeClient(fakeServer.url);
 
@@ -21,7 +24,7 @@ export const serveResidents = (fakeServer: FakeServer, account: Account) => {
     return {token, phone, idNumber, patientId: userId};
   };
 
-  fakeServer.addRoute(accountBackOffice.makeResident, createResident);
+  fakeServer.addRoute(accountBackOffice.createResident, createResident);
 
   return {
     async seed() {

@@ -112,5 +112,3 @@ export const createControls = (
     },
   };
 };
-
-export type Controls = ReturnType<typeof createControls>;

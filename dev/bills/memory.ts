@@ -8,7 +8,7 @@ import {
 } from '../../domain/bills/rules';
 import type {BillAccount, NewBillAccount} from '../../domain/bills/schemas';
 import {requireFound} from '../../domain/errors';
-import {alreadyPaid} from '../../domain/payments/rules';
+import {createAlreadyPaidError} from '../../domain/payments/rules';
 import type {PaymentCredit} from '../../domain/payments/schemas';
 import {DAY} from '../../domain/time';
 import {createCreditNotification} from '../../server/bills/notifications';
@@ -76,7 +76,7 @@ export const createMemoryBills = (
     const account = getAccount(user, request.refId);
     const bill = await fetchBill(account);
     if (account.type !== 'mobile' && hasPendingCredit(account)) {
-      throw alreadyPaid();
+      throw createAlreadyPaidError();
     }
     const amountFen = getPayableAmount(
       account.type,

@@ -26,7 +26,7 @@ export type FakeServerOptions = Omit<Addresses, 'fakeServerUrl'> & {
   port: number;
 };
 
-/** The server on which every outside system is played, and which takes the back office's calls. */
+/** Starts the HTTP server that hosts the fake partners and the back-office API. */
 export const startFakeServer = async ({
   databaseUrl,
   apiUrl,
@@ -76,7 +76,7 @@ export const startFakeServer = async ({
     addRoute,
     servePage: servePage.bind(null, app),
 
-    /** Plays one partner over the signed contract, behind that system's fault switch. */
+    /** Creates the signed transport of the fake partner `id`. The fault mode of `system` applies to its handlers. */
     createPartner(id: string, system: System) {
       const partner = {
         id,

@@ -164,5 +164,3 @@ export const createClinicStore = (options: Options) => {
     toUnbookedSlot,
   };
 };
-
-export type ClinicStore = ReturnType<typeof createClinicStore>;

@@ -21,7 +21,7 @@ type Areas = {
   [Area in keyof typeof ENDPOINTS]: Handlers<(typeof ENDPOINTS)[Area]>;
 };
 
-const areasIn = (memory: Memory): Areas => {
+const createAreaHandlers = (memory: Memory): Areas => {
   const payments = createMemoryPayments(memory);
   const patients = createMemoryPatients(memory);
   return {
@@ -40,12 +40,12 @@ const areasIn = (memory: Memory): Areas => {
   };
 };
 
-/** The `Api` with no server: it keeps fixtures in memory and asks `domain/` for every rule. */
+/** An `Api` that stores fixtures in memory and delegates every rule to `domain/`. */
 export const createMemoryApi = (memory: Memory): Api => {
   const cachedResponses = new Map<string, unknown>();
 
   return wrapApi(
-    areasIn(memory) as unknown as Api,
+    createAreaHandlers(memory) as unknown as Api,
     (handle, endpoint) =>
       async (input, options = {}) => {
         const {token = '', language = 'zh', idempotencyKey} = options;
@@ -64,7 +64,7 @@ export const createMemoryApi = (memory: Memory): Api => {
             return cachedResponses.get(repeat);
           }
           const context = {...options, language, user};
-          // Parsing copies the answer, as the wire would, so the app never holds a live fixture.
+          // Parsing copies the response, so the app never references a mutable fixture.
           const reply = endpoint.output.parse(
             await handle(parseInput(endpoint.input, input), context),
           );

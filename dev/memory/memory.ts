@@ -38,7 +38,7 @@ export type Handlers<Group extends EndpointGroup> = {
     z.output<Group[Name]['output']> | Promise<z.output<Group[Name]['output']>>;
 };
 
-/** What the areas of the in-memory Api share. */
+/** State shared by the areas of the in-memory Api. */
 export const createMemory = () => {
   const controls = new Map<BackOfficeEndpoint, (input: unknown) => unknown>();
   const pages = new Map<string, FakePartnerPage & {language: Language}>();
@@ -70,7 +70,7 @@ export const createMemory = () => {
     callBackOffice,
     runDueTasks,
 
-    /** Nothing runs in the background, so what has fallen due is done just before it could be seen. */
+    /** There are no background jobs, so due tasks run before each request. */
     onBeforeRequest(work: () => void) {
       dueTasks.push(work);
     },

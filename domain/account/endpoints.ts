@@ -9,7 +9,7 @@ import {
 import {
   accountMove,
   codeSentResponse,
-  identityClaim,
+  createIdentityClaimSchema,
   identityStatus,
   newSession,
   signInRequest,
@@ -54,7 +54,7 @@ export const accountEndpoints = {
     method: 'post',
     path: '/identity',
     access: 'visitor',
-    input: identityClaim(),
+    input: createIdentityClaimSchema(),
     output: z.object({url: z.url()}),
   },
   getIdentityStatus: {

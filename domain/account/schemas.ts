@@ -38,9 +38,11 @@ export type SignInRequest = z.output<typeof signInRequest>;
 export const newSession = z.object({token: z.string(), user});
 export type NewSession = z.infer<typeof newSession>;
 
-export const identityClaim = (today?: LocalDate) =>
+export const createIdentityClaimSchema = (today?: LocalDate) =>
   z.object({fullName: personNameField, idNumber: idNumberField(today)});
-export type IdentityClaim = z.output<ReturnType<typeof identityClaim>>;
+export type IdentityClaim = z.output<
+  ReturnType<typeof createIdentityClaimSchema>
+>;
 
 export const identityStatus = z.object({
   status: verification,

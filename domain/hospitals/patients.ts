@@ -2,7 +2,7 @@ import {getBirthDate} from '../account/idNumber';
 import {AppError} from '../errors';
 import type {LocalDate} from '../time';
 
-export const MAX_SAVED_PATIENTS = 8;
+const MAX_SAVED_PATIENTS = 8;
 
 export const getAgeOn = (birthDate: LocalDate, date: LocalDate): number =>
   Number(date.slice(0, 4)) -

@@ -1,4 +1,4 @@
-import {alreadyPaid} from '../payments/rules';
+import {createAlreadyPaidError} from '../payments/rules';
 import {
   addDays,
   HOUR,
@@ -63,7 +63,7 @@ export const getReminderTimes = (slot: Pick<Slot, 'date' | 'startsAt'>) => ({
   visitDay: subtractMilliseconds(new Date(slot.startsAt), HOUR),
 });
 
-export const canReschedule = (
+const canReschedule = (
   status: AppointmentStatus,
   visitDate: LocalDate,
   now: Date,
@@ -101,7 +101,9 @@ export const requirePayable = (
   now: Date,
 ): void => {
   if (status !== 'pending_payment' || now >= holdExpiresAt) {
-    throw status === 'booked' ? alreadyPaid() : createHoldEndedError();
+    throw status === 'booked'
+      ? createAlreadyPaidError()
+      : createHoldEndedError();
   }
 };
 

@@ -16,7 +16,7 @@ import {createSlotError} from './errors';
 import {MAX_WAITLIST_ENTRIES} from './limits';
 import {getCancelDeadline} from './rules';
 
-export const OFFER_LIFETIME = 2 * HOUR;
+const OFFER_LIFETIME = 2 * HOUR;
 const NIGHT_START = '22:00';
 const NIGHT_END = '07:00';
 

@@ -43,13 +43,11 @@ const draftRequest = z.object({
   matterId: portalId,
   formData: answers.optional(),
 });
-export type DraftRequest = z.output<typeof draftRequest>;
 
 const reuseRequest = byId.extend({
   materialId: portalId,
   sourceApplicationId: rowId,
 });
-export type ReuseRequest = z.output<typeof reuseRequest>;
 
 export const matterEndpoints = {
   listMatters: {

@@ -20,7 +20,7 @@ import {
   OPEN_STATUSES,
 } from './timeline';
 
-export const MAX_DRAFTS = 50;
+const MAX_DRAFTS = 50;
 export const MAX_ATTACHMENTS = 30;
 export const ATTACHMENT_RETENTION = 365 * DAY;
 
@@ -190,6 +190,6 @@ export const getFeeQuote = (record: ApplicationRecord) => {
     amountFen: feeFen,
     subjectKey: record.id,
     title: {en: localizeText(name, 'en'), zh: name.zh},
-    detail: {en: `Application ${referenceNo}`, zh: `办件编号 ${referenceNo}`},
+    detail: {en: `Application ${referenceNo}`, zh: `申请编号 ${referenceNo}`},
   };
 };

@@ -23,7 +23,7 @@ export const createNothingToPayError = () =>
     zh: '无需支付。',
   });
 
-export const alreadyPaid = () =>
+export const createAlreadyPaidError = () =>
   new AppError(409, 'already_paid', {
     en: 'This has already been paid.',
     zh: '该费用已支付。',

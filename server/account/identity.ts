@@ -6,7 +6,10 @@ import {
   type CheckResult,
 } from '../../domain/account/checkRules';
 import {maskMobile} from '../../domain/account/mobile';
-import {identityClaim, type IdentityClaim} from '../../domain/account/schemas';
+import {
+  createIdentityClaimSchema,
+  type IdentityClaim,
+} from '../../domain/account/schemas';
 import type {Language} from '../../domain/language';
 import {ACCESS_DESCRIPTIONS} from '../../domain/privacy/accessDescriptions';
 import {
@@ -17,7 +20,7 @@ import {
 } from '../../domain/time';
 import {parseInput} from '../../domain/validation';
 import type {Db} from '../db/connect';
-import {finishedUrl} from '../http/pages';
+import {buildReturnUrl} from '../http/pages';
 import type {RateLimit} from '../rateLimiter';
 import type {Services} from '../services';
 import {ignoreUpstreamError} from '../upstream/upstreamError';
@@ -28,7 +31,7 @@ import {
   lockUser,
   queryChecks,
   queryUsers,
-  storedIdNumber,
+  buildIdNumberColumns,
   toIdentityCheck,
   type CheckRow,
   type UserRow,
@@ -143,7 +146,7 @@ export const createIdentity = (
         .where({user_id: resident.id, state: 'moving'})
         .update({state: 'cancelled'});
       await queryChecks(trx).insert({
-        ...storedIdNumber(vault, claim.idNumber),
+        ...buildIdNumberColumns(vault, claim.idNumber),
         id,
         user_id: resident.id,
         phone_hash: hashPhone(vault, resident.phone),
@@ -179,7 +182,7 @@ export const createIdentity = (
       if (resident.access === 'verified') {
         throw createAlreadyVerifiedError();
       }
-      parseInput(identityClaim(toRegionalDate(clock.now())), claim);
+      parseInput(createIdentityClaimSchema(toRegionalDate(clock.now())), claim);
       // A failure whose webhook was lost must count before another attempt is allowed.
       await refreshLatestCheck(resident.id);
       await verificationLock.requireUnlocked(resident.phone);
@@ -191,7 +194,7 @@ export const createIdentity = (
         checkId,
         language,
         phoneMasked: maskMobile(resident.phone),
-        returnUrl: finishedUrl(settings, language),
+        returnUrl: buildReturnUrl(settings, language),
       });
       await insertCheck(checkId, resident, claim);
       return page;

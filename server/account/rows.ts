@@ -59,7 +59,7 @@ export const hashPhone = (vault: Vault, phone: string) =>
   vault.computeHmac('phone', phone);
 
 /** The columns that store an ID number: a keyed hash for lookups and a ciphertext for reads. */
-export const storedIdNumber = (vault: Vault, idNumber: string) => ({
+export const buildIdNumberColumns = (vault: Vault, idNumber: string) => ({
   id_hash: vault.computeHmac('id number', idNumber),
   id_encrypted: vault.encrypt(idNumber),
 });

@@ -2,7 +2,7 @@ import {maskBill} from '../../domain/bills/descriptions';
 import type {BillDue, RecentPayment} from '../../domain/bills/schemas';
 import {DAY, subtractMilliseconds} from '../../domain/time';
 import type {RequestContext} from '../http/api';
-import {paymentRows} from '../payments/rows';
+import {queryPayments} from '../payments/rows';
 import type {Services} from '../services';
 import {getSubjectKey, type BillAccounts} from './accounts';
 import {findLastAcceptedPayment, type BillAccountRow} from './rows';
@@ -14,7 +14,7 @@ export const createAmountDueHandler = (
   const findRecentPayment = async (
     account: BillAccountRow,
   ): Promise<RecentPayment | undefined> => {
-    const row = await paymentRows(db)
+    const row = await queryPayments(db)
       .where({user_id: account.user_id, subject_key: getSubjectKey(account)})
       .whereIn('status', ['created', 'paid'])
       .where({refund_pending: false})

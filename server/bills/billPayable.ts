@@ -1,6 +1,6 @@
 import {describeBillPayment} from '../../domain/bills/descriptions';
 import {getPayableAmount} from '../../domain/bills/rules';
-import {alreadyPaid} from '../../domain/payments/rules';
+import {createAlreadyPaidError} from '../../domain/payments/rules';
 import type {Db} from '../db/connect';
 import {isConstraintViolation} from '../db/statements';
 import type {Payments} from '../payments';
@@ -48,7 +48,7 @@ export const createBillPayable = (
       // Read before querying the utility, so that `onCreated` detects a payment accepted in between.
       const lastAccepted = await findLastAcceptedPayment(db, row.account_hash);
       if (row.type !== 'mobile' && lastAccepted?.credit_status === 'pending') {
-        throw alreadyPaid();
+        throw createAlreadyPaidError();
       }
       const accountVersion = (lastAccepted?.account_version ?? 0) + 1;
       const bill = await accounts.fetchBill(row);
@@ -60,7 +60,7 @@ export const createBillPayable = (
         async onCreated(trx, paymentId) {
           const current = await findLastAcceptedPayment(trx, row.account_hash);
           if (current && current.account_version >= accountVersion) {
-            throw alreadyPaid();
+            throw createAlreadyPaidError();
           }
           await queryBillPayments(trx).insert({
             payment_id: paymentId,

@@ -1,7 +1,7 @@
 import type {BillType} from '../../domain/bills/schemas';
 import type {PaymentCredit} from '../../domain/payments/schemas';
 import type {Db} from '../db/connect';
-import {paymentRows} from '../payments/rows';
+import {queryPayments} from '../payments/rows';
 
 /** Identifies a utility account across all residents. */
 interface AccountColumns {
@@ -42,6 +42,6 @@ export const findLastAcceptedPayment = (db: Db, accountHash: Buffer) =>
     .first('account_version', 'credit_status');
 
 export const lockPaymentInProgress = (trx: Db, subjectKey: string) =>
-  paymentRows(trx)
+  queryPayments(trx)
     .where({purpose: 'bill', subject_key: subjectKey, status: 'created'})
     .forNoKeyUpdate();

@@ -19,7 +19,7 @@ import {
 } from '../../domain/hospitals/schemas';
 import {DAY, toRegionalDate, type LocalDate} from '../../domain/time';
 import {parseInput} from '../../domain/validation';
-import {storedIdNumber} from '../account/rows';
+import {buildIdNumberColumns} from '../account/rows';
 import type {VerifiedResident} from '../account/sessions';
 import type {Db} from '../db/connect';
 import type {RateLimit} from '../rateLimiter';
@@ -82,7 +82,7 @@ export const createPatients = (services: Services, waitlist: Waitlist) => {
   });
 
   const toPersonColumns = (userId: string, name: string, idNumber: string) => ({
-    ...storedIdNumber(vault, idNumber),
+    ...buildIdNumberColumns(vault, idNumber),
     user_id: userId,
     name,
     birth_date: getBirthDate(idNumber),

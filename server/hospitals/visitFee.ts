@@ -5,7 +5,7 @@ import {describeVisitFee} from '../../domain/hospitals/visitFee';
 import type {Db} from '../db/connect';
 import type {Payments} from '../payments';
 import type {Payable} from '../payments/payable';
-import {paymentRows} from '../payments/rows';
+import {queryPayments} from '../payments/rows';
 import type {Services} from '../services';
 import {queryAppointmentDetails} from './appointments';
 import type {HospitalSync} from './hospitalSync';
@@ -20,7 +20,7 @@ export const updateReceipt = async (trx: Db, appointmentId: string) => {
     await queryAppointmentDetails(trx).where({id: appointmentId}).first(),
   );
   if (row.payment_id) {
-    await paymentRows(trx)
+    await queryPayments(trx)
       .where({id: row.payment_id})
       .update(describeVisitFee(row.hospital.name, row.patient_name, row.date));
   }

@@ -47,7 +47,7 @@ export const renderPage = (
   view: {language: Language; heading: string} & Record<string, string>,
 ): string => Mustache.render(LAYOUT, view, {body});
 
-export const securityHeaders = ({frameAncestors}: Settings) =>
+export const createSecurityHeaders = ({frameAncestors}: Settings) =>
   helmet({
     xFrameOptions: false,
     contentSecurityPolicy: {
@@ -64,7 +64,7 @@ export const securityHeaders = ({frameAncestors}: Settings) =>
 /** A web view sends the phone's language, not the app's, so a page's address names it. */
 export const pageLanguage = z.object({lang: z.enum(LANGUAGES).catch('zh')});
 
-const finishedEndpoint = {
+const returnPageEndpoint = {
   summary: 'Where a partner’s page returns. It only tells the app to ask again',
   method: 'get',
   path: '/finished',
@@ -74,10 +74,10 @@ const finishedEndpoint = {
   produces: 'text/html',
 } as const satisfies Endpoint;
 
-export const finishedUrl = ({publicUrl}: Settings, language: Language) =>
-  `${publicUrl}${finishedEndpoint.path}?lang=${language}`;
+export const buildReturnUrl = ({publicUrl}: Settings, language: Language) =>
+  `${publicUrl}${returnPageEndpoint.path}?lang=${language}`;
 
-export const finishedPage = (language: Language): string =>
+export const renderReturnPage = (language: Language): string =>
   renderPage(`<script>${TELL_THE_APP}</script>`, {
     language,
     heading: {
@@ -86,5 +86,5 @@ export const finishedPage = (language: Language): string =>
     }[language],
   });
 
-export const serveFinishedPage = ({api}: Services) =>
-  api.addRoute(finishedEndpoint, async ({lang}) => finishedPage(lang));
+export const mountReturnPage = ({api}: Services) =>
+  api.addRoute(returnPageEndpoint, async ({lang}) => renderReturnPage(lang));

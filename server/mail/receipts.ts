@@ -2,7 +2,7 @@ import {formatReceiptMail} from '../../domain/mail/messages';
 import {DAY, subtractMilliseconds} from '../../domain/time';
 import {queryUsers} from '../account/rows';
 import type {Payments} from '../payments';
-import {paymentRows, presentPayment} from '../payments/rows';
+import {queryPayments, toPayment} from '../payments/rows';
 import type {Services} from '../services';
 import {RecipientRejectedError, type MailSender} from '../upstream/mail';
 import {findAddress, queryAddresses} from './addresses';
@@ -18,7 +18,7 @@ export const registerReceiptMail = (
   const {db, clock, jobs, log} = services;
 
   const receiptJob = jobs.define('mail_receipt', async paymentId => {
-    const payment = await paymentRows(db)
+    const payment = await queryPayments(db)
       .where({id: paymentId})
       .where('paid_at', '>', subtractMilliseconds(clock.now(), RETRY_PERIOD))
       .first();
@@ -31,7 +31,7 @@ export const registerReceiptMail = (
       return;
     }
     const {subject, text} = formatReceiptMail(
-      {...presentPayment(payment, user.language), paidAt: payment.paid_at},
+      {...toPayment(payment, user.language), paidAt: payment.paid_at},
       user.language,
     );
     try {

@@ -60,7 +60,7 @@ export const createStatusNotification = (
     title,
     body: {
       en: `Application ${referenceNo} ${outcome.en}`,
-      zh: `您的办件 ${referenceNo} ${outcome.zh}`,
+      zh: `您的申请 ${referenceNo} ${outcome.zh}`,
     },
     bySms: status === 'supplement_requested',
   };

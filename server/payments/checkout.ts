@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {requireFound} from '../../domain/errors';
 import {
-  alreadyPaid,
+  createAlreadyPaidError,
   createNothingToPayError,
   PAYMENT_LIFETIME,
   createPaymentInProgressError,
@@ -10,11 +10,11 @@ import type {PaymentRequest} from '../../domain/payments/schemas';
 import {addMilliseconds, DAY, subtractMilliseconds} from '../../domain/time';
 import type {Db} from '../db/connect';
 import type {RequestContext} from '../http/api';
-import {finishedUrl} from '../http/pages';
+import {buildReturnUrl} from '../http/pages';
 import type {Services} from '../services';
 import type {Ledger} from './ledger';
 import type {Payables, Quote} from './payable';
-import {paymentRows, type PaymentRow} from './rows';
+import {queryPayments, type PaymentRow} from './rows';
 
 /** After this many unpaid payments for one subject in a day, a resident's next one blocks nobody. */
 const MAX_BLOCKING_PAYMENTS = 3;
@@ -40,10 +40,10 @@ export const createCheckout = (
       amountFen: quote.amountFen,
       expiresAt: expiresAt.toISOString(),
       language,
-      returnUrl: finishedUrl(settings, language),
+      returnUrl: buildReturnUrl(settings, language),
     });
     return db.transaction(async (trx: Db) => {
-      const [payment] = await paymentRows(trx)
+      const [payment] = await queryPayments(trx)
         .insert({
           id,
           user_id: resident.id,
@@ -71,7 +71,7 @@ export const createCheckout = (
 
   // Anyone can pay any utility account, so without a limit anyone could block it indefinitely.
   const canBlockOthers = async (payment: PaymentRow) => {
-    const unpaidIds = await paymentRows(db)
+    const unpaidIds = await queryPayments(db)
       .where({user_id: payment.user_id, subject_key: payment.subject_key})
       .whereIn('status', ['failed', 'closed'])
       .where('created_at', '>', subtractMilliseconds(payment.created_at, DAY))
@@ -94,7 +94,7 @@ export const createCheckout = (
     }
 
     const findInProgress = () =>
-      paymentRows(db)
+      queryPayments(db)
         .where({purpose, subject_key: quote.subjectKey, status: 'created'})
         .first();
     const belongsToCaller = (payment: PaymentRow) =>
@@ -117,7 +117,7 @@ export const createCheckout = (
       if (canResume(previous)) {
         return previous;
       }
-      throw alreadyPaid();
+      throw createAlreadyPaidError();
     }
 
     const payment =

@@ -13,7 +13,7 @@ import type {Payable, Payables} from './payable';
 import {createPaymentDataHandler} from './personalData';
 import {scheduleReconciliation} from './reconciliation';
 import {createRefunds} from './refunds';
-import {paymentRows, presentPayment, type PaymentRow} from './rows';
+import {queryPayments, toPayment, type PaymentRow} from './rows';
 import {serveSheet} from './sheet';
 
 export const mountPayments = (services: Services) => {
@@ -42,7 +42,7 @@ export const mountPayments = (services: Services) => {
   ) => {
     const credits = await getCredits(rows);
     return rows.map(row => ({
-      ...presentPayment(row, language),
+      ...toPayment(row, language),
       credit: credits.get(row.id),
       sheetUrl: getSheetUrl(row, language),
     }));
@@ -51,7 +51,7 @@ export const mountPayments = (services: Services) => {
     requireFound((await toResponses([row], context))[0]);
 
   const selectResidentPayments = ({resident}: RequestContext) =>
-    paymentRows(db).where({user_id: resident.id});
+    queryPayments(db).where({user_id: resident.id});
   const getResidentPayment = async (id: string, context: RequestContext) =>
     requireFound(await selectResidentPayments(context).where({id}).first());
 

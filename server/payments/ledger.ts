@@ -6,7 +6,7 @@ import type {BankOrder} from '../upstream/bank';
 import {UpstreamError} from '../upstream/upstreamError';
 import type {PaidPayment, Payables} from './payable';
 import type {Refunds} from './refunds';
-import {paymentRows, type PaymentRow} from './rows';
+import {queryPayments, type PaymentRow} from './rows';
 
 const MIN_POLL_INTERVAL = 10 * SECOND;
 /** An expired order is normally closed in a batch. Its own job tries after this long. */
@@ -66,7 +66,7 @@ export const createLedger = (
       paid_at: paidAt,
       is_retryable: false,
     } as const;
-    await paymentRows(trx).where({id: unpaid.id}).update(change);
+    await queryPayments(trx).where({id: unpaid.id}).update(change);
     const payment = {...unpaid, ...change};
     const isAccepted =
       unpaid.status !== 'closed' &&
@@ -84,7 +84,7 @@ export const createLedger = (
   /** Idempotent and independent of delivery order: no later state reverts a recorded charge. */
   const recordOrder = (order: BankOrder, {isCloseReply = false} = {}) =>
     db.transaction(async trx => {
-      const selectRow = () => paymentRows(trx).where({id: order.orderNo});
+      const selectRow = () => queryPayments(trx).where({id: order.orderNo});
       const payment = requireFound(await selectRow().forNoKeyUpdate().first());
       if (order.amountFen !== payment.amount_fen) {
         throw createWrongAmountError();
@@ -130,7 +130,7 @@ export const createLedger = (
 
   // Notices can be lost, so every payment is also polled.
   const pollJob = jobs.define('watch_payment', async id => {
-    const stored = requireFound(await paymentRows(db).where({id}).first());
+    const stored = requireFound(await queryPayments(db).where({id}).first());
     const payment = await refreshPayment(stored);
     const nextPollAt = getNextPollTime(payment, clock.now());
     // The lower bound prevents a busy loop if the bank leaves an expired order open.
@@ -153,13 +153,13 @@ export const createLedger = (
     async releasePayment(trx: Db, paymentId: string) {
       // `recordOrder` locks the payment before its subject, so waiting for the row here could
       // deadlock. If the row is skipped, the subject's `onPaid` rejects the charge.
-      const unlockedIds = paymentRows(trx)
+      const unlockedIds = queryPayments(trx)
         .where({id: paymentId})
         .whereIn('status', ['created', 'failed'])
         .forNoKeyUpdate()
         .skipLocked()
         .select('id');
-      const updatedCount = await paymentRows(trx)
+      const updatedCount = await queryPayments(trx)
         .whereIn('id', unlockedIds)
         .update({close_requested: true});
       if (updatedCount > 0) {

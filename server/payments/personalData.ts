@@ -1,16 +1,18 @@
 import type {Db} from '../db/connect';
 import type {PersonalDataHandler} from '../privacy/privacy';
-import {paymentRows, presentPayment} from './rows';
+import {queryPayments, toPayment} from './rows';
 
 export const createPaymentDataHandler = (db: Db): PersonalDataHandler => ({
   async export({id}, language) {
-    const rows = await paymentRows(db).where({user_id: id}).orderBy('sequence');
-    return {payments: rows.map(row => presentPayment(row, language))};
+    const rows = await queryPayments(db)
+      .where({user_id: id})
+      .orderBy('sequence');
+    return {payments: rows.map(row => toPayment(row, language))};
   },
 
   async findDeletionBlocker(trx, {id}) {
     const selectUnsettled = () =>
-      paymentRows(trx)
+      queryPayments(trx)
         .where({user_id: id})
         .whereRaw('(paid_at is null or refund_pending)')
         .select('status', 'refund_pending');
@@ -31,7 +33,7 @@ export const createPaymentDataHandler = (db: Db): PersonalDataHandler => ({
 
   /** Keeps the amounts for accounting and removes the payer and the description. */
   async erase(trx, {id}) {
-    await paymentRows(trx)
+    await queryPayments(trx)
       .where({user_id: id})
       .update({user_id: null, title: null, detail: null, subject_key: ''});
   },

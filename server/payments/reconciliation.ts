@@ -26,7 +26,7 @@ import {
   type DiscrepancyRow,
 } from './reconciliationRows';
 import type {Refunds} from './refunds';
-import {paymentRows} from './rows';
+import {queryPayments} from './rows';
 
 /** The bank's statement for a day is final this long after the day ends. */
 const STATEMENT_DELAY = 2 * HOUR;
@@ -88,7 +88,7 @@ export const scheduleReconciliation = (
     const paymentIds = entries
       .map(({orderNo}) => orderNo)
       .filter(orderNo => rowId.safeParse(orderNo).success);
-    const payments = await paymentRows(db)
+    const payments = await queryPayments(db)
       .whereRaw('id = any (?)', [paymentIds])
       .select(...COMPARED_COLUMNS);
     const paymentsById = new Map(payments.map(row => [row.id, row]));
@@ -123,7 +123,7 @@ export const scheduleReconciliation = (
     summary: StatementSummary,
   ) => {
     const column = TIMESTAMP_COLUMNS[entryKind];
-    const payments = await paymentRows(db)
+    const payments = await queryPayments(db)
       .where(column, '>=', parseRegionalTime(date, '00:00'))
       .where(column, '<', parseRegionalTime(addDays(date, 1), '00:00'))
       .select('id', 'amount_fen');

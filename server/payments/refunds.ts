@@ -2,7 +2,7 @@ import {formatMoney} from '../../domain/money';
 import type {Db} from '../db/connect';
 import type {NotificationTemplate} from '../notifications/notifier';
 import type {Services} from '../services';
-import {paymentRows} from './rows';
+import {queryPayments} from './rows';
 
 const createRefundNotification = (amount: string): NotificationTemplate => ({
   kind: 'refunded',
@@ -14,7 +14,7 @@ const createRefundNotification = (amount: string): NotificationTemplate => ({
 });
 
 const selectPendingRefund = (db: Db, id: string) =>
-  paymentRows(db).where({id, refund_pending: true});
+  queryPayments(db).where({id, refund_pending: true});
 
 export const createRefunds = ({db, jobs, upstream, notifier}: Services) => {
   /** Records the bank's confirmation. `refundedAt` is the bank's time, which determines the statement date. */
@@ -57,7 +57,7 @@ export const createRefunds = ({db, jobs, upstream, notifier}: Services) => {
 
     /** Starts a full refund if the payment is `paid`. Its status changes only in `confirmRefund`. */
     async requestRefund(trx: Db, paymentId: string) {
-      const updatedCount = await paymentRows(trx)
+      const updatedCount = await queryPayments(trx)
         .where({id: paymentId, status: 'paid'})
         .update({refund_pending: true});
       if (updatedCount > 0) {

@@ -30,12 +30,9 @@ export interface PaymentRow {
   refunded_at: Date | null;
 }
 
-export const paymentRows = (db: Db) => db<PaymentRow>('payments');
+export const queryPayments = (db: Db) => db<PaymentRow>('payments');
 
-export const presentPayment = (
-  row: PaymentRow,
-  language: Language,
-): Payment => ({
+export const toPayment = (row: PaymentRow, language: Language): Payment => ({
   id: row.id,
   userId: row.user_id ?? '',
   purpose: row.purpose,

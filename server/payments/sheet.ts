@@ -6,8 +6,8 @@ import type {Language} from '../../domain/language';
 import {formatMoney} from '../../domain/money';
 import {createNotFoundError} from '../../domain/errors';
 import type {Services} from '../services';
-import {finishedPage, pageLanguage, renderPage} from '../http/pages';
-import {paymentRows, presentPayment, type PaymentRow} from './rows';
+import {renderReturnPage, pageLanguage, renderPage} from '../http/pages';
+import {queryPayments, toPayment, type PaymentRow} from './rows';
 
 const sheetEndpoint = {
   summary:
@@ -27,7 +27,7 @@ const SHEET_TEMPLATE = `
 <a href="{{cashierUrl}}">{{action}}</a>`;
 
 const renderSheet = (row: PaymentRow, language: Language) => {
-  const {title, detail, amountFen} = presentPayment(row, language);
+  const {title, detail, amountFen} = toPayment(row, language);
   const time = formatDate(row.expires_at, 'time', language);
   return renderPage(SHEET_TEMPLATE, {
     language,
@@ -50,11 +50,13 @@ export const serveSheet = ({api, db, clock, vault, settings}: Services) => {
   api.addRoute(sheetEndpoint, async ({id, key, lang}) => {
     const payment =
       timingSafeEqual(Buffer.from(key, 'hex'), deriveSheetKey(id)) &&
-      (await paymentRows(db).where({id}).first());
+      (await queryPayments(db).where({id}).first());
     if (!payment || clock.now() >= payment.expires_at) {
       throw createNotFoundError();
     }
-    return isOpen(payment) ? renderSheet(payment, lang) : finishedPage(lang);
+    return isOpen(payment)
+      ? renderSheet(payment, lang)
+      : renderReturnPage(lang);
   });
 
   return (payment: PaymentRow, language: Language) =>

@@ -7,7 +7,7 @@ import {connectPortal} from './portal';
 import {connectRecordHolders} from './recordHolders';
 import {connectUtilities} from './utilities';
 
-/** The real adapter for each outside system, and the inbox for what they send. */
+/** Creates the adapter for each partner, and the router for their webhooks. */
 export const connectUpstream = (partners: Partners) => ({
   partners,
   webhooks: createWebhookRouter(),

@@ -83,5 +83,3 @@ export const createWebhookRouter = () => {
     },
   };
 };
-
-export type WebhookRouter = ReturnType<typeof createWebhookRouter>;

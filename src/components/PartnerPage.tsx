@@ -38,7 +38,7 @@ const PartnerPage = ({url, title, onFinished}: Props) => {
     }
   }, [state]);
 
-  const mayLoad = (address: string) => {
+  const shouldLoadUrl = (address: string) => {
     const treatment = treatAddress(address, origins);
     if (treatment === 'hand_to_wallet') {
       Linking.openURL(address).catch(() => setState('no_wallet'));
@@ -66,7 +66,7 @@ const PartnerPage = ({url, title, onFinished}: Props) => {
         <WebView
           url={url}
           title={title}
-          mayLoad={mayLoad}
+          shouldLoadUrl={shouldLoadUrl}
           onLoaded={() => setState(was => (was === 'failed' ? was : 'shown'))}
           onFailed={() => setState('failed')}
           onMessage={message => message === 'finished' && onFinished()}

@@ -21,7 +21,7 @@ interface Props<Item> {
   /** Scrolls with the list, and shows in every state. */
   header?: ReactNode;
   /** Adjacent items with the same `title` are grouped into one card. */
-  sectionOf?(item: Item): {title: string; note?: string};
+  getSection?(item: Item): {title: string; note?: string};
   errorText?: string;
   offlineText?: string;
   children(item: Item): ReactNode;
@@ -41,7 +41,7 @@ const QueryList = <Item extends {id: string}>({
   items,
   empty,
   header,
-  sectionOf,
+  getSection,
   errorText,
   offlineText,
   children,
@@ -56,9 +56,9 @@ const QueryList = <Item extends {id: string}>({
     if (!item) {
       return null;
     }
-    const section = sectionOf?.(item);
+    const section = getSection?.(item);
     const isSectionBoundary = (adjacentItem?: Item) =>
-      !adjacentItem || sectionOf?.(adjacentItem).title !== section?.title;
+      !adjacentItem || getSection?.(adjacentItem).title !== section?.title;
     const first = isSectionBoundary(rows?.[index - 1]);
     const last = isSectionBoundary(rows?.[index + 1]);
     return (

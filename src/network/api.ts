@@ -41,7 +41,7 @@ export interface RequestOptions {
   token?: string;
   language?: Language;
   idempotencyKey?: string;
-  /** What a call with a `filePart` uploads. */
+  /** The file to upload, for an endpoint with a `filePart`. */
   file?: LocalFile | Blob;
   onProgress?(fraction: number): void;
   onServerTime?(time: Date): void;
@@ -54,7 +54,7 @@ type ApiGroup<Group extends EndpointGroup> = {
   ) => Promise<z.output<Group[Name]['output']>>;
 };
 
-/** The backend as the app sees it: a small group of calls for each area. They reject with `ApiError`. */
+/** The backend client: one method for each endpoint, grouped by area. Methods reject with `ApiError`. */
 export type Api = {
   [Area in keyof typeof ENDPOINTS]: ApiGroup<(typeof ENDPOINTS)[Area]>;
 };
@@ -64,7 +64,7 @@ export type UntypedRequest = (
   options?: RequestOptions,
 ) => Promise<unknown>;
 
-/** An `Api` with its types set aside, for code that treats every call alike. */
+/** An untyped `Api`, for code that handles all endpoints generically. */
 export type UntypedApi = Record<string, Record<string, UntypedRequest>>;
 
 export const buildApi = (
@@ -82,7 +82,7 @@ export const buildApi = (
     ]),
   ) as unknown as Api;
 
-/** The same `Api`, with something done around every call. */
+/** Returns a copy of `api` with `wrap` applied to every method. */
 export const wrapApi = (
   api: Api,
   wrap: (send: UntypedRequest, endpoint: Endpoint) => UntypedRequest,

@@ -9,7 +9,7 @@ import {ApiError, unavailable} from './apiError';
 export const withSession = (api: Api, store: Store): Api =>
   wrapApi(api, (send, endpoint) => async (input, options) => {
     const {token} = store.getState().session;
-    const currentToken = () => store.getState().session.token;
+    const getCurrentToken = () => store.getState().session.token;
     const reply = await send(input, {
       token,
       language: selectLanguage(store.getState()),
@@ -17,7 +17,8 @@ export const withSession = (api: Api, store: Store): Api =>
       ...options,
     }).catch((error: unknown) => {
       if (error instanceof ApiError && error.status === 401) {
-        const isForPreviousSession = currentToken() && currentToken() !== token;
+        const isForPreviousSession =
+          getCurrentToken() && getCurrentToken() !== token;
         // A 401 would replace the cached data with a sign-in that cannot succeed.
         const isReadDuringOutage =
           endpoint.method === 'get' &&
@@ -29,7 +30,7 @@ export const withSession = (api: Api, store: Store): Api =>
       }
       throw error;
     });
-    if (endpoint.access !== 'guest' && currentToken() !== token) {
+    if (endpoint.access !== 'guest' && getCurrentToken() !== token) {
       throw unavailable();
     }
     return reply;

@@ -17,7 +17,7 @@ const renderWebView = () => {
     <PhoneWebView
       url={ALLOWED_URL}
       title="Payment"
-      mayLoad={url => url === ALLOWED_URL}
+      shouldLoadUrl={url => url === ALLOWED_URL}
       {...callbacks}
     />,
   );

@@ -13,7 +13,7 @@ test('sign-in and a failed verification', async ({app, captureScreen}) => {
   await app.tapRow(t('account.nextStep.guest'));
   await captureScreen('account-sign-in');
   await app.signIn(generatePhone());
-  await app.tapRow(t('account.standing.none'));
+  await app.tapRow(t('account.status.none'));
   await fillInIdentity(app, '110105194912310021');
   await captureScreen('account-verify');
   await fillInIdentity(app, generateIdNumber());
@@ -43,7 +43,7 @@ test('an account move on the new number', async ({
   const {t} = app;
   const owner = await stack.createResident();
   await app.openSignedIn({phone: generatePhone()});
-  await app.tapRow(t('account.standing.none'));
+  await app.tapRow(t('account.status.none'));
   await fillInIdentity(app, owner.idNumber);
   await app.getText(t('account.verify.consent')).click();
   await app.tapControl(t('account.verify.start'));

@@ -89,7 +89,7 @@ export const createApiDriver = (api: Api, callBackOffice: BackOfficeClient) => {
 
     async createResident(person = {}) {
       const resident = await callBackOffice(
-        accountBackOffice.makeResident,
+        accountBackOffice.createResident,
         person,
       );
       return {...resident, api: createClient(resident.token)};

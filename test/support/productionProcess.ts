@@ -97,7 +97,7 @@ const mountFakeKannel = fakePartners => {
 /** The production entry has no test logins, so these residents sign in by SMS code. */
 const mountResidentFactory = (fakePartners, driver) =>
   fakePartners.addRoute(
-    accountBackOffice.makeResident,
+    accountBackOffice.createResident,
     async ({phone, fullName, idNumber}) => {
       const {api, token, user} = await driver.createVisitor(phone);
       await api.account.openCheck({fullName, idNumber});

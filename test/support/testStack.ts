@@ -33,7 +33,7 @@ export const startTestStack = async (environment = {}) => {
     logLines,
 
     /** Creates a client that sends `messages` to the server, signed as the partner `id`. */
-    partner: (id, messages, keys = getPartnerKeys(id)) =>
+    createPartnerClient: (id, messages, keys = getPartnerKeys(id)) =>
       createPartnerClient(
         {id, keys, url: `${stack.apiUrl}/partners/${id}`},
         messages,

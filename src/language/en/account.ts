@@ -1,7 +1,7 @@
 export const account = {
   fullName: 'Full name',
   idNumber: 'ID number',
-  standing: {
+  status: {
     guest: 'Sign in',
     none: 'Identity not verified',
     pending: 'Verification in progress',

@@ -4,7 +4,7 @@ import type {Translation} from '../translation';
 export const account: Translation<typeof en.account> = {
   fullName: '姓名',
   idNumber: '身份证号',
-  standing: {
+  status: {
     guest: '登录',
     none: '尚未实名认证',
     pending: '实名认证中',

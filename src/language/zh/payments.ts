@@ -66,7 +66,7 @@ export const payments: Translation<typeof en.payments> = {
       rejected: '收费单位未接受这笔缴费。',
     },
     viewAppointment: '查看预约',
-    viewApplication: '查看办件',
+    viewApplication: '查看申请',
     hotline: '如有疑问，请拨打 {{hotline}} 并提供收据编号。',
   },
 };

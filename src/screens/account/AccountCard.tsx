@@ -7,7 +7,7 @@ import {SIGN_IN, VERIFY_IDENTITY} from '../../routes/account';
 import {useRouter} from '../../routes/useRouter';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectUser} from '../../shared/redux/session';
-import {STANDING_LOOKS} from './standing';
+import {ACCOUNT_STATUS_STYLES} from './statusStyles';
 
 /** The current user and their verification state, or a sign-in prompt for a guest. */
 const AccountCard = () => {
@@ -19,8 +19,8 @@ const AccountCard = () => {
     return (
       <Rows>
         <Row
-          {...STANDING_LOOKS.guest}
-          title={t('account.standing.guest')}
+          {...ACCOUNT_STATUS_STYLES.guest}
+          title={t('account.status.guest')}
           caption={t('account.nextStep.guest')}
           onPress={() => router.open(SIGN_IN)}
         />
@@ -29,7 +29,7 @@ const AccountCard = () => {
   }
 
   const {realName, phone, idNumberMasked, verification} = user;
-  const {icon, tone} = STANDING_LOOKS[verification];
+  const {icon, tone} = ACCOUNT_STATUS_STYLES[verification];
   return (
     <Rows>
       <Row
@@ -42,7 +42,7 @@ const AccountCard = () => {
             ? undefined
             : () => router.open(VERIFY_IDENTITY)
         }>
-        <Chip tone={tone} label={t(`account.standing.${verification}`)} />
+        <Chip tone={tone} label={t(`account.status.${verification}`)} />
       </Row>
     </Rows>
   );

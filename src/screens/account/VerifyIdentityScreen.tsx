@@ -1,7 +1,7 @@
 import {useIsFocused, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {identityClaim} from '../../../domain/account/schemas';
+import {createIdentityClaimSchema} from '../../../domain/account/schemas';
 import {toRegionalDate} from '../../../domain/time';
 import Button from '../../components/Button';
 import Page from '../../components/Page';
@@ -58,7 +58,7 @@ const VerifiedResult = ({nextRoute}: {nextRoute: Route | undefined}) => {
         <StateCard
           icon="shield-check"
           color="good"
-          title={t('account.standing.verified')}
+          title={t('account.status.verified')}
           text={t('account.verify.done')}
         />
       </Page>
@@ -101,10 +101,13 @@ const WaitingPeriod = ({kind, endsAt}: WaitingPeriodProps) => {
 };
 
 const VerifyIdentityScreen = ({route}: ScreenProps<typeof VERIFY_IDENTITY>) => {
-  const form = useSchemaForm(identityClaim(toRegionalDate(useNow())), {
-    fullName: '',
-    idNumber: '',
-  });
+  const form = useSchemaForm(
+    createIdentityClaimSchema(toRegionalDate(useNow())),
+    {
+      fullName: '',
+      idNumber: '',
+    },
+  );
   const [hasConsent, setHasConsent] = useState(false);
   const {
     mutate: openCheck,

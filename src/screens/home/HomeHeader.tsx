@@ -43,7 +43,7 @@ const Greeting = () => {
         <AppText color="onHeader" style={styles.shrinkable}>
           {t('home.verifiedName', {
             name,
-            status: t('account.standing.verified'),
+            status: t('account.status.verified'),
           })}
         </AppText>
       </View>

@@ -8,28 +8,26 @@ import {useRouter} from '../../routes/useRouter';
 import {useAppSelector} from '../../shared/redux/hooks';
 import {selectUser} from '../../shared/redux/session';
 import {useMaskedIdFormat} from '../../shared/utils/useMaskedIdFormat';
-import {STANDING_LOOKS} from '../account/standing';
+import {ACCOUNT_STATUS_STYLES} from '../account/statusStyles';
 
 const VerificationBanner = () => {
   const {t} = useTranslation();
   const formatMaskedId = useMaskedIdFormat();
   const router = useRouter();
   const user = useAppSelector(selectUser);
-  const standing = user?.verification ?? 'guest';
+  const status = user?.verification ?? 'guest';
   const nextStep: Route = user ? VERIFY_IDENTITY : SIGN_IN;
   return (
     <Rows>
       <Row
-        {...STANDING_LOOKS[standing]}
-        title={t(`account.standing.${standing}`)}
+        {...ACCOUNT_STATUS_STYLES[status]}
+        title={t(`account.status.${status}`)}
         caption={
-          standing === 'verified'
+          status === 'verified'
             ? user && formatMaskedId(user.idNumberMasked)
-            : t(`account.nextStep.${standing}`)
+            : t(`account.nextStep.${status}`)
         }
-        onPress={() =>
-          router.open(standing === 'verified' ? PROFILE : nextStep)
-        }
+        onPress={() => router.open(status === 'verified' ? PROFILE : nextStep)}
       />
     </Rows>
   );

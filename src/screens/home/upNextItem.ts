@@ -2,7 +2,7 @@ import type {IconName} from '../../components/Icon';
 import type {Tone} from '../../styles/theme';
 
 /** Sort order of Home's "Up next" list, most urgent first. */
-export const UP_NEXT_KINDS = [
+const UP_NEXT_KINDS = [
   'unpaid_hold',
   'waitlist_offer',
   'supplement',

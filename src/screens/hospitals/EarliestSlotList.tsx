@@ -52,7 +52,7 @@ const EarliestSlotList = ({searchText, patientId}: Props) => {
     <QueryList
       query={query}
       items={query.data?.items}
-      sectionOf={slot => ({title: formatter.formatTime(slot)})}
+      getSection={slot => ({title: formatter.formatTime(slot)})}
       header={
         <ButtonRow>
           <FilterButton

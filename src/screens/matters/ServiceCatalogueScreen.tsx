@@ -65,7 +65,7 @@ const ServiceCatalogueScreen = () => {
         query={query}
         items={query.data?.matters}
         header={header}
-        sectionOf={
+        getSection={
           isSearching ? undefined : matter => ({title: matter.department})
         }
         empty={{

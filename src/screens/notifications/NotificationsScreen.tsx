@@ -78,7 +78,7 @@ const NotificationsScreen = () => {
       <QueryList
         query={inbox}
         items={inbox.data}
-        sectionOf={getSection}
+        getSection={getSection}
         empty={{
           icon: 'bell-outline',
           title: t('notifications.empty'),

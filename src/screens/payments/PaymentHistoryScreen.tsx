@@ -47,7 +47,7 @@ const PaymentHistoryScreen = () => {
             <HistoryFilters filter={filter} onChange={setFilter} />
           )
         }
-        sectionOf={({createdAt}) => ({title: formatDate(createdAt, 'month')})}
+        getSection={({createdAt}) => ({title: formatDate(createdAt, 'month')})}
         empty={emptyState}>
         {payment => <PaymentRow payment={payment} />}
       </QueryList>

@@ -36,7 +36,7 @@ const AccessLogScreen = () => {
             onChange={setKindFilter}
           />
         }
-        sectionOf={({at}) => ({title: formatDate(at, 'fullDate')})}
+        getSection={({at}) => ({title: formatDate(at, 'fullDate')})}
         empty={{
           icon: 'history',
           title: t('privacy.accessLog.empty'),

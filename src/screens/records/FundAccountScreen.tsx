@@ -49,7 +49,7 @@ const FundAccountScreen = ({route}: ScreenProps<typeof FUND_ACCOUNT>) => {
             />
           )
         }
-        sectionOf={({month}) => describeYear(getYear(month), yearTotals)}
+        getSection={({month}) => describeYear(getYear(month), yearTotals)}
         empty={{
           icon: 'home-city-outline',
           title: t('records.fund.empty'),

@@ -88,7 +88,7 @@ const MedicalInsuranceScreen = () => {
               </>
             )
           }
-          sectionOf={spend => {
+          getSection={spend => {
             const month = getSpendMonth(spend);
             const amount = formatAmount(monthTotals.get(month) ?? 0);
             return {

@@ -93,7 +93,7 @@ const MedicalSpendScreen = ({route}: ScreenProps<typeof MEDICAL_SPEND>) => {
         items={detail?.items}
         errorText={t('records.medical.unavailable')}
         header={summaryCard}
-        sectionOf={() => ({title: t('records.spend.items')})}
+        getSection={() => ({title: t('records.spend.items')})}
         empty={{
           icon: 'receipt-text-outline',
           title: t('records.spend.empty'),

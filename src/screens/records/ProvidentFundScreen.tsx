@@ -38,7 +38,7 @@ const ProvidentFundScreen = () => {
               </HeadlineCard>
             )
           }
-          sectionOf={() => ({title: t('records.fund.byEmployer')})}
+          getSection={() => ({title: t('records.fund.byEmployer')})}
           empty={{
             icon: 'home-city-outline',
             title: t('records.fund.empty'),

@@ -103,7 +103,7 @@ const SocialInsuranceScreen = () => {
             </>
           )
         }
-        sectionOf={({month}) => describeYear(getYear(month), yearTotals)}
+        getSection={({month}) => describeYear(getYear(month), yearTotals)}
         empty={{
           icon: 'shield-account-outline',
           title: t('records.social.empty'),

@@ -132,7 +132,7 @@ const ViolationsScreen = () => {
         }
         errorText={t('records.violations.unavailable')}
         header={report && !hasNoVehicles && <TotalsCard report={report} />}
-        sectionOf={describeVehicle}
+        getSection={describeVehicle}
         empty={{
           icon: 'car-outline',
           title: t('records.vehicles.empty'),

@@ -21,14 +21,14 @@ export interface SpinnerProps {
 export interface WebViewProps {
   url: string;
   title: string;
-  /** Asked before every navigation. */
-  mayLoad(url: string): boolean;
+  /** Called before every navigation. Returning false blocks it. */
+  shouldLoadUrl(url: string): boolean;
   onLoaded(): void;
   onFailed(): void;
   onMessage(message: string): void;
 }
 
-/** Everything that only a phone can do. The entry point hands these to the app. */
+/** Platform capabilities, injected into the app by its entry point. */
 export interface Devices {
   storage: KeyValueStorage;
   safeArea: Metrics | null;

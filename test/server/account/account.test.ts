@@ -173,7 +173,7 @@ describe('identity check', () => {
 
     await fetch(`${stack.apiUrl}/finished?checkId=${checkId}&state=passed`);
     await stack
-      .partner('identity', fromIdentityProvider)
+      .createPartnerClient('identity', fromIdentityProvider)
       .checkChanged({checkId});
 
     expect(await getStatus(visitor)).toBe('pending');

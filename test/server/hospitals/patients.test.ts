@@ -163,6 +163,17 @@ describe('a verified patient', () => {
     ).toBe('patient_blocked');
   });
 
+  test('cannot have a booking moved by a blocked carer', async () => {
+    const booking = await bookForMother();
+    const otherSlot = await server.createSlot({daysAhead: 4});
+
+    await mother.api.patients.blockCarer({id: patientId});
+
+    expect(await getOutcome(reschedule(daughter, booking, otherSlot))).toBe(
+      'not_found',
+    );
+  });
+
   test('can allow a blocked carer again', async () => {
     await mother.api.patients.blockCarer({id: patientId});
 

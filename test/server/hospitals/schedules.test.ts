@@ -22,7 +22,8 @@ let resident;
 let publishedSlot;
 let slot;
 
-const connectAs = hospitalId => server.partner(hospitalId, fromHospital);
+const connectAs = hospitalId =>
+  server.createPartnerClient(hospitalId, fromHospital);
 
 const buildSchedule = (slots, doctorName = '曾敏') => ({
   revision: ++revision,

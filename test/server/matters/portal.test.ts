@@ -20,7 +20,7 @@ let portal;
 beforeEach(async () => {
   applicant = await createApplicant(stack, {fullName: '刘䶮'});
   matters = applicant.matters;
-  portal = stack.partner('portal', fromPortal);
+  portal = stack.createPartnerClient('portal', fromPortal);
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -152,7 +152,7 @@ describe('status changes', () => {
 
   test('a change signed with the wrong key is ignored', async () => {
     const id = await applicant.createApplication();
-    const wrongKeyClient = stack.partner('portal', fromPortal, [
+    const wrongKeyClient = stack.createPartnerClient('portal', fromPortal, [
       `whsec_${'A'.repeat(44)}`,
     ]);
     await expect(
@@ -180,7 +180,7 @@ describe('status changes', () => {
     const {referenceNo} = await matters.getApplication({id});
     await waitUntil(async () =>
       expect(await stack.getMessages(applicant.phone)).toEqual([
-        `【邻办】您的办件 ${referenceNo} 需要补充材料，请打开邻办查看并补交。`,
+        `【邻办】您的申请 ${referenceNo} 需要补充材料，请打开邻办查看并补交。`,
       ]),
     );
   });

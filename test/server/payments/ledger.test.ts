@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 const sendPaidNotice = (overrides = {}, keys?) =>
-  stack.partner('bank', fromBank, keys).orderChanged({
+  stack.createPartnerClient('bank', fromBank, keys).orderChanged({
     orderNo: payment.id,
     amountFen: payment.amountFen,
     state: 'paid',

@@ -4,7 +4,7 @@ import type {WebViewProps} from '../devices';
 const PhoneWebView = ({
   url,
   title,
-  mayLoad,
+  shouldLoadUrl,
   onLoaded,
   onFailed,
   onMessage,
@@ -12,12 +12,15 @@ const PhoneWebView = ({
   <WebView
     source={{uri: url}}
     accessibilityLabel={title}
-    // The library passes URLs outside `originWhitelist` to the OS, bypassing `mayLoad`.
+    // The library passes URLs outside `originWhitelist` to the OS, bypassing `shouldLoadUrl`.
     originWhitelist={['*']}
-    onShouldStartLoadWithRequest={request => mayLoad(request.url)}
+    onShouldStartLoadWithRequest={request => shouldLoadUrl(request.url)}
     // Android skips that check for POST requests, and allows the load if the check times out.
     onLoadStart={({nativeEvent}) => {
-      if (nativeEvent.url.startsWith('http') && !mayLoad(nativeEvent.url)) {
+      if (
+        nativeEvent.url.startsWith('http') &&
+        !shouldLoadUrl(nativeEvent.url)
+      ) {
         onFailed();
       }
     }}

@@ -2,7 +2,7 @@ import type {Verification} from '../../../domain/account/schemas';
 import type {IconName} from '../../components/Icon';
 import type {Tone} from '../../styles/theme';
 
-export const STANDING_LOOKS: Record<
+export const ACCOUNT_STATUS_STYLES: Record<
   Verification | 'guest',
   {icon: IconName; tone: Tone}
 > = {
