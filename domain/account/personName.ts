@@ -34,8 +34,14 @@ export const personNameField = createFieldSchema(rawText =>
   ),
 );
 
-/** Keeps the last character, as banks and utilities do. */
+/** Keeps the last character of a Chinese name, as banks and utilities do, and the initials of a Latin one. */
 export const maskName = (name: string): string => {
+  if (/^[A-Za-z]{2}/.test(name)) {
+    return name
+      .split(' ')
+      .map(([initial = '']) => `${initial}${'*'.repeat(MAX_MASK_LENGTH)}`)
+      .join(' ');
+  }
   const characters = Array.from(name);
   const maskLength = Math.min(characters.length - 1, MAX_MASK_LENGTH);
   return maskLength > 0 ? `${'*'.repeat(maskLength)}${characters.pop()}` : '*';

@@ -1,4 +1,4 @@
-import {toRegionalDate} from '../time';
+import {REGIONAL_OFFSET} from '../time';
 import {fromMonthIndex, getYear, type YearMonth} from './months';
 import type {FundDeposit, MedicalSpend, VehicleViolations} from './schemas';
 
@@ -18,8 +18,13 @@ export const sumAmountsByYear = (
   rows: readonly {month: YearMonth; amountFen: number}[],
 ) => sumAmountsBy(rows, ({month}) => getYear(month));
 
-export const getSpendMonth = ({date}: MedicalSpend): YearMonth =>
-  toRegionalDate(new Date(date)).slice(0, 7);
+/** Runs for thousands of entries when the screen opens, so it avoids the slower `toISOString`. */
+export const getSpendMonth = ({date}: MedicalSpend): YearMonth => {
+  const regionalTime = new Date(Date.parse(date) + REGIONAL_OFFSET);
+  return fromMonthIndex(
+    regionalTime.getUTCFullYear() * 12 + regionalTime.getUTCMonth(),
+  );
+};
 
 /** Refunded entries are excluded, so a month that has only those is absent. */
 export const sumSpendingByMonth = (spends: readonly MedicalSpend[]) =>

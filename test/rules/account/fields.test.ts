@@ -240,6 +240,10 @@ describe('name', () => {
   test('masking keeps a whole last character', () => {
     expect(maskName('王𠮷')).toBe('*𠮷');
   });
+
+  test('masking keeps the initials of a Latin name', () => {
+    expect(maskName('Chen Guifang')).toBe('C*** G***');
+  });
 });
 
 describe('email address', () => {
