@@ -3,7 +3,7 @@ import {AppError, requireFound, UNAVAILABLE} from '../../domain/errors';
 import {DAYS_AHEAD, listDates} from '../../domain/hospitals/rules';
 import type {Slot} from '../../domain/hospitals/schemas';
 import {formatYuan} from '../../domain/money';
-import {addDays, toRegionalDate} from '../../domain/time';
+import {addDays, toRegionalDate, type LocalDate} from '../../domain/time';
 import {derivePublishedIds} from '../../server/hospitals/schedules';
 import {fromHospital, toHospital} from '../../server/upstream/hospitals';
 import type {FakeServer} from '../fakeServer/fakeServer';
@@ -82,26 +82,43 @@ export const mountFakeHospitals = (fakeServer: FakeServer) => {
     slotsByAppointmentId.delete(visit.appointmentId);
   });
 
+  const listSlots = (hospitalId: string, dates: LocalDate[]) =>
+    store.departments
+      .filter(department => department.hospital.id === hospitalId)
+      .flatMap(department => store.listClinics(department, dates))
+      .map(toPublishedSlot);
+
+  const publishSchedules = (dates: LocalDate[]) =>
+    Promise.all(
+      SAMPLE_HOSPITALS.map(hospital =>
+        createClient(hospital.id).publishSchedule({
+          ...hospital,
+          revision: ++revision,
+          slots: listSlots(hospital.id, dates),
+        }),
+      ),
+    );
+
+  const publishDate = (date: LocalDate) =>
+    Promise.all(
+      SAMPLE_HOSPITALS.map(({id}) =>
+        createClient(id).changeSlots({
+          revision: ++revision,
+          slots: listSlots(id, [date]),
+        }),
+      ),
+    );
+
   return {
-    /** Publishes every hospital's whole schedule, once for each date on the clock. */
+    /** Adds one date when the clock reaches the next day. After any other change of date, publishes whole schedules. */
     async publish() {
       const today = toRegionalDate(fakeServer.clock.now());
-      if (lastPublishedDate === today) {
-        return;
+      const lastDate = addDays(today, DAYS_AHEAD + 1);
+      if (lastPublishedDate === addDays(today, -1)) {
+        await publishDate(lastDate);
+      } else if (lastPublishedDate !== today) {
+        await publishSchedules(listDates(today, lastDate));
       }
-      const dates = listDates(today, addDays(today, DAYS_AHEAD + 1));
-      await Promise.all(
-        SAMPLE_HOSPITALS.map(hospital =>
-          createClient(hospital.id).publishSchedule({
-            ...hospital,
-            revision: ++revision,
-            slots: store.departments
-              .filter(department => department.hospital === hospital)
-              .flatMap(department => store.listClinics(department, dates))
-              .map(toPublishedSlot),
-          }),
-        ),
-      );
       lastPublishedDate = today;
     },
   };

@@ -1,8 +1,17 @@
 import {computeCheckDigit} from '../../domain/account/idNumber';
 import {addDays, type LocalDate} from '../../domain/time';
+import {createSeededRandom} from './random';
+
+// The default seed differs between runs, because the development database keeps earlier residents.
+let random = createSeededRandom(String(Math.random()));
+
+/** Makes the generated numbers, and the sample records derived from them, repeatable. */
+export const seedGeneratedPeople = (seed: string) => {
+  random = createSeededRandom(seed);
+};
 
 const getRandomInteger = (exclusiveMax: number) =>
-  Math.floor(Math.random() * exclusiveMax);
+  random.between(0, exclusiveMax - 1);
 
 const generateDigits = (length: number) =>
   Array.from({length}, () => getRandomInteger(10)).join('');

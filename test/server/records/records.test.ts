@@ -66,6 +66,11 @@ test('an outage is not answered from an earlier read', async () => {
 });
 
 test('a holder that caps its page size yields the same record', async () => {
+  await stack.callBackOffice(recordsBackOffice.setHistorySize, {
+    idNumber: resident.idNumber,
+    contributionYears: 15,
+    spendCount: 0,
+  });
   const expectedItems = (await records.getSocialInsurance({})).items;
   await stack.callBackOffice(recordsBackOffice.setHolderMode, {
     holderId: 'social_insurance',

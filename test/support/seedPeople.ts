@@ -1,0 +1,3 @@
+import {seedGeneratedPeople} from '../../dev/samples/people';
+
+seedGeneratedPeople('jest');
