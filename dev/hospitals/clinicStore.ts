@@ -8,8 +8,10 @@ import {hospitalBackOffice} from './backOffice';
 import {
   CLINIC_HOURS,
   generateClinics,
-  SAMPLE_HOSPITALS,
   type SampleClinic,
+} from './sampleClinics';
+import {
+  SAMPLE_HOSPITALS,
   type SampleDepartment,
   type SampleHospital,
 } from './samples';

@@ -9,7 +9,8 @@ import {fromHospital, toHospital} from '../../server/upstream/hospitals';
 import type {FakeServer} from '../fakeServer/fakeServer';
 import {hospitalBackOffice} from './backOffice';
 import {createClinicStore, type Clinic} from './clinicStore';
-import {CLINIC_HOURS, SAMPLE_HOSPITALS} from './samples';
+import {CLINIC_HOURS} from './sampleClinics';
+import {SAMPLE_HOSPITALS} from './samples';
 
 const toPublishedSlot = (clinic: Clinic) => ({
   ...clinic,
